@@ -1,0 +1,19 @@
+import type { Services } from '../../src/context/services/services';
+import { previewFiles } from './files';
+import { previewImagePicker } from './imagePicker';
+import { previewPdf } from './pdf';
+import { previewShare } from './share';
+import { previewStorage } from './storage';
+
+export function createPreviewServices(): Services {
+  return {
+    storage: previewStorage,
+    files: previewFiles,
+    pdf: previewPdf,
+    share: previewShare,
+    imagePicker: previewImagePicker,
+    clipboard: { copyText: text => void navigator.clipboard.writeText(text) },
+    haptics: { play: feedback => console.info(`Haptic feedback: ${feedback}`) },
+    clock: { getNow: () => new Date() },
+  };
+}

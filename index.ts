@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from './src/App';
+import { nativeClipboard } from './src/context/services/native/clipboard';
+import { nativeFiles } from './src/context/services/native/files';
+import { nativeHaptics } from './src/context/services/native/haptics';
+import { nativeImagePicker } from './src/context/services/native/imagePicker';
+import { nativePdf } from './src/context/services/native/pdf';
+import { nativeShare } from './src/context/services/native/share';
+import type { Services } from './src/context/services/services';
+
+const services: Services = {
+  storage: AsyncStorage,
+  files: nativeFiles,
+  pdf: nativePdf,
+  share: nativeShare,
+  imagePicker: nativeImagePicker,
+  clipboard: nativeClipboard,
+  haptics: nativeHaptics,
+  clock: { getNow: () => new Date() },
+};
+
+registerRootComponent(() => createElement(App, { services }));

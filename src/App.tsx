@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider, type Metrics } from 'react-native-safe-area-context';
+import { ToastProvider } from './components/controls/Toast';
+import type { Services } from './context/services/services';
+import { ServicesContext } from './context/services/ServicesContext';
+import { StoreProvider } from './context/store/StoreProvider';
+import { AppearanceProvider } from './context/theme/AppearanceProvider';
+import { AppNavigator } from './screens/navigation/AppNavigator';
+import { LaunchScreen } from './screens/navigation/LaunchScreen';
+import { StorageBanner } from './screens/navigation/StorageBanner';
+
+interface AppProps {
+  services: Services;
+  /** The safe area for the first frame. Defaults to the native window's. */
+  initialMetrics?: Metrics | null;
+}
+
+export function App({ services, initialMetrics = initialWindowMetrics }: AppProps): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialMetrics}>
+        <ServicesContext value={services}>
+          <StoreProvider fallback={<LaunchScreen />}>
+            <AppearanceProvider>
+              <ToastProvider>
+                <StorageBanner>
+                  <AppNavigator />
+                </StorageBanner>
+              </ToastProvider>
+            </AppearanceProvider>
+          </StoreProvider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

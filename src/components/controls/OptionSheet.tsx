@@ -1,0 +1,63 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { SPACING } from '../../context/theme/tokens';
+import { Divider } from './Card';
+import { Swatch, type Option } from './Chips';
+import { Icon } from './Icon';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import type { SheetController } from './useSheet';
+
+interface OptionSheetProps<Value extends string> {
+  sheet: SheetController;
+  title: string;
+  options: Option<Value>[];
+  value: Value | undefined;
+  onChange(value: Value): void;
+}
+
+/** A single choice among many options. `onChange` runs after the sheet is hidden, so it may open another. */
+export function OptionSheet<Value extends string>({
+  sheet,
+  title,
+  options,
+  value,
+  onChange,
+}: OptionSheetProps<Value>): ReactNode {
+  return (
+    <Sheet {...sheet.props} title={title} isScrollable={false}>
+      <FlatList
+        role="radiogroup"
+        aria-label={title}
+        data={options}
+        extraData={value}
+        initialNumToRender={20}
+        keyboardShouldPersistTaps="handled"
+        keyExtractor={option => option.value}
+        ItemSeparatorComponent={Divider}
+        renderItem={({ item: option }) => (
+          <Touchable
+            role="radio"
+            aria-checked={option.value === value}
+            onPress={() => sheet.close(() => onChange(option.value))}
+            style={styles.row}
+          >
+            {option.color && <Swatch color={option.color} />}
+            <View style={styles.text}>
+              <Text variant="label">{option.label}</Text>
+              {option.description ? <Text variant="caption">{option.description}</Text> : null}
+            </View>
+            {option.value === value && <Icon glyph={Check} color="accentText" />}
+          </Touchable>
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 52, paddingVertical: SPACING.sm, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1 },
+});

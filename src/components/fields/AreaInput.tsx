@@ -1,0 +1,146 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Ruler from 'lucide-react-native/icons/ruler';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ComponentType, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../context/theme/tokens';
+import { useFormatText } from '../../context/theme/UnitSystemContext';
+import { createAreaValue } from '../../utils/forms/area';
+import type { FieldView } from '../../utils/forms/describeFields';
+import type { AreaField } from '../../utils/forms/fields';
+import { getRows } from '../../utils/forms/parseForm';
+import { MAX_LIST_ROWS } from '../../utils/limits';
+import { richText, toQuantity } from '../../utils/units/quantity';
+import { Button, IconButton } from '../controls/Button';
+import { Divider } from '../controls/Card';
+import { Chips } from '../controls/Chips';
+import { FigureText } from '../results/FigureText';
+import type { ChangeFieldHandler, FieldListProps } from './FieldList';
+import { FieldError, FieldTitle } from './FieldText';
+import { useFormEnvironment } from './FormEnvironment';
+
+interface AreaInputProps {
+  field: AreaField;
+  view: FieldView;
+  hint?: string;
+  error?: string;
+  onChange: ChangeFieldHandler;
+  /** `FieldList`, passed in because it renders this component. */
+  Fields: ComponentType<FieldListProps>;
+}
+
+/** An area as one or more sections, added or subtracted. */
+export function AreaInput({ field, view, hint, error, onChange, Fields }: AreaInputProps): ReactNode {
+  const formatText = useFormatText();
+  const { savedAreas = [] } = useFormEnvironment();
+  const [autoFocusPath, setAutoFocusPath] = useState<string>();
+  const { path, rows: sectionViews = [] } = view;
+  const sections = getRows(field, view.value);
+  const hasSeveralSections = sections.length > 1;
+
+  function renderChips(
+    { field: choiceField, options = [], value }: FieldView,
+    onChoose: (choice: string) => void,
+  ): ReactNode {
+    // A lone section offers a triangle only once it is one, which keeps the common case to two chips.
+    const shownOptions = options.filter(
+      option => hasSeveralSections || option.value !== 'triangle' || value === 'triangle',
+    );
+    return (
+      <Chips
+        label={choiceField.label}
+        value={value as string}
+        onChange={onChoose}
+        options={shownOptions.map(option => ({ value: option.value, label: formatText(option.label) }))}
+      />
+    );
+  }
+
+  function chooseShape(index: number, shape: string): void {
+    setAutoFocusPath(`${path}.${index}.${shape === 'known' ? 'areaSqFt' : 'lengthFt'}`);
+    onChange(`${path}.${index}.shape`, shape);
+  }
+
+  function addSection(): void {
+    setAutoFocusPath(`${path}.${sections.length}.lengthFt`);
+    onChange(path, [...sections, {}]);
+  }
+
+  function removeSection(index: number): void {
+    const remainingSections = sections.filter((_, otherIndex) => otherIndex !== index);
+    setAutoFocusPath('');
+    onChange(
+      path,
+      remainingSections.length === 1 ? [{ ...remainingSections[0], operation: 'add' }] : remainingSections,
+    );
+  }
+
+  function applySavedArea(areaSqFt: number): void {
+    setAutoFocusPath('');
+    onChange(path, createAreaValue(areaSqFt));
+  }
+
+  return (
+    <View style={styles.field}>
+      <FieldTitle
+        label={field.label}
+        hint={hint}
+        accessory={
+          <View style={styles.total}>
+            {view.areaSqFt !== undefined && <FigureText value={toQuantity(view.areaSqFt, 'sqFt')} />}
+          </View>
+        }
+      />
+      {sectionViews.map(([operationView, shapeView, ...dimensionViews], index) => (
+        <View key={index} style={styles.field}>
+          {index > 0 && <Divider />}
+          {hasSeveralSections && operationView && (
+            <View style={styles.sectionHeader}>
+              <View style={styles.operation}>
+                {renderChips(operationView, operation => onChange(operationView.path, operation))}
+              </View>
+              <IconButton
+                icon={X}
+                label={`Remove section ${index + 1}`}
+                color="secondaryText"
+                onPress={() => removeSection(index)}
+              />
+            </View>
+          )}
+          {shapeView && renderChips(shapeView, shape => chooseShape(index, shape))}
+          <Fields views={dimensionViews} onChange={onChange} autoFocusPath={autoFocusPath} />
+        </View>
+      ))}
+      <FieldError message={error} />
+      <View style={styles.links}>
+        {!hasSeveralSections &&
+          savedAreas
+            .filter(({ areaSqFt }) => areaSqFt !== view.areaSqFt)
+            .map(({ label, areaSqFt }) => (
+              <Button
+                key={`${label}/${areaSqFt}`}
+                variant="link"
+                icon={Ruler}
+                label={formatText(richText`Use ${toQuantity(areaSqFt, 'sqFt')} from ${label}`)}
+                onPress={() => applySavedArea(areaSqFt)}
+              />
+            ))}
+        <Button
+          variant="link"
+          icon={Plus}
+          label="Add or subtract a section"
+          isDisabled={sections.length >= MAX_LIST_ROWS}
+          onPress={addSection}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.sm },
+  total: { minHeight: 25 },
+  sectionHeader: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  operation: { flex: 1 },
+  links: { marginTop: -SPACING.xs, marginBottom: -SPACING.md },
+});

@@ -1,0 +1,117 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createUseStyles } from '../../context/theme/ThemeContext';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../context/theme/tokens';
+import { useFormatText } from '../../context/theme/UnitSystemContext';
+import type { ComparisonRow, ComparisonTable } from '../../utils/calculators/estimate';
+import type { FormValues } from '../../utils/forms/fields';
+import { Card } from '../controls/Card';
+import { Swatch } from '../controls/Chips';
+import { Icon } from '../controls/Icon';
+import { SectionHeader } from '../controls/SectionHeader';
+import { Text } from '../controls/Text';
+import { Touchable } from '../controls/Touchable';
+import { memoizeByContent } from './memoizeByContent';
+
+/** With more columns than this, a row's label goes above its cells. */
+const MAX_INLINE_COLUMN_COUNT = 2;
+
+interface ComparisonCardProps {
+  table: ComparisonTable;
+  onApply(patch: FormValues): void;
+}
+
+export const ComparisonCard = memoizeByContent(function ComparisonCard({
+  table,
+  onApply,
+}: ComparisonCardProps): ReactNode {
+  const styles = useStyles();
+  const formatText = useFormatText();
+  const isInline = table.columns.length <= MAX_INLINE_COLUMN_COUNT;
+  return (
+    <>
+      <SectionHeader title={formatText(table.title)} />
+      <Card style={styles.card}>
+        <View aria-hidden style={[styles.cells, styles.header]}>
+          {isInline && <View style={styles.inlineLabel} />}
+          {table.columns.map(column => (
+            <Text key={column} variant="caption" style={[styles.cell, isInline && styles.inlineCell]}>
+              {column}
+            </Text>
+          ))}
+        </View>
+        {table.rows.map((row, index) => (
+          <TableRow key={index} row={row} columns={table.columns} onApply={onApply} />
+        ))}
+        {table.footnote ? (
+          <Text variant="caption" style={styles.header}>
+            {formatText(table.footnote)}
+          </Text>
+        ) : null}
+      </Card>
+    </>
+  );
+});
+
+const TableRow = memoizeByContent(function TableRow({
+  row,
+  columns,
+  onApply,
+}: {
+  row: ComparisonRow;
+  columns: string[];
+  onApply(patch: FormValues): void;
+}): ReactNode {
+  const styles = useStyles();
+  const formatText = useFormatText();
+  const { color, isSelected = false, patch } = row;
+  const isInline = columns.length <= MAX_INLINE_COLUMN_COUNT;
+  const label = formatText(row.label);
+  const cellTexts = row.cells.map(formatText);
+  const description = [label, ...cellTexts.map((text, index) => `${columns[index]} ${text}`)].join(', ');
+  const cells = cellTexts.map((text, index) => (
+    <Text key={index} variant="strong" style={[styles.cell, isInline && styles.inlineCell]}>
+      {text}
+    </Text>
+  ));
+  const rowStyle = [styles.row, isInline && styles.cells, isSelected && styles.selectedRow];
+  const content = (
+    <>
+      <View style={[styles.label, isInline && styles.inlineLabel]}>
+        {color && <Swatch color={color} />}
+        <Text variant={isInline ? 'label' : 'caption'} color="text" style={styles.labelText}>
+          {label}
+        </Text>
+        {isSelected && <Icon glyph={Check} size={16} />}
+      </View>
+      {isInline ? cells : <View style={styles.cells}>{cells}</View>}
+    </>
+  );
+  return patch ? (
+    <Touchable
+      aria-label={isSelected ? `${description}, selected` : description}
+      onPress={() => onApply(patch)}
+      style={rowStyle}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible role="group" aria-label={description} style={rowStyle}>
+      {content}
+    </View>
+  );
+});
+
+const useStyles = createUseStyles(colors => ({
+  card: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.sm, gap: 0 },
+  header: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
+  row: { minHeight: MIN_TOUCH_SIZE, padding: SPACING.sm, borderRadius: RADIUS.control },
+  selectedRow: { backgroundColor: colors.control },
+  label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  labelText: { flexShrink: 1 },
+  inlineLabel: { flex: 1.6 },
+  cells: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  cell: { flex: 1 },
+  inlineCell: { textAlign: 'right' },
+}));

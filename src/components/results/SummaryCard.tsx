@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../context/theme/tokens';
+import { useFormatText, useUnitSystem } from '../../context/theme/UnitSystemContext';
+import type { FormCalculator } from '../../utils/calculators/calculator';
+import type { Summary } from '../../utils/calculators/estimate';
+import { formatTextParts } from '../../utils/units/format';
+import { Badge } from '../controls/Badge';
+import { TONE_ICONS } from '../controls/Banner';
+import { Card } from '../controls/Card';
+import { Text } from '../controls/Text';
+import { DiagramView } from '../diagrams/DiagramView';
+import { memoizeByContent } from './memoizeByContent';
+
+interface ResultDiagramProps {
+  geometry: unknown;
+  drawDiagram: FormCalculator['drawDiagram'];
+}
+
+export function SummaryCard({ summary, geometry, drawDiagram }: { summary: Summary } & ResultDiagramProps): ReactNode {
+  return (
+    <Card>
+      <Headline summary={summary} />
+      <ResultDiagram geometry={geometry} drawDiagram={drawDiagram} />
+    </Card>
+  );
+}
+
+const Headline = memoizeByContent(function Headline({
+  summary: { value, caption = '', detail, badge },
+}: {
+  summary: Summary;
+}): ReactNode {
+  const formatText = useFormatText();
+  const { figure, suffix } = formatTextParts(value, useUnitSystem());
+  const label = `${suffix} ${formatText(caption)}`.trim();
+  const detailText = formatText(detail);
+  const badgeText = badge && formatText(badge.text);
+  return (
+    <View testID="result-summary">
+      <Text variant="hero" color="accentText" role="heading">
+        {figure}
+        {label ? <Text variant="heading" color="secondaryText">{` ${label}`}</Text> : null}
+      </Text>
+      <View style={styles.detailRow}>
+        {detailText !== badgeText && (
+          <Text variant="label" style={styles.detail}>
+            {detailText}
+          </Text>
+        )}
+        {badge && badgeText ? <Badge label={badgeText} color={badge.tone} icon={TONE_ICONS[badge.tone]} /> : null}
+      </View>
+    </View>
+  );
+});
+
+const ResultDiagram = memoizeByContent(function ResultDiagram({
+  geometry,
+  drawDiagram,
+}: ResultDiagramProps): ReactNode {
+  return <DiagramView diagram={drawDiagram(geometry, useUnitSystem())} />;
+});
+
+const styles = StyleSheet.create({
+  detailRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  detail: { flexShrink: 1 },
+});

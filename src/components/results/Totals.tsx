@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../context/theme/tokens';
+import type { Figure } from '../../utils/calculators/estimate';
+import { Card } from '../controls/Card';
+import { Text } from '../controls/Text';
+import { FigureText } from './FigureText';
+import { memoizeByContent } from './memoizeByContent';
+
+/** Labeled figures, two to a row. */
+export function Totals({ figures }: { figures: Figure[] }): ReactNode {
+  return (
+    figures.length > 0 && (
+      <Card style={styles.grid}>
+        {figures.map(figure => (
+          <TotalCell key={figure.label} {...figure} />
+        ))}
+      </Card>
+    )
+  );
+}
+
+const TotalCell = memoizeByContent(function TotalCell({ label, value }: Figure): ReactNode {
+  return (
+    <View accessible style={styles.cell}>
+      <Text variant="caption">{label}</Text>
+      <FigureText value={value} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  cell: { flexGrow: 1, flexBasis: '40%' },
+});

@@ -1,0 +1,112 @@
+import { useCallback, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { Screen } from '../../components/controls/Screen';
+import { useFocusedInput } from '../../components/fields/KeyboardToolbarContext';
+import { ResultBar } from '../../components/results/ResultBar';
+import { useIsTablet } from '../../context/theme/ThemeContext';
+import { SPACING } from '../../context/theme/tokens';
+import { useReducedMotion } from '../../context/theme/useReducedMotion';
+import type { CalculatorResult } from '../../utils/calculators/evaluateCalculator';
+
+export interface CalculatorLayoutHandle {
+  scrollToResult(): void;
+}
+
+interface CalculatorLayoutProps {
+  ref: Ref<CalculatorLayoutHandle>;
+  result: CalculatorResult;
+  inputs: ReactNode;
+  output: ReactNode;
+  /** The buttons that act on a finished result. */
+  actions?: ReactNode;
+}
+
+/** On a phone, inputs above the result in one scroll view; on a tablet, two panes side by side. */
+export function CalculatorLayout({ ref, result, inputs, output, actions }: CalculatorLayoutProps): ReactNode {
+  const isTablet = useIsTablet();
+  const isMotionReduced = useReducedMotion();
+  const scrollRef = useRef<ScrollView>(null);
+  const outputY = useRef(0);
+  const [isOutputInView, setIsOutputInView] = useState(false);
+
+  const scrollToResult = useCallback(() => {
+    Keyboard.dismiss();
+    scrollRef.current?.scrollTo({ y: isTablet ? 0 : outputY.current - SPACING.xs, animated: !isMotionReduced });
+  }, [isTablet, isMotionReduced]);
+  useImperativeHandle(ref, () => ({ scrollToResult }), [scrollToResult]);
+
+  const trackScroll: ScrollViewProps['onScroll'] = ({ nativeEvent: { contentOffset, layoutMeasurement } }) =>
+    setIsOutputInView(contentOffset.y + layoutMeasurement.height * 0.6 >= outputY.current);
+
+  if (isTablet) {
+    const footer = (
+      <View style={styles.tabletFooter}>
+        <View style={styles.pane}>
+          <ResultBar result={result} />
+        </View>
+        <View style={styles.pane}>{actions}</View>
+      </View>
+    );
+    return (
+      <Screen isScrollable={false} isWide footer={footer}>
+        <View style={styles.panes}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.pane}
+            contentContainerStyle={styles.paneContent}
+          >
+            {inputs}
+          </ScrollView>
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            style={styles.pane}
+            contentContainerStyle={styles.paneContent}
+          >
+            {output}
+          </ScrollView>
+        </View>
+      </Screen>
+    );
+  }
+  const footer = (
+    <PhoneFooter result={result} actions={actions} isOutputInView={isOutputInView} onShowResult={scrollToResult} />
+  );
+  return (
+    <Screen footer={footer} scrollRef={scrollRef} scrollProps={{ onScroll: trackScroll, scrollEventThrottle: 32 }}>
+      {inputs}
+      <View
+        style={styles.output}
+        onLayout={event => {
+          outputY.current = event.nativeEvent.layout.y;
+        }}
+      >
+        {output}
+      </View>
+    </Screen>
+  );
+}
+
+interface PhoneFooterProps extends Pick<CalculatorLayoutProps, 'result' | 'actions'> {
+  isOutputInView: boolean;
+  onShowResult(): void;
+}
+
+/** The live answer while the inputs are in view; the actions once the result is. */
+function PhoneFooter({ result, actions, isOutputInView, onShowResult }: PhoneFooterProps): ReactNode {
+  const isTyping = useFocusedInput() !== null;
+  const showsOutput = isOutputInView && !isTyping;
+  return showsOutput && actions ? (
+    actions
+  ) : (
+    <ResultBar result={result} onShowResult={showsOutput ? undefined : onShowResult} />
+  );
+}
+
+const styles = StyleSheet.create({
+  output: { gap: SPACING.md },
+  panes: { flex: 1, flexDirection: 'row', gap: SPACING.lg },
+  pane: { flex: 1 },
+  paneContent: { gap: SPACING.md, paddingBottom: SPACING.lg },
+  tabletFooter: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+});

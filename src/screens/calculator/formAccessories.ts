@@ -1,0 +1,10 @@
+import type { ComponentType } from 'react';
+import type { FormValues } from '../../utils/forms/fields';
+
+export interface FormAccessoryProps {
+  values: FormValues;
+  onApplyPatch(patch: FormValues): void;
+}
+
+/** Controls that need the store and sit below a calculator's fields, by calculator key. */
+export const FORM_ACCESSORIES: Record<string, ComponentType<FormAccessoryProps>> = {};

@@ -1,0 +1,75 @@
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import { Fragment, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../../components/controls/Button';
+import { Logo } from '../../components/controls/Logo';
+import { Screen } from '../../components/controls/Screen';
+import { SectionHeader } from '../../components/controls/SectionHeader';
+import { Text } from '../../components/controls/Text';
+import { createUseStyles, useIsTablet } from '../../context/theme/ThemeContext';
+import { SPACING } from '../../context/theme/tokens';
+import { CATEGORIES } from '../../utils/calculators/categories';
+import { atticBlownIn } from '../../utils/calculators/envelope/atticBlownIn';
+import { getCategoryCalculators } from '../../utils/calculators/registry';
+import type { ScreenProps } from '../navigation/routes';
+import { CalculatorList } from './CalculatorList';
+import { CategoryTiles, ReferenceTiles } from './HomeTiles';
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isTablet = useIsTablet();
+  const overview = (
+    <>
+      <CalculatorList calculators={[atticBlownIn]} />
+      <CategoryTiles />
+      <SectionHeader title="Reference" />
+      <ReferenceTiles />
+    </>
+  );
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <View style={[styles.header, { marginLeft: insets.left, marginRight: insets.right }]}>
+        <Logo size={32} />
+        <Text variant="display" role="heading" numberOfLines={1} style={styles.title}>
+          Depthmark
+        </Text>
+        <IconButton icon={Search} label="Search calculators" onPress={() => navigation.navigate('Search')} />
+        <IconButton icon={Settings} label="Settings" onPress={() => navigation.navigate('Settings')} />
+      </View>
+      <Screen isWide={isTablet}>
+        {isTablet ? (
+          <View style={styles.columns}>
+            <View style={styles.column}>{overview}</View>
+            <View style={styles.column}>
+              {CATEGORIES.map(({ key, title }) => (
+                <Fragment key={key}>
+                  <SectionHeader title={title} />
+                  <CalculatorList calculators={getCategoryCalculators(key)} />
+                </Fragment>
+              ))}
+            </View>
+          </View>
+        ) : (
+          overview
+        )}
+      </Screen>
+    </View>
+  );
+}
+
+const useStyles = createUseStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+  },
+  title: { flex: 1, marginLeft: SPACING.md },
+  columns: { flexDirection: 'row', gap: SPACING.xl },
+  column: { flex: 1, gap: SPACING.md },
+}));

@@ -1,0 +1,3 @@
+import type { RouteDefinition } from '../navigation/routes';
+
+export const QUOTE_ROUTES: RouteDefinition[] = [];

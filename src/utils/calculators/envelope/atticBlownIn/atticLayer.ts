@@ -1,0 +1,147 @@
+import { FRAMING_MEMBERS } from '../../../data/framing';
+import { FLUES } from '../../../data/flues';
+import { FIBER_COLORS, type LooseFillMaterial } from '../../../data/looseFillMaterials';
+import type { AtticGeometry } from '../../../diagrams/atticSection';
+import { richText, toQuantity } from '../../../units/quantity';
+import { roundToDecimals, roundUp } from '../../../units/rounding';
+import type { Figure, LineItem, Notice, Step } from '../../estimate';
+import {
+  CLEARANCE_NOTICES,
+  createBaffleLineItem,
+  createHatchKitLineItem,
+  createLightCoverLineItem,
+  MIN_VENT_GAP_IN,
+} from '../../shared/ceilingAccessories';
+import type { ExistingLayer } from '../../shared/existingLayer';
+import type { FillDepths } from '../../shared/looseFill';
+import { countBays } from '../../shared/packages';
+import type { AtticInputs } from './inputs';
+
+/** The blown layer, however its R-value was arrived at. */
+export interface NewLayer extends FillDepths {
+  material: LooseFillMaterial;
+  weightLbPerSqFt: number;
+}
+
+/** IECC R303.1.1.1. */
+const SQ_FT_PER_DEPTH_MARKER = 300;
+/** USG's sag limits, for old and new insulation together. */
+const HALF_INCH_AT_24_LIMIT_LB_PER_SQ_FT = 1.3;
+const STIFF_CEILING_LIMIT_LB_PER_SQ_FT = 2.2;
+
+export function createAtticGeometry(
+  inputs: AtticInputs,
+  existingLayer?: ExistingLayer,
+  newLayer?: NewLayer,
+): AtticGeometry {
+  return {
+    joist: FRAMING_MEMBERS[inputs.joistSize],
+    spacingIn: Number(inputs.spacing),
+    existing: existingLayer && {
+      depthIn: existingLayer.depthIn,
+      color: existingLayer.insulation.color,
+      isBatt: inputs.existingType === 'fiberglass-batts',
+    },
+    added: newLayer && {
+      installedDepthIn: newLayer.installedDepthIn,
+      settledDepthIn: newLayer.settledDepthIn,
+      color: FIBER_COLORS[newLayer.material.fiber],
+    },
+  };
+}
+
+/** Returns the depth to read on a ruler that stands on the drywall. */
+export function getRulerMarkIn(newLayer: NewLayer, existingLayer?: ExistingLayer): number {
+  return roundToDecimals(newLayer.installedDepthIn + (existingLayer?.depthIn ?? 0), 3);
+}
+
+export function createDepthSteps(newLayer: NewLayer, rValue: number, existingLayer?: ExistingLayer): Step[] {
+  const settledDepth = toQuantity(newLayer.settledDepthIn, 'depthIn');
+  const installedDepth = toQuantity(newLayer.installedDepthIn, 'depthIn');
+  const { settlingPct } = newLayer.material;
+  const settlingFormula =
+    settlingPct > 0
+      ? richText`${settledDepth} ÷ (1 − ${toQuantity(settlingPct, 'percent')} settling), rounded up`
+      : 'No settling';
+  const steps: Step[] = [
+    {
+      label: 'Required depth',
+      value: settledDepth,
+      formula: newLayer.isFromLabel
+        ? 'Settled depth on the chart'
+        : richText`${toQuantity(rValue, 'r')} ÷ ${toQuantity(newLayer.rPerInch, 'rPerIn')}, rounded up`,
+    },
+    {
+      label: 'Install depth',
+      value: installedDepth,
+      formula: newLayer.isFromLabel ? 'Installed depth on the chart' : settlingFormula,
+    },
+  ];
+  if (existingLayer) {
+    steps.push({
+      label: 'Mark on the ruler',
+      value: toQuantity(getRulerMarkIn(newLayer, existingLayer), 'depthIn'),
+      formula: richText`${toQuantity(existingLayer.depthIn, 'in')} existing + ${installedDepth}`,
+    });
+  }
+  return steps;
+}
+
+export function listAccessories(inputs: AtticInputs): LineItem[] {
+  const spacingIn = Number(inputs.spacing);
+  const flueClearanceIn = Math.max(0, ...inputs.flues.map(({ flueType }) => FLUES[flueType].clearanceIn));
+  return [
+    {
+      productKey: 'depth-marker',
+      name: 'Depth marker',
+      quantity: roundUp(inputs.area.areaSqFt / SQ_FT_PER_DEPTH_MARKER),
+      unit: 'each',
+      note: richText`One per ${toQuantity(SQ_FT_PER_DEPTH_MARKER, 'sqFt')}`,
+    },
+    createBaffleLineItem(
+      countBays(inputs.eaveLengthFt ?? 0, spacingIn),
+      spacingIn,
+      MIN_VENT_GAP_IN,
+      'One per bay at the eaves',
+    ),
+    createLightCoverLineItem(inputs.lightCount),
+    {
+      productKey: 'flue-dam',
+      name: 'Sheet metal flue dam',
+      quantity: inputs.flues.length,
+      unit: 'each',
+      note: richText`Stands ${inputs.flues.length > 1 ? 'up to ' : ''}${toQuantity(flueClearanceIn, 'in')} off the flue`,
+    },
+    createHatchKitLineItem(inputs.hatchCount),
+  ];
+}
+
+/** Checks the weight of old and new insulation against the drywall's sag limit, and adds the clearances. */
+export function checkCeiling(
+  inputs: AtticInputs,
+  newLayer: NewLayer,
+  existingLayer?: ExistingLayer,
+): { totals: Figure[]; notices: Notice[] } {
+  const isWeakCeiling = inputs.drywall === 'half-inch' && inputs.spacing === '24';
+  const limit = toQuantity(
+    isWeakCeiling ? HALF_INCH_AT_24_LIMIT_LB_PER_SQ_FT : STIFF_CEILING_LIMIT_LB_PER_SQ_FT,
+    'lbPerSqFt',
+  );
+  const load = toQuantity(
+    roundToDecimals(newLayer.weightLbPerSqFt + (existingLayer?.weightLbPerSqFt ?? 0), 2),
+    'lbPerSqFt',
+  );
+  const drywall = toQuantity(inputs.drywall === 'five-eighths' ? 0.625 : 0.5, 'fractionIn');
+  const sagNotice: Notice = {
+    tone: 'warning',
+    title: 'The ceiling may sag',
+    body: richText`${load}${existingLayer ? ', old insulation included,' : ''} exceeds the ${limit} limit for ${drywall} drywall at ${toQuantity(Number(inputs.spacing), 'in')} o.c. Check the ceiling under More options, or use a lighter material.`,
+  };
+  return {
+    totals: [
+      { label: 'Ceiling load', value: load },
+      { label: 'Drywall limit', value: limit },
+    ],
+    notices: load.value > limit.value ? [sagNotice, ...CLEARANCE_NOTICES] : CLEARANCE_NOTICES,
+  };
+}

@@ -1,0 +1,76 @@
+import { getZoneNumber } from '../../../data/climateZones';
+import { getCeilingMinimumR } from '../../../data/codeMinimums';
+import { richText, toQuantity } from '../../../units/quantity';
+import type { CalculationContext } from '../../context';
+import type { Notice } from '../../estimate';
+import { CLEARANCE_NOTICES } from '../../shared/ceilingAccessories';
+import { FOAM_REENTRY_NOTICE, THERMAL_BARRIER_NOTICE } from '../../shared/sprayFoamTakeoff';
+import type { Bay } from './fillBay';
+import { isFoam, type CathedralInputs } from './inputs';
+
+const ALLOWANCE_R = 30;
+
+const ALLOWANCE_NOTICE: Notice = {
+  tone: 'info',
+  title: richText`Code has a limited ${toQuantity(ALLOWANCE_R, 'r')} allowance`,
+  body: richText`Where the full R cannot fit, the IECC accepts ${toQuantity(ALLOWANCE_R, 'r')}, uncompressed, on up to ${toQuantity(500, 'sqFt')} or 20% of the insulated ceiling, whichever is less. Confirm with your code office.`,
+};
+
+export function listCeilingNotices(
+  inputs: CathedralInputs,
+  bay: Bay,
+  { zone, codeEdition }: CalculationContext,
+): Notice[] {
+  const isShortOfTarget = bay.totalR < inputs.targetR;
+  const isVented = inputs.roofType === 'vented';
+  const usesSprayFoam = isFoam(inputs.material) || bay.deckFoamIn > 0;
+  const notices: Notice[] = [];
+  if (bay.fillR === 0) {
+    notices.push({
+      tone: 'warning',
+      title: 'No stock batt fits',
+      body: richText`The bay leaves ${toQuantity(bay.roomIn, 'fractionIn')}, and the thinnest batt is ${toQuantity(3.5, 'fractionIn')}.`,
+    });
+  }
+  if (isShortOfTarget && isVented && zone === null) {
+    notices.push({
+      tone: 'info',
+      title: 'An unvented roof may also work',
+      body: 'It depends on the climate. Tap “Look up my zone” to see it among the options.',
+    });
+  }
+  if (zone === null ? isShortOfTarget : bay.totalR < getCeilingMinimumR(zone, codeEdition)) {
+    notices.push(ALLOWANCE_NOTICE);
+  }
+  if (isVented && (bay.fittedBatt?.isCompressed || bay.fillRPerInch !== undefined)) {
+    notices.push({
+      tone: 'warning',
+      title: 'Use rigid baffles',
+      body: 'This fill presses on the baffles. Thin foam ones collapse and close the vent gap.',
+    });
+  }
+  if (!isVented) {
+    const needsCoating = inputs.material === 'open-cell' && zone !== null && getZoneNumber(zone) >= 5;
+    notices.push({
+      tone: 'warning',
+      title: needsCoating
+        ? 'Coat the foam with a Class II vapor retarder'
+        : 'No polyethylene or foil on the ceiling side',
+      body: `An unvented roof must dry inward, so no Class I retarder goes below it.${needsCoating ? ' In zones 5 to 8, open-cell foam needs vapor-retarder paint.' : ''}`,
+    });
+  }
+  if (inputs.rafterSize.startsWith('i-') && bay.fittedBatt) {
+    notices.push({
+      tone: 'info',
+      title: 'I-joist bays are wider',
+      body: 'Buy full-width batts that reach the webs, or the edges stay open.',
+    });
+  }
+  if (usesSprayFoam || bay.board) {
+    notices.push(THERMAL_BARRIER_NOTICE);
+  }
+  if (usesSprayFoam) {
+    notices.push(FOAM_REENTRY_NOTICE);
+  }
+  return [...notices, ...CLEARANCE_NOTICES];
+}

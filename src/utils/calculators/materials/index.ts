@@ -1,0 +1,3 @@
+import type { FormCalculator } from '../calculator';
+
+export const MATERIALS_CALCULATORS: FormCalculator[] = [];

@@ -1,0 +1,78 @@
+import { BATTS, type Batt, type BattMaterial, type BattPackage } from '../../data/batts';
+import { isAtLeast, roundDown } from '../../units/rounding';
+import { addWaste, countPackages, type Takeoff } from './packages';
+
+export interface FittedBatt {
+  batt: Batt;
+  /** The label R, or less when compressed. */
+  rValue: number;
+  isCompressed: boolean;
+}
+
+/** A fiberglass batt squeezed below this share of its thickness bows the drywall or crushes a baffle. */
+const MIN_COMPRESSION_RATIO = 0.75;
+/** A fit that never exceeds CertainTeed's chart and is at most R-3 below it. */
+const COMPRESSION_EXPONENT = 0.7;
+
+/** Returns the batt's R in a cavity, or undefined when it cannot be compressed that far. Mineral wool does not compress. */
+export function fitBatt(batt: Batt, cavityDepthIn: number): FittedBatt | undefined {
+  if (isAtLeast(cavityDepthIn, batt.thicknessIn)) {
+    return { batt, rValue: batt.rValue, isCompressed: false };
+  }
+  const ratio = cavityDepthIn / batt.thicknessIn;
+  if (batt.material !== 'fiberglass' || ratio < MIN_COMPRESSION_RATIO) {
+    return undefined;
+  }
+  const chartR = batt.compressionChart?.find(([depthIn]) => depthIn === cavityDepthIn)?.[1];
+  return { batt, rValue: chartR ?? roundDown(batt.rValue * ratio ** COMPRESSION_EXPONENT), isCompressed: true };
+}
+
+/** Returns the stock batt with the highest R in the cavity; of equal ones, the lowest label R and thinnest. */
+export function findBestBatt(
+  material: BattMaterial,
+  cavityDepthIn: number,
+  allowsCompression: boolean,
+): FittedBatt | undefined {
+  let best: FittedBatt | undefined;
+  for (const batt of BATTS) {
+    const isCandidate = batt.material === material && (allowsCompression || batt.thicknessIn <= cavityDepthIn);
+    const fitted = isCandidate ? fitBatt(batt, cavityDepthIn) : undefined;
+    if (fitted && fitted.rValue > (best?.rValue ?? 0)) {
+      best = fitted;
+    }
+  }
+  return best;
+}
+
+/** Bays wider than 16 in on center take the wide batt. */
+export function getBattPackage(batt: Batt, spacingIn: number): BattPackage {
+  return spacingIn > 16 ? batt.wide : batt.narrow;
+}
+
+export function getBattName(batt: Batt): string {
+  return `R-${batt.rValue} ${batt.name}`;
+}
+
+export function takeOffBatts(
+  batt: Batt,
+  spacingIn: number,
+  areaSqFt: number,
+  wastePct: number,
+): Takeoff & { packageCount: number } {
+  const { widthIn, areaSqFt: packageAreaSqFt } = getBattPackage(batt, spacingIn);
+  const waste = addWaste(areaSqFt, wastePct);
+  const { count, step } = countPackages('Batts to buy', waste.areaSqFt, packageAreaSqFt, batt.unit);
+  return {
+    packageCount: count,
+    steps: [...waste.steps, step],
+    lineItems: [
+      {
+        productKey: `batt/${batt.id}/${widthIn}`,
+        name: `${getBattName(batt)}, ${widthIn} in wide`,
+        quantity: count,
+        unit: batt.unit,
+        packageAreaSqFt,
+      },
+    ],
+  };
+}

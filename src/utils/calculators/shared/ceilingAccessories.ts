@@ -1,0 +1,57 @@
+import { FIXTURE_CLEARANCE_IN, FLUES } from '../../data/flues';
+import { formatText } from '../../units/format';
+import { richText, toQuantity, type RichText } from '../../units/quantity';
+import type { LineItem, Notice } from '../estimate';
+
+export const BAFFLE_LENGTH_FT = 4;
+/** IRC R806.3. */
+export const MIN_VENT_GAP_IN = 1;
+
+function getClearance(flueType: keyof typeof FLUES): RichText {
+  return toQuantity(FLUES[flueType].clearanceIn, 'in');
+}
+
+/** Every attic and ceiling result carries these, whether or not any fixtures were counted. */
+export const CLEARANCE_NOTICES: Notice[] = [
+  {
+    tone: 'warning',
+    title: richText`Keep ${toQuantity(FIXTURE_CLEARANCE_IN, 'in')} clear of non-IC lights`,
+    body: 'Put nothing on top. Only a fixture marked IC may be buried; no mark means non-IC.',
+  },
+  {
+    tone: 'warning',
+    title: 'Dam every flue with sheet metal',
+    body: richText`Leave ${getClearance('b-vent')} at B-vents and chimneys, ${getClearance('single-wall-gas')} at single-wall gas, ${getClearance('type-l')} at Type L, and ${getClearance('unknown')} at wood, oil or unknown pipe. A larger figure on the label governs.`,
+  },
+];
+
+export function createBaffleLineItem(count: number, spacingIn: number, depthIn: number, note: RichText): LineItem {
+  const depth = formatText(toQuantity(depthIn, 'fractionIn'), 'us');
+  return {
+    productKey: `baffle/${spacingIn}/${depthIn}`,
+    name: `Vent baffle, ${depth} deep, for ${spacingIn} in o.c.`,
+    quantity: count,
+    unit: 'each',
+    note,
+  };
+}
+
+export function createLightCoverLineItem(count: number): LineItem {
+  return {
+    productKey: 'light-cover',
+    name: 'Recessed light cover',
+    quantity: count,
+    unit: 'each',
+    note: 'One per non-IC light',
+  };
+}
+
+export function createHatchKitLineItem(count: number): LineItem {
+  return {
+    productKey: 'hatch-kit',
+    name: 'Attic hatch kit',
+    quantity: count,
+    unit: 'kit',
+    note: 'Dam, cover and weatherstrip',
+  };
+}

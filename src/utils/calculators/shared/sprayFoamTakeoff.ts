@@ -1,0 +1,92 @@
+import { SPRAY_FOAMS, type FoamSupply, type FoamType } from '../../data/sprayFoams';
+import { formatNumber } from '../../units/format';
+import { joinRichText, richText, toQuantity } from '../../units/quantity';
+import { roundDown, roundUp } from '../../units/rounding';
+import type { LineItem, Notice } from '../estimate';
+import type { Takeoff } from './packages';
+
+export interface SprayFoamJob {
+  foamType: FoamType;
+  supply: FoamSupply;
+  areaSqFt: number;
+  thicknessIn: number;
+  yieldLossPct: number;
+}
+
+export const FOAM_REENTRY_NOTICE: Notice = {
+  tone: 'warning',
+  title: 'Clear the building while spraying',
+  body: 'Installers need a full-face or supplied-air respirator. Everyone else stays out for the maker’s re-entry time, often 24 to 72 hours.',
+};
+
+export const THERMAL_BARRIER_NOTICE: Notice = {
+  tone: 'warning',
+  title: 'Foam needs a thermal barrier',
+  body: richText`Separate it from the living space with ${toQuantity(0.5, 'fractionIn')} drywall or an approved equivalent.`,
+};
+
+/** Board feet = area × inches, then yield loss, then whole kits or drum sets. */
+export function takeOffSprayFoam({
+  foamType,
+  supply,
+  areaSqFt,
+  thicknessIn,
+  yieldLossPct,
+}: SprayFoamJob): Takeoff & { boardFt: number } {
+  const boardFt = areaSqFt * thicknessIn;
+  const labelBoardFt = boardFt / (1 - yieldLossPct / 100);
+  const packages = choosePackages(foamType, supply, labelBoardFt).filter(({ count }) => count > 0);
+  const unit = supply === 'kits' ? 'kit' : 'set';
+  const terms = packages.map(({ count, sizeBoardFt }) => richText`${count} × ${toQuantity(sizeBoardFt, 'boardFt')}`);
+  const { name } = SPRAY_FOAMS[foamType];
+  return {
+    boardFt,
+    steps: [
+      {
+        label: name,
+        value: toQuantity(boardFt, 'boardFt'),
+        formula: richText`${toQuantity(areaSqFt, 'sqFt')} × ${toQuantity(thicknessIn, 'in')}`,
+      },
+      {
+        label: 'With yield loss',
+        value: toQuantity(labelBoardFt, 'boardFt'),
+        formula: richText`${toQuantity(boardFt, 'boardFt')} ÷ (1 − ${toQuantity(yieldLossPct, 'percent')})`,
+      },
+      {
+        label: 'Foam to buy',
+        value: toQuantity(
+          packages.reduce((sum, { count }) => sum + count, 0),
+          unit,
+        ),
+        formula: richText`${joinRichText(terms, ' + ')} covers ${toQuantity(labelBoardFt, 'boardFt')}`,
+      },
+    ],
+    lineItems: packages.map(({ count, sizeBoardFt }): LineItem => ({
+      productKey: `spray-foam/${foamType}/${sizeBoardFt}`,
+      name: `${name}, ${formatNumber(sizeBoardFt, 0)} board ft ${supply === 'kits' ? 'kit' : 'drum set'}`,
+      quantity: count,
+      unit,
+    })),
+  };
+}
+
+/** Buys the least foam: large kits, then small ones for the remainder unless they add up to a large one. */
+function choosePackages(
+  foamType: FoamType,
+  supply: FoamSupply,
+  labelBoardFt: number,
+): { sizeBoardFt: number; count: number }[] {
+  const { smallKitBoardFt, largeKitBoardFt, drumSetBoardFt } = SPRAY_FOAMS[foamType];
+  if (supply === 'drums') {
+    return [{ sizeBoardFt: drumSetBoardFt, count: roundUp(labelBoardFt / drumSetBoardFt) }];
+  }
+  const purchasedBoardFt = roundUp(labelBoardFt, smallKitBoardFt);
+  const largeKitCount = roundDown(purchasedBoardFt / largeKitBoardFt);
+  return [
+    { sizeBoardFt: largeKitBoardFt, count: largeKitCount },
+    {
+      sizeBoardFt: smallKitBoardFt,
+      count: roundUp((purchasedBoardFt - largeKitCount * largeKitBoardFt) / smallKitBoardFt),
+    },
+  ];
+}

@@ -1,0 +1,3 @@
+import type { ToolCalculator } from './calculator';
+
+export const TOOL_CALCULATORS: ToolCalculator[] = [];

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { MAX_NAME_LENGTH } from '../limits';
+
+const lineSchema = z.string().max(MAX_NAME_LENGTH);
+
+export const businessProfileSchema = z.object({
+  name: lineSchema,
+  phone: lineSchema,
+  email: lineSchema,
+  address: lineSchema,
+  licenseNumber: lineSchema,
+  logoDataUri: z
+    .string()
+    .regex(/^data:image\/(png|jpeg);base64,[A-Za-z0-9+/=]+$/)
+    .nullable(),
+  /** The last layout chosen on a quote preview. */
+  quoteLayout: z.enum(['show-markup', 'prices-only']),
+});
+
+export type BusinessProfile = z.infer<typeof businessProfileSchema>;
+
+export const EMPTY_BUSINESS_PROFILE: BusinessProfile = {
+  name: '',
+  phone: '',
+  email: '',
+  address: '',
+  licenseNumber: '',
+  logoDataUri: null,
+  quoteLayout: 'show-markup',
+};

@@ -1,0 +1,3 @@
+import type { CalculatorCases } from './calculatorCase';
+
+export const BUSINESS_CASES: CalculatorCases = {};

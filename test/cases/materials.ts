@@ -1,0 +1,3 @@
+import type { CalculatorCases } from './calculatorCase';
+
+export const MATERIALS_CASES: CalculatorCases = {};
