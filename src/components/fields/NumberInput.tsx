@@ -80,7 +80,7 @@ export function NumberInput({
       keyboardType={field.isInteger ? 'number-pad' : 'decimal-pad'}
       autoCorrect={false}
       autoFocus={autoFocus}
-      selectTextOnFocus={typedText === undefined}
+      selectTextOnFocus={typeof presetValue === 'number'}
       submitBehavior="submit"
       style={layout === 'stepper' && styles.centered}
       {...toolbarHandlers}

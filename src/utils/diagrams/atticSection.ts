@@ -19,7 +19,7 @@ const HEIGHT = 152;
 const FLOOR_Y = 144;
 const SECTION_WIDTH = 204;
 const RULER_WIDTH = 28;
-const RULER_X = SECTION_WIDTH - RULER_WIDTH - 10;
+const RULER_X = SECTION_WIDTH - RULER_WIDTH - 32;
 const LABEL_X = SECTION_WIDTH + 16;
 /** Diagram units per inch at which two joists at 24 in on center still show. */
 const MAX_SCALE = 7;
@@ -78,12 +78,11 @@ export function drawAtticSection(
     callouts.push({ x: SECTION_WIDTH, y, text: `Settles to ${formatDepth(settledIn)}`, color: 'text' });
   }
   const joistWidth = FRAMING_THICKNESS_IN * scale;
-  const firstJoistX = Math.max(0, Math.min(18, RULER_X - 2 - joistWidth - spacingIn * scale));
-  for (let x = firstJoistX; x + joistWidth <= SECTION_WIDTH; x += spacingIn * scale) {
+  for (let x = SECTION_WIDTH - joistWidth - 10; x >= 0; x -= spacingIn * scale) {
     shapes.push(...drawSolid({ x, y: getY(joist.depthIn), width: joistWidth, height: joist.depthIn * scale }, 'wood'));
   }
   callouts.push({
-    x: SECTION_WIDTH,
+    x: SECTION_WIDTH - 10,
     y: getY(Math.min(joist.depthIn, existing?.depthIn ?? Infinity) / 2),
     text: `${joist.name} joists`,
   });

@@ -42,7 +42,7 @@ export function launchChromium(): Promise<Browser> {
   if (!executablePath) {
     throw new Error('No Chromium found on PATH; install it or set CHROMIUM_PATH');
   }
-  return chromium.launch({ executablePath });
+  return chromium.launch({ executablePath, args: ['--font-render-hinting=none'] });
 }
 
 /** Serves dist/preview on a loopback port and starts Chromium. PREVIEW_URL selects a running `npm run dev` instead. */

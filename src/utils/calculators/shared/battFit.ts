@@ -1,4 +1,6 @@
 import { BATTS, type Batt, type BattMaterial, type BattPackage } from '../../data/batts';
+import { formatText } from '../../units/format';
+import { toQuantity } from '../../units/quantity';
 import { isAtLeast, roundDown } from '../../units/rounding';
 import { addWaste, countPackages, type Takeoff } from './packages';
 
@@ -68,7 +70,7 @@ export function takeOffBatts(
     lineItems: [
       {
         productKey: `batt/${batt.id}/${widthIn}`,
-        name: `${getBattName(batt)}, ${widthIn} in wide`,
+        name: `${getBattName(batt)}, ${formatText(toQuantity(widthIn, 'fractionIn'), 'us')} wide`,
         quantity: count,
         unit: batt.unit,
         packageAreaSqFt,

@@ -87,7 +87,8 @@ export const ATTIC_GROUPS: FieldGroup<AtticInputs>[] = [
       {
         kind: 'toggle',
         key: 'usesBagsPerThousand',
-        label: 'Label gives bags per area',
+        label: 'Type coverage as a bag count',
+        hint: richText`For labels that give bags per ${toQuantity(1000, 'sqFt')}`,
         isVisible: inputs => !inputs.hasBags,
       },
       {

@@ -43,7 +43,6 @@ export function calculateCathedralCeiling(
   const area = toQuantity(ceiling.areaSqFt, 'sqFt');
   const reachesTarget = isAtLeast(bay.totalR, targetR);
   const shortfall = richText`${toQuantity(targetR - bay.totalR, 'r')} short of target`;
-  const codeBadge = getCodeBadge(context, 'attic', bay.totalR);
   const ways = reachesTarget ? [] : listWaysToTarget({ inputs, bay, targetR, zone: context.zone });
   const takeoff = takeOffCeiling(inputs, bay, ceiling, context);
   return {
@@ -53,8 +52,8 @@ export function calculateCathedralCeiling(
       caption: 'fits',
       detail: reachesTarget ? richText`Reaches your ${toQuantity(targetR, 'r')} target` : shortfall,
       badge:
-        codeBadge ??
-        (reachesTarget ? { tone: 'success', text: 'Reaches your target' } : { tone: 'warning', text: shortfall }),
+        getCodeBadge(context, 'attic', bay.totalR) ??
+        (reachesTarget ? undefined : { tone: 'warning', text: shortfall }),
     },
     synopsis: richText`${totalR} · ${area} · ${inputs.roofType}`,
     steps: [
