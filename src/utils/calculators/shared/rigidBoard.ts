@@ -1,5 +1,5 @@
-import { BOARDS, SHEET_AREA_SQ_FT, type BoardType, type StockBoard } from '../../data/boards';
-import type { ChoiceOption } from '../../forms/fields';
+import { BOARD_TYPES, BOARDS, SHEET_AREA_SQ_FT, type BoardType, type StockBoard } from '../../data/boards';
+import type { ChoiceField, ChoiceOption } from '../../forms/fields';
 import { formatText } from '../../units/format';
 import { richText, toQuantity } from '../../units/quantity';
 import { roundUp } from '../../units/rounding';
@@ -13,6 +13,39 @@ const TAPE_ROLL_FT = 165;
 /** 12 in on the edges and 16 in in the field, on framing at 16 in on center. */
 const FASTENERS_PER_SHEET = 34;
 const FASTENERS_PER_BOX = 250;
+/** Not verified. */
+const ADHESIVE_TUBES_PER_SHEET = 1;
+const ANCHORS_PER_SHEET = 6;
+const ANCHORS_PER_BOX = 100;
+
+export interface BoardInputs {
+  boardType: BoardType;
+  /** A stock thickness in inches, as a choice value. */
+  boardThickness: string;
+}
+
+/** The board's type, then the thicknesses that type is stocked in. */
+export function createBoardFields<Inputs extends BoardInputs>(
+  defaultType: BoardType,
+  defaultThicknessIn: number,
+): [ChoiceField<Inputs>, ChoiceField<Inputs>] {
+  return [
+    {
+      kind: 'choice',
+      key: 'boardType',
+      label: 'Board',
+      defaultValue: defaultType,
+      options: BOARD_TYPES.map(value => ({ value, label: BOARDS[value].name })),
+    },
+    {
+      kind: 'choice',
+      key: 'boardThickness',
+      label: 'Board thickness',
+      defaultValue: String(defaultThicknessIn),
+      getOptions: inputs => getBoardThicknessOptions(inputs.boardType ?? defaultType),
+    },
+  ];
+}
 
 /** Each option's value is its thickness in inches. */
 export function getBoardThicknessOptions(boardType: BoardType): ChoiceOption[] {
@@ -76,5 +109,25 @@ export function createCapFastenerLineItem(sheetCount: number): LineItem {
     quantity: roundUp((sheetCount * FASTENERS_PER_SHEET) / FASTENERS_PER_BOX),
     unit: 'box',
     note: `${FASTENERS_PER_SHEET} per sheet`,
+  };
+}
+
+export function createBoardAdhesiveLineItem(sheetCount: number): LineItem {
+  return {
+    productKey: 'board-adhesive',
+    name: 'Foam board adhesive, 10 oz',
+    quantity: sheetCount * ADHESIVE_TUBES_PER_SHEET,
+    unit: 'tube',
+    note: `${ADHESIVE_TUBES_PER_SHEET} per sheet`,
+  };
+}
+
+export function createBoardAnchorLineItem(sheetCount: number): LineItem {
+  return {
+    productKey: 'board-anchors',
+    name: `Masonry insulation anchors, box of ${ANCHORS_PER_BOX}`,
+    quantity: roundUp((sheetCount * ANCHORS_PER_SHEET) / ANCHORS_PER_BOX),
+    unit: 'box',
+    note: `${ANCHORS_PER_SHEET} per sheet`,
   };
 }

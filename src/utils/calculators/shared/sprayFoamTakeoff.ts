@@ -1,4 +1,5 @@
-import { SPRAY_FOAMS, type FoamSupply, type FoamType } from '../../data/sprayFoams';
+import { DEFAULT_YIELD_LOSS_PCT, SPRAY_FOAMS, type FoamSupply, type FoamType } from '../../data/sprayFoams';
+import type { ChoiceField, NumberField } from '../../forms/fields';
 import { formatNumber } from '../../units/format';
 import { joinRichText, richText, toQuantity } from '../../units/quantity';
 import { roundDown, roundUp } from '../../units/rounding';
@@ -24,6 +25,46 @@ export const THERMAL_BARRIER_NOTICE: Notice = {
   title: 'Foam needs a thermal barrier',
   body: richText`Separate it from the living space with ${toQuantity(0.5, 'fractionIn')} drywall or an approved equivalent.`,
 };
+
+export interface FoamSupplyInputs {
+  foamSupply: FoamSupply;
+  yieldLossPct?: number;
+}
+
+/** Kits or drum sets, then the yield loss, which follows the supply until the user types one. */
+export function createFoamSupplyFields<Inputs extends FoamSupplyInputs>(
+  isVisible?: (inputs: Partial<Inputs>) => boolean,
+): [ChoiceField<Inputs>, NumberField<Inputs>] {
+  return [
+    {
+      kind: 'choice',
+      key: 'foamSupply',
+      label: 'Foam comes in',
+      defaultValue: 'kits',
+      isVisible,
+      options: [
+        { value: 'kits', label: 'Kits' },
+        { value: 'drums', label: 'Drum sets' },
+      ],
+    },
+    {
+      kind: 'number',
+      key: 'yieldLossPct',
+      label: 'Yield loss',
+      unit: 'percent',
+      layout: 'row',
+      isOptional: true,
+      min: 0,
+      max: 60,
+      isVisible,
+      getGuidance: inputs => ({ prefill: DEFAULT_YIELD_LOSS_PCT[inputs.foamSupply ?? 'kits'] }),
+    },
+  ];
+}
+
+export function getYieldLossPct({ foamSupply, yieldLossPct }: FoamSupplyInputs): number {
+  return yieldLossPct ?? DEFAULT_YIELD_LOSS_PCT[foamSupply];
+}
 
 /** Board feet = area × inches, then yield loss, then whole kits or drum sets. */
 export function takeOffSprayFoam({
