@@ -70,3 +70,21 @@ export function calculateProjectTotals({
       .length,
   };
 }
+
+export interface CostVariance {
+  /** Actual cost minus estimated cost; positive when the job cost more than estimated. */
+  varianceCents: number;
+  /** Both margins use the price after discount and before sales tax, and are null when that price is 0. */
+  quotedMarginPct: number | null;
+  achievedMarginPct: number | null;
+}
+
+export function calculateCostVariance({ costCents, priceCents }: ProjectTotals, actualCostCents: number): CostVariance {
+  const getMarginPct = (cents: number): number | null =>
+    priceCents === 0 ? null : (100 * (priceCents - cents)) / priceCents;
+  return {
+    varianceCents: actualCostCents - costCents,
+    quotedMarginPct: getMarginPct(costCents),
+    achievedMarginPct: getMarginPct(actualCostCents),
+  };
+}
