@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './src/App';
+import { PromotionBanner } from './src/components/ads/PromotionBanner';
+import { nativeBilling } from './src/context/services/native/billing';
 import { nativeClipboard } from './src/context/services/native/clipboard';
 import { nativeFiles } from './src/context/services/native/files';
 import { nativeHaptics } from './src/context/services/native/haptics';
@@ -12,6 +14,8 @@ import type { Services } from './src/context/services/services';
 
 const services: Services = {
   storage: AsyncStorage,
+  billing: nativeBilling,
+  AdBanner: PromotionBanner,
   files: nativeFiles,
   pdf: nativePdf,
   share: nativeShare,

@@ -4,11 +4,13 @@ import { initialWindowMetrics, SafeAreaProvider, type Metrics } from 'react-nati
 import { ToastProvider } from './components/controls/Toast';
 import type { Services } from './context/services/services';
 import { ServicesContext } from './context/services/ServicesContext';
+import { EntitlementSync } from './context/store/EntitlementSync';
 import { StoreProvider } from './context/store/StoreProvider';
 import { AppearanceProvider } from './context/theme/AppearanceProvider';
 import { AppNavigator } from './screens/navigation/AppNavigator';
 import { LaunchScreen } from './screens/navigation/LaunchScreen';
 import { StorageBanner } from './screens/navigation/StorageBanner';
+import { UpgradePromptProvider } from './screens/purchases/UpgradePrompt';
 
 interface AppProps {
   services: Services;
@@ -22,10 +24,13 @@ export function App({ services, initialMetrics = initialWindowMetrics }: AppProp
       <SafeAreaProvider initialMetrics={initialMetrics}>
         <ServicesContext value={services}>
           <StoreProvider fallback={<LaunchScreen />}>
+            <EntitlementSync />
             <AppearanceProvider>
               <ToastProvider>
                 <StorageBanner>
-                  <AppNavigator />
+                  <UpgradePromptProvider>
+                    <AppNavigator />
+                  </UpgradePromptProvider>
                 </StorageBanner>
               </ToastProvider>
             </AppearanceProvider>

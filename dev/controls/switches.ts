@@ -1,8 +1,12 @@
+import { BILLING_SWITCHES } from '../standIns/createFakeBilling';
+
 /** The developer switches. The first option of each is its default. */
 export const SWITCHES = {
   storage: { label: 'Storage', options: ['working', 'slow', 'list fails', 'read fails', 'disk full'] },
   pdf: { label: 'PDF', options: ['working', 'slow', 'fails'] },
   share: { label: 'Share sheet', options: ['working', 'cancelled', 'fails'] },
+  ad: { label: 'Ad banner', options: ['bundled promotions', 'loads', 'slow', 'fails'] },
+  ...BILLING_SWITCHES,
 } as const;
 
 export type SwitchName = keyof typeof SWITCHES;

@@ -1,4 +1,6 @@
 import type { Services } from '../../src/context/services/services';
+import { PreviewAdBanner } from './adBanner';
+import { previewBilling } from './billing';
 import { previewFiles } from './files';
 import { previewImagePicker } from './imagePicker';
 import { previewPdf } from './pdf';
@@ -8,6 +10,8 @@ import { previewStorage } from './storage';
 export function createPreviewServices(): Services {
   return {
     storage: previewStorage,
+    billing: previewBilling,
+    AdBanner: PreviewAdBanner,
     files: previewFiles,
     pdf: previewPdf,
     share: previewShare,

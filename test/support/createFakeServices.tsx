@@ -1,12 +1,25 @@
 import { View } from 'react-native';
 import { SAMPLE_DATE } from '../../dev/samples/sampleRecords';
 import type { Records } from '../../dev/samples/toStorageEntries';
+import { PlaceholderAdBanner, type AdMode } from '../../dev/standIns/PlaceholderAdBanner';
+import { createFakeBilling, DEFAULT_BILLING_STATE } from '../../dev/standIns/createFakeBilling';
+import type { AdBannerProps } from '../../src/context/services/services';
 import { MemoryStorage } from './MemoryStorage';
 
-/** Every function is a Jest mock that succeeds; a test changes the ones it is about. */
+/** Every service succeeds by default; a test changes the Jest mocks or `switches` that it is about. */
 export function createFakeServices(records: Records = {}) {
+  const storage = new MemoryStorage(records);
+  const switches = { ...DEFAULT_BILLING_STATE, ad: 'loads' as AdMode };
   return {
-    storage: new MemoryStorage(records),
+    /** The state of the fake app store and ad network; a test assigns to it. */
+    switches,
+    storage,
+    billing: createFakeBilling({
+      getState: () => switches,
+      setOwnership: (sku, ownership) => void (switches[sku] = ownership),
+      readCachedEntitlement: async () => storage.readRecord('entitlement'),
+    }),
+    AdBanner: (props: AdBannerProps) => <PlaceholderAdBanner mode={switches.ad} {...props} />,
     files: {
       pickFile: jest.fn().mockResolvedValue(null),
       writeTemporaryFile: jest.fn(async (fileName: string, _text: string) => `file:///cache/${fileName}`),

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { BillingService } from './billing';
 
 /** The subset of AsyncStorage that the app uses. */
 export interface KeyValueStorage {
@@ -42,9 +43,16 @@ export interface ShareService {
   shareText(text: string): Promise<ShareOutcome>;
 }
 
+export interface AdBannerProps {
+  onLoad(): void;
+  onFail(): void;
+}
+
 /** Everything the app takes from the platform. An entry point supplies all of it. */
 export interface Services {
   storage: KeyValueStorage;
+  billing: BillingService;
+  AdBanner: ComponentType<AdBannerProps>;
   files: FileService;
   pdf: PdfService;
   share: ShareService;

@@ -1,12 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { FREE_ENTITLEMENT, type Entitlement } from '../../utils/records/entitlement';
+import { FREE_ENTITLEMENT, mergeEntitlement, type EntitlementReport } from '../../utils/records/entitlement';
 
 export const entitlementSlice = createSlice({
   name: 'entitlement',
   initialState: FREE_ENTITLEMENT,
   reducers: {
-    setEntitlement: (_entitlement, { payload }: PayloadAction<Entitlement>) => payload,
+    applyEntitlementReport: (entitlement, { payload }: PayloadAction<EntitlementReport>) =>
+      mergeEntitlement(entitlement, payload),
   },
 });
 
-export const { setEntitlement } = entitlementSlice.actions;
+export const { applyEntitlementReport } = entitlementSlice.actions;
