@@ -1,3 +1,4 @@
-import type { RouteDefinition } from '../navigation/routes';
+import { defineRoute } from '../navigation/routes';
+import { ZoneLookupScreen } from './ZoneLookupScreen';
 
-export const REFERENCE_ROUTES: RouteDefinition[] = [];
+export const REFERENCE_ROUTES = [defineRoute('ZoneLookup', 'zone-lookup', 'Climate zone lookup', ZoneLookupScreen)];

@@ -37,3 +37,38 @@ export function getAirImpermeableMinimumR(zone: ClimateZone): number {
     ? MARINE_4_AIR_IMPERMEABLE_R
     : (AIR_IMPERMEABLE_R_BY_ZONE_NUMBER[getZoneNumber(zone) - 1] as number);
 }
+
+export const ZONE_CLIMATES: Record<ClimateZone, string> = {
+  '1A': 'Very hot and humid, like Miami',
+  '2A': 'Hot and humid, like Austin',
+  '2B': 'Hot and dry, like Phoenix',
+  '3A': 'Warm and humid, like Atlanta',
+  '3B': 'Warm and dry, like Las Vegas',
+  '3C': 'Warm marine, like Oakland',
+  '4A': 'Mixed and humid, like New York',
+  '4B': 'Mixed and dry, like Albuquerque',
+  '4C': 'Mixed marine, like Seattle',
+  '5A': 'Cool and humid, like Chicago',
+  '5B': 'Cool and dry, like Denver',
+  '5C': 'Cool marine, like Port Angeles',
+  '6A': 'Cold and humid, like Minneapolis',
+  '6B': 'Cold and dry, like Great Falls',
+  '7': 'Very cold, like Duluth',
+  '8': 'Subarctic, like Fairbanks',
+};
+
+/** The rows of the code's tables. `zone` is one member of the row. */
+export const ZONE_ROWS: { label: string; zone: ClimateZone }[] = [
+  { label: '1', zone: '1A' },
+  { label: '2', zone: '2A' },
+  { label: '3', zone: '3A' },
+  { label: '4', zone: '4A' },
+  { label: '5, 4C', zone: '5A' },
+  { label: '6', zone: '6A' },
+  { label: '7, 8', zone: '7' },
+];
+
+/** Returns the index in ZONE_ROWS: marine 4 shares the row of zone 5, and zone 8 that of zone 7. */
+export function getZoneRowIndex(zone: ClimateZone): number {
+  return (zone === '4C' ? 5 : Math.min(getZoneNumber(zone), 7)) - 1;
+}

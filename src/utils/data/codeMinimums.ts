@@ -1,4 +1,4 @@
-import { getZoneNumber, type ClimateZone } from './climateZones';
+import { getZoneRowIndex, type ClimateZone } from './climateZones';
 
 export const CODE_EDITIONS = [2009, 2012, 2015, 2018, 2021, 2024] as const;
 export type CodeEdition = (typeof CODE_EDITIONS)[number];
@@ -6,6 +6,15 @@ export const DEFAULT_CODE_EDITION: CodeEdition = 2021;
 
 export const CODE_ASSEMBLIES = ['attic', 'wall', 'floor', 'basement', 'crawl', 'slab'] as const;
 export type CodeAssembly = (typeof CODE_ASSEMBLIES)[number];
+
+export const ASSEMBLY_NAMES: Record<CodeAssembly, string> = {
+  attic: 'Attic',
+  wall: 'Wall',
+  floor: 'Floor',
+  basement: 'Basement wall',
+  crawl: 'Crawl space wall',
+  slab: 'Slab edge',
+};
 
 /** One way to comply. "13+5ci" is two requirements, not R-18. Both are 0 where nothing is required. */
 export interface CodeAlternative {
@@ -83,14 +92,38 @@ export function getCodeAlternatives(
   assembly: CodeAssembly,
   edition: CodeEdition,
 ): CodeAlternative[] {
-  const rowNumber = zone === '4C' ? 5 : Math.min(getZoneNumber(zone), 7);
-  const cell = TABLES[edition][rowNumber - 1]?.[CODE_ASSEMBLIES.indexOf(assembly)] as string;
+  const cell = TABLES[edition][getZoneRowIndex(zone)]?.[CODE_ASSEMBLIES.indexOf(assembly)] as string;
   return cell.split(' or ').map(parseAlternative);
 }
 
 /** Returns the ceiling minimum, which has one alternative in every edition. */
 export function getCeilingMinimumR(zone: ClimateZone, edition: CodeEdition): number {
   return Math.min(...getCodeAlternatives(zone, 'attic', edition).map(({ cavityR }) => cavityR));
+}
+
+/** ENERGY STAR's retrofit levels, by zone row. The attic figure is the amount to add to an uninsulated attic. */
+const ENERGY_STAR_FOUNDATION = ['', '', '5ci or 13', '10ci or 13', '15ci or 19', '15ci or 19', '15ci or 19'];
+const ENERGY_STAR_CELLS: Partial<Record<CodeAssembly, string[]>> = {
+  attic: ['30', '49', '49', '60', '60', '60', '60'],
+  floor: ['13', '13', '19', '19', '30', '30', '38'],
+  basement: ENERGY_STAR_FOUNDATION,
+  crawl: ENERGY_STAR_FOUNDATION,
+};
+const ENERGY_STAR_TOP_UP_R = [25, 38, 38, 49, 49, 49, 49];
+
+/** Returns an empty list where ENERGY STAR lists no level. */
+export function getEnergyStarAlternatives(zone: ClimateZone, assembly: CodeAssembly): CodeAlternative[] {
+  const cell = ENERGY_STAR_CELLS[assembly]?.[getZoneRowIndex(zone)];
+  return cell ? cell.split(' or ').map(parseAlternative) : [];
+}
+
+/** Returns the R that ENERGY STAR advises adding to an attic that already has 3 to 4 in. */
+export function getEnergyStarTopUpR(zone: ClimateZone): number {
+  return ENERGY_STAR_TOP_UP_R[getZoneRowIndex(zone)] as number;
+}
+
+export function hasRequirement({ cavityR, continuousR }: CodeAlternative): boolean {
+  return cavityR > 0 || continuousR > 0;
 }
 
 function parseAlternative(notation: string): CodeAlternative {

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../../components/controls/Card';
+import { Text } from '../../../components/controls/Text';
+import { DiagramView } from '../../../components/diagrams/DiagramView';
+import { useFormatText, useUnitSystem } from '../../../context/theme/UnitSystemContext';
+import { abbreviateAlternative } from '../../../utils/codes/targetOptions';
+import { getZoneName, type ClimateZone } from '../../../utils/data/climateZones';
+import { ASSEMBLY_NAMES, getCodeAlternatives, type CodeAlternative } from '../../../utils/data/codeMinimums';
+import { drawZoneMinimums, type ZoneMinimumsGeometry } from '../../../utils/diagrams/zoneMinimums';
+
+/** The minimum of one assembly, above a chart of it in every zone. */
+export function MinimumCard({ zone, assembly, edition }: ZoneMinimumsGeometry): ReactNode {
+  const unitSystem = useUnitSystem();
+  return (
+    <Card>
+      {zone === null ? (
+        <View>
+          <Text variant="display" role="heading">
+            Where is the job?
+          </Text>
+          <Text color="secondaryText">Choose a county or a climate zone above to see its minimum.</Text>
+        </View>
+      ) : (
+        <Headline zone={zone} assembly={assembly} edition={edition} />
+      )}
+      <DiagramView diagram={drawZoneMinimums({ zone, assembly, edition }, unitSystem)} />
+      {assembly !== 'attic' && (
+        <Text variant="caption">
+          “ci” is continuous insulation, unbroken by framing. The bars show each zone’s first alternative.
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+function Headline({ zone, assembly, edition }: ZoneMinimumsGeometry & { zone: ClimateZone }): ReactNode {
+  const formatText = useFormatText();
+  const formatAlternative = (alternative: CodeAlternative): string => formatText(abbreviateAlternative(alternative));
+  const [first, ...others] = getCodeAlternatives(zone, assembly, edition).map(formatAlternative);
+  return (
+    <View testID="code-minimum">
+      <Text variant="hero" color="accentText" role="heading">
+        {first}
+      </Text>
+      {others.length > 0 && <Text variant="label">{`or ${others.join(', or ')}`}</Text>}
+      <Text color="secondaryText">{`${ASSEMBLY_NAMES[assembly]} minimum, ${getZoneName(zone)}, ${edition} IECC`}</Text>
+    </View>
+  );
+}
