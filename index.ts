@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './src/App';
 import { PromotionBanner } from './src/components/ads/PromotionBanner';
+import { registerWidgets } from './src/components/widgets/widgets';
 import { nativeBilling } from './src/context/services/native/billing';
 import { nativeClipboard } from './src/context/services/native/clipboard';
 import { nativeFiles } from './src/context/services/native/files';
@@ -22,6 +23,7 @@ const services: Services = {
   imagePicker: nativeImagePicker,
   clipboard: nativeClipboard,
   haptics: nativeHaptics,
+  widgets: registerWidgets(),
   clock: { getNow: () => new Date() },
 };
 

@@ -6,6 +6,7 @@ import type { Services } from './context/services/services';
 import { ServicesContext } from './context/services/ServicesContext';
 import { EntitlementSync } from './context/store/EntitlementSync';
 import { StoreProvider } from './context/store/StoreProvider';
+import { WidgetSync } from './context/store/WidgetSync';
 import { AppearanceProvider } from './context/theme/AppearanceProvider';
 import { AppNavigator } from './screens/navigation/AppNavigator';
 import { LaunchScreen } from './screens/navigation/LaunchScreen';
@@ -25,6 +26,7 @@ export function App({ services, initialMetrics = initialWindowMetrics }: AppProp
         <ServicesContext value={services}>
           <StoreProvider fallback={<LaunchScreen />}>
             <EntitlementSync />
+            <WidgetSync />
             <AppearanceProvider>
               <ToastProvider>
                 <StorageBanner>

@@ -6,6 +6,7 @@ import { previewImagePicker } from './imagePicker';
 import { previewPdf } from './pdf';
 import { previewShare } from './share';
 import { previewStorage } from './storage';
+import { previewWidgets } from './widgets';
 
 export function createPreviewServices(): Services {
   return {
@@ -18,6 +19,7 @@ export function createPreviewServices(): Services {
     imagePicker: previewImagePicker,
     clipboard: { copyText: text => void navigator.clipboard.writeText(text) },
     haptics: { play: feedback => console.info(`Haptic feedback: ${feedback}`) },
+    widgets: previewWidgets,
     clock: { getNow: () => new Date() },
   };
 }

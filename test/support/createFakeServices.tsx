@@ -32,6 +32,7 @@ export function createFakeServices(records: Records = {}) {
     imagePicker: { pickLogo: jest.fn().mockResolvedValue(null) },
     clipboard: { copyText: jest.fn() },
     haptics: { play: jest.fn() },
+    widgets: { updateWidgets: jest.fn().mockResolvedValue(undefined) },
     clock: { getNow: jest.fn(() => SAMPLE_DATE) },
   };
 }

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { WidgetSnapshot } from '../../utils/widgets/widgetSnapshot';
 import type { BillingService } from './billing';
 
 /** The subset of AsyncStorage that the app uses. */
@@ -48,6 +49,10 @@ export interface AdBannerProps {
   onFail(): void;
 }
 
+export interface WidgetService {
+  updateWidgets(snapshot: WidgetSnapshot): Promise<void>;
+}
+
 /** Everything the app takes from the platform. An entry point supplies all of it. */
 export interface Services {
   storage: KeyValueStorage;
@@ -60,5 +65,6 @@ export interface Services {
   imagePicker: { pickLogo(): Promise<string | null> };
   clipboard: { copyText(text: string): void };
   haptics: { play(feedback: 'warning' | 'success' | 'selection'): void };
+  widgets: WidgetService;
   clock: { getNow(): Date };
 }
