@@ -15,9 +15,12 @@ export const businessProfileSchema = z.object({
     .nullable(),
   /** The last layout chosen on a quote preview. */
   quoteLayout: z.enum(['show-markup', 'prices-only']),
+  /** The number of the last quote issued, which the next one continues. */
+  lastQuoteNumber: lineSchema.optional(),
 });
 
 export type BusinessProfile = z.infer<typeof businessProfileSchema>;
+export type QuoteLayout = BusinessProfile['quoteLayout'];
 
 export const EMPTY_BUSINESS_PROFILE: BusinessProfile = {
   name: '',

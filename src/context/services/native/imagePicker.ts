@@ -9,6 +9,8 @@ async function pickLogo(): Promise<string | null> {
     includeBase64: true,
     maxWidth: MAX_LOGO_PIXELS,
     maxHeight: MAX_LOGO_PIXELS,
+    // A quality below 1 also re-encodes an image that needs no downscaling, such as a small WebP.
+    quality: 0.9,
     assetRepresentationMode: 'compatible',
   });
   if (didCancel) {
@@ -18,7 +20,18 @@ async function pickLogo(): Promise<string | null> {
   if (errorCode || !asset?.base64) {
     throw new Error(`launchImageLibrary returned no image, errorCode=${errorCode}`);
   }
-  return `data:${asset.type === 'image/png' ? 'image/png' : 'image/jpeg'};base64,${asset.base64}`;
+  return `data:${getMimeType(asset.base64)};base64,${asset.base64}`;
+}
+
+/** Reads the file signature, because the asset's `type` can name the format before re-encoding. */
+function getMimeType(base64: string): string {
+  if (base64.startsWith('iVBORw0KGg')) {
+    return 'image/png';
+  }
+  if (base64.startsWith('/9j/')) {
+    return 'image/jpeg';
+  }
+  throw new Error(`The picked image is neither PNG nor JPEG, signature=${base64.slice(0, 8)}`);
 }
 
 export const nativeImagePicker: Services['imagePicker'] = { pickLogo };

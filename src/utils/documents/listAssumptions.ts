@@ -1,0 +1,45 @@
+import type { Figure } from '../calculators/estimate';
+import type { FieldView } from '../forms/describeFields';
+import { parseNumberField } from '../forms/parseNumberField';
+import { formatDateInput } from '../parsing/parseDate';
+import { joinRichText, richText, toQuantity, type RichText } from '../units/quantity';
+
+/** Returns the value in effect of every visible field, typed or default. A list gives one figure per row. */
+export function listAssumptions(views: FieldView[]): Figure[] {
+  return views.flatMap((view): Figure[] => {
+    const { field, rows = [] } = view;
+    if (field.kind === 'list') {
+      return rows.map((row, rowIndex) => ({
+        label: rows.length > 1 ? `${field.label}, ${rowIndex + 1}` : field.label,
+        value: describeRow(listAssumptions(row)),
+      }));
+    }
+    const value = describeValue(view);
+    return value === undefined ? [] : [{ label: field.label, value }];
+  });
+}
+
+function describeRow(figures: Figure[]): RichText {
+  return joinRichText(figures.map(({ label, value }) => (figures.length > 1 ? richText`${label}: ${value}` : value)), ' · ');
+}
+
+/** Returns undefined for an empty optional field. */
+function describeValue({ field, value, prefill, options, areaSqFt }: FieldView): RichText | undefined {
+  switch (field.kind) {
+    case 'number': {
+      const parsed = parseNumberField(field, value);
+      const number = (parsed.ok ? parsed.value : undefined) ?? prefill;
+      return number === undefined ? undefined : toQuantity(number, field.unit);
+    }
+    case 'choice':
+      return options?.find(option => option.value === value)?.label;
+    case 'toggle':
+      return value ? 'Yes' : 'No';
+    case 'text':
+    case 'date':
+      return typeof value === 'string' && value.trim() !== '' ? formatDateInput(value) : undefined;
+    case 'area':
+    case 'list':
+      return areaSqFt === undefined ? undefined : toQuantity(areaSqFt, 'sqFt');
+  }
+}
