@@ -26,7 +26,9 @@ function PdfView({ uri, onError }: PdfViewProps): ReactNode {
   const [width, setWidth] = useState(0);
   const [pageCount, setPageCount] = useState(1);
   useEffect(() => {
-    fetch(uri).then(response => response.text()).then(setHtml, onError);
+    fetch(uri)
+      .then(response => response.text())
+      .then(setHtml, onError);
   }, [uri, onError]);
 
   const scale = width / PAGE_WIDTH_PX;
@@ -34,14 +36,27 @@ function PdfView({ uri, onError }: PdfViewProps): ReactNode {
     <ScrollView tabIndex={0} contentContainerStyle={{ gap: 8 }} onContentSizeChange={setWidth}>
       {html !== undefined &&
         Array.from({ length: pageCount }, (_, pageIndex) => (
-          <div key={pageIndex} style={{ position: 'relative', height: PAGE_HEIGHT_PX * scale, overflow: 'hidden', background: 'white' }}>
+          <div
+            key={pageIndex}
+            style={{ position: 'relative', height: PAGE_HEIGHT_PX * scale, overflow: 'hidden', background: 'white' }}
+          >
             <iframe
               title={`Page ${pageIndex + 1}`}
               sandbox="allow-same-origin"
               tabIndex={-1}
               srcDoc={html + createPageStyle(pageIndex)}
-              onLoad={({ currentTarget }) => setPageCount(Math.ceil((currentTarget.contentDocument?.body.scrollWidth ?? 1) / PAGE_WIDTH_PX))}
-              style={{ position: 'absolute', width: PAGE_WIDTH_PX, height: PAGE_HEIGHT_PX, border: 0, scale, transformOrigin: '0 0', pointerEvents: 'none' }}
+              onLoad={({ currentTarget }) =>
+                setPageCount(Math.ceil((currentTarget.contentDocument?.body.scrollWidth ?? 1) / PAGE_WIDTH_PX))
+              }
+              style={{
+                position: 'absolute',
+                width: PAGE_WIDTH_PX,
+                height: PAGE_HEIGHT_PX,
+                border: 0,
+                scale,
+                transformOrigin: '0 0',
+                pointerEvents: 'none',
+              }}
             />
           </div>
         ))}

@@ -39,7 +39,11 @@ export function listRecommendedWork(calculations: SavedCalculation[]): SavedCalc
 }
 
 /** Returns null when this release does not reproduce the saved answer, so that no diagram contradicts its chain. */
-export function recomputeDetails(calculation: SavedCalculation, currentContext: CalculationContext, unitSystem: UnitSystem): RecomputedDetails | null {
+export function recomputeDetails(
+  calculation: SavedCalculation,
+  currentContext: CalculationContext,
+  unitSystem: UnitSystem,
+): RecomputedDetails | null {
   const calculator = findCalculator(calculation.calculatorKey);
   if (calculator?.kind !== 'form' || calculator.inputVersion !== calculation.inputVersion) {
     return null;

@@ -5,7 +5,16 @@ import type { SavedCalculation } from '../records/savedCalculation';
 import { formatText } from '../units/format';
 import type { UnitSystem } from '../units/units';
 import { listAuditAnalyses, listRecommendedWork, recomputeDetails, type RecomputedDetails } from './auditSections';
-import { formatDocumentDate, renderDocument, renderFact, renderNotice, renderRow, renderTable, type Column, type DocumentContext } from './documentLayout';
+import {
+  formatDocumentDate,
+  renderDocument,
+  renderFact,
+  renderNotice,
+  renderRow,
+  renderTable,
+  type Column,
+  type DocumentContext,
+} from './documentLayout';
 import { html, type Html } from './html';
 import { renderDiagramSvg } from './renderDiagramSvg';
 import { hasDollarAmount, renderScopeOfWork } from './scopeOfWork';
@@ -22,7 +31,11 @@ const CHAIN_COLUMNS: Column[] = [
 ];
 
 /** Returns the audit report as a complete HTML document: the findings, then one section per calculation. */
-export function buildAuditHtml(project: Project, calculationContext: CalculationContext, context: DocumentContext): string {
+export function buildAuditHtml(
+  project: Project,
+  calculationContext: CalculationContext,
+  context: DocumentContext,
+): string {
   const { unitSystem } = context;
   const analyses = listAuditAnalyses(project.calculations);
   const work = listRecommendedWork(project.calculations);
@@ -35,9 +48,15 @@ export function buildAuditHtml(project: Project, calculationContext: Calculation
   return renderDocument(project, context, {
     title: 'Insulation audit',
     facts: renderFact('Date', formatDocumentDate(context.today)),
-    body: html`<h2>Findings</h2>${renderFindings(analyses, unitSystem)}
+    body: html`<h2>Findings</h2>
+      ${renderFindings(analyses, unitSystem)}
       <p class="spaced"><b>${SAVINGS_STATEMENT}</b></p>
-      ${work.length > 0 && html`<h2>Recommended work</h2>${renderScopeOfWork(work, unitSystem)}`} ${sections}`,
+      ${
+        work.length > 0 &&
+        html`<h2>Recommended work</h2>
+          ${renderScopeOfWork(work, unitSystem)}`
+      }
+      ${sections}`,
   });
 }
 
@@ -55,7 +74,11 @@ function splitIntoRows<Item>(items: Item[], rowLength: number): Item[][] {
 
 function renderFindings(analyses: SavedCalculation[], unitSystem: UnitSystem): Html[] {
   const cards = analyses.map(
-    ({ label, summary }) => html`<div class="highlight"><p class="label">${label}</p>${renderHeadline(summary, unitSystem)}</div>`,
+    ({ label, summary }) =>
+      html`<div class="highlight">
+        <p class="label">${label}</p>
+        ${renderHeadline(summary, unitSystem)}
+      </div>`,
   );
   return splitIntoRows(cards, FINDINGS_PER_ROW).map(row => html`<div class="row findings unsplit">${row}</div>`);
 }
@@ -67,12 +90,27 @@ function renderHeadline({ value, caption = '', detail, badge }: Summary, unitSys
     ${badge && html`<p class="badge ${badge.tone}">${formatText(badge.text, unitSystem)}</p>`}`;
 }
 
-function renderSection(title: string, { summary, steps, notices }: SavedCalculation, details: RecomputedDetails | null, unitSystem: UnitSystem): Html {
-  const totals = details?.totals.map(figure => html`<tr>${renderFigureCells(figure, unitSystem)}</tr>`);
+function renderSection(
+  title: string,
+  { summary, steps, notices }: SavedCalculation,
+  details: RecomputedDetails | null,
+  unitSystem: UnitSystem,
+): Html {
+  const totals = details?.totals.map(
+    figure =>
+      html`<tr>
+        ${renderFigureCells(figure, unitSystem)}
+      </tr>`,
+  );
   return html`<div class="unsplit">
       <h2 class="section-title">${title}</h2>
       <div class="row">
-        <div>${renderHeadline(summary, unitSystem)}<table class="pairs spaced">${totals}</table></div>
+        <div>
+          ${renderHeadline(summary, unitSystem)}
+          <table class="pairs spaced">
+            ${totals}
+          </table>
+        </div>
         ${details && html`<div class="fit">${renderDiagramSvg(details.diagram)}</div>`}
       </div>
     </div>
@@ -95,8 +133,14 @@ function renderChain(steps: Step[], unitSystem: UnitSystem): Html {
 
 function renderComparison({ title, columns, rows, footnote = '' }: ComparisonTable, unitSystem: UnitSystem): Html {
   const tableColumns = [{ heading: '' }, ...columns.map(heading => ({ heading, isNumeric: true, widthPt: 90 }))];
-  const tableRows = rows.map(({ label, cells }) => renderRow(tableColumns, [label, ...cells].map(cell => formatText(cell, unitSystem))));
-  return html`<h3>${formatText(title, unitSystem)}</h3>${renderTable(tableColumns, tableRows)}
+  const tableRows = rows.map(({ label, cells }) =>
+    renderRow(
+      tableColumns,
+      [label, ...cells].map(cell => formatText(cell, unitSystem)),
+    ),
+  );
+  return html`<h3>${formatText(title, unitSystem)}</h3>
+    ${renderTable(tableColumns, tableRows)}
     <p class="small muted">${formatText(footnote, unitSystem)}</p>`;
 }
 
@@ -104,15 +148,29 @@ function renderComparison({ title, columns, rows, footnote = '' }: ComparisonTab
 function renderAssumptions(assumptions: Figure[], unitSystem: UnitSystem): Html {
   const isLong = ({ value }: Figure): boolean => formatText(value, unitSystem).length > 48;
   const longRows = assumptions.filter(isLong).map(
-    ({ label, value }) => html`<tr><td class="muted">${label}</td><td colspan="3">${formatText(value, unitSystem)}</td></tr>`,
+    ({ label, value }) =>
+      html`<tr>
+        <td class="muted">${label}</td>
+        <td colspan="3">${formatText(value, unitSystem)}</td>
+      </tr>`,
   );
-  const shortRows = splitIntoRows(assumptions.filter(figure => !isLong(figure)), 2).map(
-    row => html`<tr>${row.map(figure => renderFigureCells(figure, unitSystem))}</tr>`,
+  const shortRows = splitIntoRows(
+    assumptions.filter(figure => !isLong(figure)),
+    2,
+  ).map(
+    row =>
+      html`<tr>
+        ${row.map(figure => renderFigureCells(figure, unitSystem))}
+      </tr>`,
   );
   return html`<h3>Measurements and assumptions</h3>
-    <table class="pairs"><colgroup span="4"></colgroup>${longRows}${shortRows}</table>`;
+    <table class="pairs">
+      <colgroup span="4"></colgroup>
+      ${longRows}${shortRows}
+    </table>`;
 }
 
 function renderFigureCells({ label, value }: Figure, unitSystem: UnitSystem): Html {
-  return html`<td class="muted">${label}</td><td>${formatText(value, unitSystem)}</td>`;
+  return html`<td class="muted">${label}</td>
+    <td>${formatText(value, unitSystem)}</td>`;
 }

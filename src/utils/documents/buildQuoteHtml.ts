@@ -39,12 +39,22 @@ export function buildQuoteHtml(project: Project, layout: QuoteLayout, context: D
     title: 'Quote',
     subtitle: number && `No. ${number}`,
     facts: html`${renderFact('Date', formatDocumentDate(date), `Valid until ${formatDocumentDate(getExpiryDate(date, validDays))}`)}
-      <div class="fit"><div class="highlight numeric"><p class="label">Total</p><p class="figure">${formatCents(totals.totalCents)}</p></div></div>`,
+      <div class="fit">
+        <div class="highlight numeric">
+          <p class="label">Total</p>
+          <p class="figure">${formatCents(totals.totalCents)}</p>
+        </div>
+      </div>`,
     body: [
-      work.length > 0 && html`<h2>Scope of work</h2>${renderScopeOfWork(work, context.unitSystem)}`,
-      html`<h2>Line items</h2>${renderLineItems(project, layout, context.unitSystem)}`,
+      work.length > 0 &&
+        html`<h2>Scope of work</h2>
+          ${renderScopeOfWork(work, context.unitSystem)}`,
+      html`<h2>Line items</h2>
+        ${renderLineItems(project, layout, context.unitSystem)}`,
       renderTotals(listTotalRows(project, totals, layout), totals.unpricedLineCount),
-      terms.trim() !== '' && html`<h2>Terms</h2><p>${renderMultiline(terms)}</p>`,
+      terms.trim() !== '' &&
+        html`<h2>Terms</h2>
+          <p>${renderMultiline(terms)}</p>`,
     ],
     closing:
       hasSignatureLines &&
@@ -57,8 +67,7 @@ export function buildQuoteHtml(project: Project, layout: QuoteLayout, context: D
 /** The rows above the total sum to it. The deposit and the balance follow it. */
 export function listTotalRows({ markupPct, quote }: Project, totals: ProjectTotals, layout: QuoteLayout): TotalRow[] {
   const { costCents, markupCents, discountCents, salesTaxCents, totalCents, depositCents } = totals;
-  const formatLabel = (name: string, percent: number): string =>
-    `${name} (${formatNumber(percent, 3)}%)`;
+  const formatLabel = (name: string, percent: number): string => `${name} (${formatNumber(percent, 3)}%)`;
   const rows: TotalRow[] =
     layout === 'show-markup'
       ? [
@@ -93,7 +102,11 @@ function renderLineItems(project: Project, layout: QuoteLayout, unitSystem: Unit
       amountCents === null ? '—' : formatCents(amountCents),
     ]);
   const rows = listQuoteGroups(project, layout).map(
-    ({ title, lines }) => html`<tr class="group"><td colspan="${columns.length}">${title}</td></tr>${lines.map(renderLine)}`,
+    ({ title, lines }) =>
+      html`<tr class="group">
+          <td colspan="${columns.length}">${title}</td>
+        </tr>
+        ${lines.map(renderLine)}`,
   );
   return renderTable(columns, rows);
 }
@@ -101,9 +114,14 @@ function renderLineItems(project: Project, layout: QuoteLayout, unitSystem: Unit
 function renderTotals(rows: TotalRow[], unpricedLineCount: number): Html {
   const unpricedNote = `The total excludes ${formatCount(unpricedLineCount, 'item')} marked —, not yet priced.`;
   const renderTotal = ({ label, amountCents, isTotal }: TotalRow): Html =>
-    html`<tr class="${isTotal && 'total'}"><td>${label}</td><td class="numeric">${formatCents(amountCents)}</td></tr>`;
+    html`<tr class="${isTotal && 'total'}">
+      <td>${label}</td>
+      <td class="numeric">${formatCents(amountCents)}</td>
+    </tr>`;
   return html`<div class="row spaced unsplit">
     <p class="small muted">${unpricedLineCount > 0 && unpricedNote}</p>
-    <table class="totals">${rows.map(renderTotal)}</table>
+    <table class="totals">
+      ${rows.map(renderTotal)}
+    </table>
   </div>`;
 }

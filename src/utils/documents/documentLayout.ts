@@ -47,12 +47,17 @@ export function renderDocument(project: Project, { business }: DocumentContext, 
         <meta charset="utf-8" />
         <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}" />
         <title>${parts.title}: ${project.name}</title>
-        <style>${STYLESHEET}</style>
+        <style>
+          ${STYLESHEET}
+        </style>
       </head>
       <body>
         <header class="row ${brand && 'branded'}">
           ${brand}
-          <div class="title"><h1>${parts.title}</h1><p class="muted">${parts.subtitle}</p></div>
+          <div class="title">
+            <h1>${parts.title}</h1>
+            <p class="muted">${parts.subtitle}</p>
+          </div>
         </header>
         ${renderTape()}
         <div class="row">
@@ -74,11 +79,18 @@ export function formatDocumentDate(isoDate: string): string {
 }
 
 export function renderFact(label: string, value: string, detail = ''): Html {
-  return html`<div><p class="label">${label}</p><p><b>${value}</b></p><p>${renderMultiline(detail)}</p></div>`;
+  return html`<div>
+    <p class="label">${label}</p>
+    <p><b>${value}</b></p>
+    <p>${renderMultiline(detail)}</p>
+  </div>`;
 }
 
 export function renderNotice(tone: Tone, title: string, body: string): Html {
-  return html`<div class="notice ${tone}"><b>${title}</b><p>${body}</p></div>`;
+  return html`<div class="notice ${tone}">
+    <b>${title}</b>
+    <p>${body}</p>
+  </div>`;
 }
 
 export function renderTable(columns: Column[], rows: HtmlValue): Html {
@@ -86,23 +98,44 @@ export function renderTable(columns: Column[], rows: HtmlValue): Html {
     ({ heading, isNumeric, widthPt }) =>
       html`<th class="${isNumeric && 'numeric'}" style="${widthPt && `width:${widthPt}pt`}">${heading}</th>`,
   );
-  return html`<table><thead><tr>${headings}</tr></thead><tbody>${rows}</tbody></table>`;
+  return html`<table>
+    <thead>
+      <tr>
+        ${headings}
+      </tr>
+    </thead>
+    <tbody>
+      ${rows}
+    </tbody>
+  </table>`;
 }
 
 export function renderRow(columns: Column[], cells: HtmlValue[]): Html {
-  return html`<tr>${cells.map((cell, index) => html`<td class="${columns[index]?.isNumeric && 'numeric'}">${cell}</td>`)}</tr>`;
+  return html`<tr>
+    ${cells.map((cell, index) => html`<td class="${columns[index]?.isNumeric && 'numeric'}">${cell}</td>`)}
+  </tr>`;
 }
 
 /** One signature line and one date line per signer. */
 export function renderSignatures(signers: string[]): Html {
-  const lines = signers.map(signer => html`<p>${signer}</p><p class="date">Date</p>`);
+  const lines = signers.map(
+    signer =>
+      html`<p>${signer}</p>
+        <p class="date">Date</p>`,
+  );
   return html`<div class="row signatures small muted">${lines}</div>`;
 }
 
-/** Returns null for a profile with nothing to print. */
-function renderBrand({ name, address, phone, email, licenseNumber, logoDataUri }: BusinessProfile): Html | null {
+/** Returns the lines under the business name. */
+export function listBusinessDetails({ address, phone, email, licenseNumber }: BusinessProfile): string[] {
   const contact = [phone.trim(), email.trim()].filter(Boolean).join(' · ');
-  const details = [address.trim(), contact, licenseNumber.trim() && `License ${licenseNumber}`].filter(Boolean);
+  return [address.trim(), contact, licenseNumber.trim() && `License ${licenseNumber}`].filter(Boolean);
+}
+
+/** Returns null for a profile with nothing to print. */
+function renderBrand(business: BusinessProfile): Html | null {
+  const { name, logoDataUri } = business;
+  const details = listBusinessDetails(business);
   if (logoDataUri === null && name.trim() === '' && details.length === 0) {
     return null;
   }
@@ -126,8 +159,13 @@ function renderTape(): Html {
 /** Covers every calculation of the project, including those that the document does not list. */
 function renderClearances({ calculations }: Project): HtmlValue {
   return HAZARDS.map(hazard => {
-    const labels = calculations.filter(({ hazardAnswers }) => hazardAnswers[hazard] === 'cleared').map(({ label }) => label);
+    const labels = calculations
+      .filter(({ hazardAnswers }) => hazardAnswers[hazard] === 'cleared')
+      .map(({ label }) => label);
     const title = `Hazard cleared: ${[...new Set(labels)].join(', ')}`;
-    return labels.length > 0 && html`<div class="spaced">${renderNotice('info', title, HAZARD_TEXT[hazard].clearanceStatement)}</div>`;
+    return (
+      labels.length > 0 &&
+      html`<div class="spaced">${renderNotice('info', title, HAZARD_TEXT[hazard].clearanceStatement)}</div>`
+    );
   });
 }

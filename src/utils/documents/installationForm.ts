@@ -52,8 +52,16 @@ export function listInstallationParts(calculations: Project['calculations']): In
   );
 }
 
-export function parseInstallationForm(parts: InstallationPart[], entries: InstallationEntries, context: CalculationContext): ParsedInstallationForm {
-  const details = { ...parseForm(INSTALLATION_DETAIL_FIELDS, entries.details, context), values: entries.details, context };
+export function parseInstallationForm(
+  parts: InstallationPart[],
+  entries: InstallationEntries,
+  context: CalculationContext,
+): ParsedInstallationForm {
+  const details = {
+    ...parseForm(INSTALLATION_DETAIL_FIELDS, entries.details, context),
+    values: entries.details,
+    context,
+  };
   const partForms = parts.map(part => ({ part, form: parsePart(part, entries.parts[part.key] ?? NO_VALUES, context) }));
   const issueCount = partForms.reduce((count, { form }) => count + form.issues.length, details.issues.length);
   const installedParts = partForms
@@ -83,7 +91,13 @@ function createPartFields(installation: Installation): Field[] {
     isVisible,
   });
   const fields: Field[] = [
-    { kind: 'toggle', key: 'isInstalled', label: 'Installed', hint: 'Turn off to leave it off the record', defaultValue: true },
+    {
+      kind: 'toggle',
+      key: 'isInstalled',
+      label: 'Installed',
+      hint: 'Turn off to leave it off the record',
+      defaultValue: true,
+    },
     { kind: 'text', key: 'product', label: 'Brand and product', placeholder: product, isVisible },
     createLabelField('rValue', 'R-value'),
     createLabelField('thicknessIn', settledThicknessIn === undefined ? 'Thickness' : 'Installed thickness'),
@@ -116,7 +130,10 @@ function parsePart({ fields }: InstallationPart, values: FormValues, context: Ca
   return { values, inputs, issues, context };
 }
 
-function createInstalledPart({ calculationLabel, installation }: InstallationPart, inputs: ParsedInputs): InstalledPart {
+function createInstalledPart(
+  { calculationLabel, installation }: InstallationPart,
+  inputs: ParsedInputs,
+): InstalledPart {
   const { product, rValue, thicknessIn, settledThicknessIn, bagCount } = inputs as unknown as Installation;
   return {
     calculationLabel,

@@ -20,7 +20,10 @@ export function listAssumptions(views: FieldView[]): Figure[] {
 }
 
 function describeRow(figures: Figure[]): RichText {
-  return joinRichText(figures.map(({ label, value }) => (figures.length > 1 ? richText`${label}: ${value}` : value)), ' · ');
+  return joinRichText(
+    figures.map(({ label, value }) => (figures.length > 1 ? richText`${label}: ${value}` : value)),
+    ' · ',
+  );
 }
 
 /** Returns undefined for an empty optional field. */

@@ -55,7 +55,8 @@ export function createQuoteGroups(nextNumber: string): FieldGroup[] {
           ],
           isVisible: ({ taxPct }) => Boolean(taxPct),
           getGuidance: ({ taxMode }) => ({
-            hint: taxMode === 'customer' ? 'Added to the price, after the discount' : 'Counted in your cost, before markup',
+            hint:
+              taxMode === 'customer' ? 'Added to the price, after the discount' : 'Counted in your cost, before markup',
           }),
         },
         { ...OPTIONAL_AMOUNT, key: 'depositPct', label: 'Deposit', unit: 'percent', max: 100 },
@@ -65,7 +66,15 @@ export function createQuoteGroups(nextNumber: string): FieldGroup[] {
       title: 'Details',
       fields: [
         { kind: 'text', key: 'number', label: 'Quote number', placeholder: nextNumber, isHalfWidth: true },
-        { kind: 'number', key: 'validDays', label: 'Days valid', unit: 'number', isInteger: true, max: MAX_VALID_DAYS, isHalfWidth: true },
+        {
+          kind: 'number',
+          key: 'validDays',
+          label: 'Days valid',
+          unit: 'number',
+          isInteger: true,
+          max: MAX_VALID_DAYS,
+          isHalfWidth: true,
+        },
         { kind: 'toggle', key: 'hasSignatureLines', label: 'Signature lines', hint: 'For you and the customer' },
       ],
     },
@@ -92,8 +101,17 @@ export function getQuoteValues({ customerName, jobAddress, quote }: Project): Fo
 }
 
 /** Parses the fields of `groups`, and `values.terms`, which is multiline and has no field definition. */
-export function parseQuoteForm(project: Project, groups: FieldGroup[], values: FormValues, context: CalculationContext): ParsedQuoteForm {
-  const { inputs, issues } = parseForm(groups.flatMap(({ fields }) => fields), values, context);
+export function parseQuoteForm(
+  project: Project,
+  groups: FieldGroup[],
+  values: FormValues,
+  context: CalculationContext,
+): ParsedQuoteForm {
+  const { inputs, issues } = parseForm(
+    groups.flatMap(({ fields }) => fields),
+    values,
+    context,
+  );
   const parsed = inputs as Partial<QuoteInputs>;
   const hasIssue = (key: string): boolean => issues.some(({ path }) => path === key);
   const terms = String(values.terms);

@@ -20,7 +20,11 @@ export function getNextQuoteNumber(lastNumber: string | undefined, usedNumbers: 
 }
 
 /** Returns the changes that sharing makes. A quote keeps the number and date that it already has. */
-export function issueQuote({ quote, status }: Project, nextNumber: string, today: string): Pick<Project, 'quote' | 'status'> {
+export function issueQuote(
+  { quote, status }: Project,
+  nextNumber: string,
+  today: string,
+): Pick<Project, 'quote' | 'status'> {
   return {
     quote: { ...quote, number: quote.number || nextNumber, issuedOn: quote.issuedOn ?? today },
     status: status === 'draft' ? 'quoted' : status,

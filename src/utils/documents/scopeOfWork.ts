@@ -31,8 +31,12 @@ export function renderScopeOfWork(calculations: SavedCalculation[], unitSystem: 
     if (installations.length > 0) {
       return installations.map(installation => renderInstallation(label, installation, unitSystem));
     }
-    return html`<tr><td colspan="${hasInstallations ? COLUMNS.length : 1}"><b>${label}</b>
-      <p class="muted">${!hasDollarAmount(synopsis) && formatText(synopsis, unitSystem)}</p></td></tr>`;
+    return html`<tr>
+      <td colspan="${hasInstallations ? COLUMNS.length : 1}">
+        <b>${label}</b>
+        <p class="muted">${!hasDollarAmount(synopsis) && formatText(synopsis, unitSystem)}</p>
+      </td>
+    </tr>`;
   });
   return renderTable(hasInstallations ? COLUMNS : COLUMNS.slice(0, 1), rows);
 }
@@ -42,7 +46,8 @@ function renderInstallation(label: string, installation: Installation, unitSyste
   const formatDepth = (depthIn: number): string => formatText(toQuantity(depthIn, 'depthIn'), unitSystem);
   const isPartInLabel = label.toLowerCase().includes(part.toLowerCase());
   return renderRow(COLUMNS, [
-    html`<b>${label}</b><p class="muted">${isPartInLabel ? product : `${part}: ${product}`}</p>`,
+    html`<b>${label}</b>
+      <p class="muted">${isPartInLabel ? product : `${part}: ${product}`}</p>`,
     formatText(toQuantity(areaSqFt, 'sqFt'), unitSystem),
     formatText(toQuantity(rValue, 'r'), unitSystem),
     html`${formatDepth(thicknessIn)}

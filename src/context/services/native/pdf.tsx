@@ -51,7 +51,10 @@ async function moveToCache(temporaryPath: string, fileName: string): Promise<str
 
 /** Keeps to characters that need no percent-encoding: the share sheet decodes a URI, and the PDF view does not. */
 function sanitizeFileName(fileName: string): string {
-  const words = fileName.normalize('NFD').replace(/[\u0300-\u036f]/g, '').match(/[A-Za-z0-9]+/g) ?? ['Document'];
+  const words = fileName
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .match(/[A-Za-z0-9]+/g) ?? ['Document'];
   return words.join('-').slice(0, MAX_FILE_NAME_LENGTH);
 }
 

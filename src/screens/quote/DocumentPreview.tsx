@@ -1,0 +1,152 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactNode } from 'react';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { Banner } from '../../components/controls/Banner';
+import { Button } from '../../components/controls/Button';
+import { ButtonRow } from '../../components/controls/ButtonRow';
+import { IconTile } from '../../components/controls/Icon';
+import { Screen } from '../../components/controls/Screen';
+import { Sheet } from '../../components/controls/Sheet';
+import { Text } from '../../components/controls/Text';
+import { useSheet } from '../../components/controls/useSheet';
+import { useServices } from '../../context/services/ServicesContext';
+import { createUseStyles, useColors } from '../../context/theme/ThemeContext';
+import { RADIUS, SPACING } from '../../context/theme/tokens';
+import { usePdf } from './usePdf';
+
+/** A problem to point out before the share sheet opens. */
+export interface ShareWarning {
+  title: string;
+  message: string;
+  fixLabel: string;
+  onFix(): void;
+}
+
+interface DocumentPreviewProps {
+  html: string;
+  /** Without an extension. */
+  fileName: string;
+  /** Controls and notes above the pages. */
+  children?: ReactNode;
+  /** The button beside "Share PDF". */
+  secondaryAction?: ReactNode;
+  warning?: ShareWarning;
+  onShared?(): void;
+}
+
+/** Shows a document as the PDF that "Share PDF" hands to the share sheet. */
+export function DocumentPreview({
+  html,
+  fileName,
+  children,
+  secondaryAction,
+  warning,
+  onShared,
+}: DocumentPreviewProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const {
+    pdf: { PdfView },
+    share,
+  } = useServices();
+  const { state, retry, reportFailure } = usePdf(html, fileName);
+  const warningSheet = useSheet();
+  const [shareStatus, setShareStatus] = useState<'idle' | 'busy' | 'failed'>('idle');
+
+  async function sharePdf(): Promise<void> {
+    if (state.status !== 'ready') {
+      return;
+    }
+    setShareStatus('busy');
+    const outcome = await share.shareFile(state.uri, 'application/pdf').catch(() => 'failed');
+    setShareStatus(outcome === 'failed' ? 'failed' : 'idle');
+    if (outcome === 'shared') {
+      onShared?.();
+    }
+  }
+
+  const hasShareFailed = shareStatus === 'failed' && state.status === 'ready';
+  const footer = (
+    <>
+      {hasShareFailed && (
+        <View role="alert">
+          <Banner tone="danger" title="The PDF could not be shared" body="Nothing was sent." />
+        </View>
+      )}
+      <ButtonRow>
+        {secondaryAction}
+        {state.status === 'failed' || hasShareFailed ? (
+          <Button variant="primary" icon={RotateCcw} label="Retry" onPress={hasShareFailed ? sharePdf : retry} />
+        ) : (
+          <Button
+            variant="primary"
+            icon={Share}
+            label="Share PDF"
+            isDisabled={state.status === 'busy'}
+            isBusy={shareStatus === 'busy'}
+            onPress={warning ? warningSheet.open : sharePdf}
+          />
+        )}
+      </ButtonRow>
+    </>
+  );
+  return (
+    <Screen isScrollable={false} footer={footer}>
+      {children ? (
+        <ScrollView style={styles.controls} contentContainerStyle={styles.controlsContent}>
+          {children}
+        </ScrollView>
+      ) : null}
+      {state.status === 'ready' ? (
+        <View style={styles.pages}>
+          <PdfView uri={state.uri} onError={reportFailure} />
+        </View>
+      ) : (
+        <View role={state.status === 'busy' ? 'status' : 'alert'} style={[styles.pages, styles.placeholder]}>
+          {state.status === 'busy' ? (
+            <>
+              <ActivityIndicator aria-hidden size="large" color={colors.accentText} />
+              <Text color="secondaryText">Making the PDF…</Text>
+            </>
+          ) : (
+            <>
+              <IconTile glyph={FileX} color="danger" size={56} />
+              <Text variant="heading" style={styles.centered}>
+                The PDF could not be made
+              </Text>
+              <Text color="secondaryText" style={styles.centered}>
+                Your project is safe. Check that the phone has free space.
+              </Text>
+            </>
+          )}
+        </View>
+      )}
+      {warning && (
+        <Sheet {...warningSheet.props} title={warning.title}>
+          <Text color="secondaryText">{warning.message}</Text>
+          <Button variant="primary" label={warning.fixLabel} onPress={() => warningSheet.close(warning.onFix)} />
+          <Button label="Share anyway" onPress={() => warningSheet.close(sharePdf)} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createUseStyles(colors => ({
+  controls: { flexGrow: 0, maxHeight: '50%' },
+  controlsContent: { gap: SPACING.sm },
+  pages: { flex: 1 },
+  placeholder: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.lg,
+    marginBottom: SPACING.md,
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+  centered: { textAlign: 'center' },
+}));
