@@ -1,4 +1,4 @@
-import type { ComponentType, ReactNode } from 'react';
+import type { ComponentType, FunctionComponent, ReactNode } from 'react';
 import type { Project } from '../../utils/records/project';
 import { NotFound } from '../navigation/NotFound';
 import { useProject } from '../projects/useProject';
@@ -10,7 +10,7 @@ export interface ProjectScreenProps {
 /** Passes the route's project to a screen, or shows "Project not found". */
 export function withProject(
   ProjectScreen: ComponentType<ProjectScreenProps>,
-): ComponentType<{ route: { params: { projectId: string } } }> {
+): FunctionComponent<{ route: { params: { projectId: string } } }> {
   return function ProjectRoute({ route }): ReactNode {
     const { project } = useProject(route.params.projectId);
     return project ? <ProjectScreen key={project.id} project={project} /> : <NotFound subject="Project" />;
