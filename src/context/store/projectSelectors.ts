@@ -13,6 +13,11 @@ export function selectProject({ projects }: RootState, projectId: string | undef
   return projectId !== undefined && Object.hasOwn(projects, projectId) ? projects[projectId] : undefined;
 }
 
+/** The project that a calculator works for: the one that opened it, else the current job. */
+export function selectTargetProject(state: RootState, projectId: string | undefined): Project | undefined {
+  return selectProject(state, projectId) ?? selectCurrentProject(state);
+}
+
 /** Sorted by `updatedAt`, newest first. */
 export const selectProjectsByRecency = createSelector([(state: RootState) => state.projects], projects =>
   Object.values(projects).sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt)),

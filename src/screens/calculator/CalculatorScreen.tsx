@@ -2,7 +2,8 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { findCalculator } from '../../utils/calculators/registry';
 import { NotFound } from '../navigation/NotFound';
 import type { ScreenProps } from '../navigation/routes';
-import { FormCalculatorScreen } from './FormCalculatorScreen';
+import { DraftCalculator } from './DraftCalculator';
+import { SavedCalculationEditor } from './SavedCalculationEditor';
 import { TOOL_SCREENS } from './toolScreens';
 
 export function CalculatorScreen({ navigation, route }: ScreenProps<'Calculator'>): ReactNode {
@@ -13,7 +14,11 @@ export function CalculatorScreen({ navigation, route }: ScreenProps<'Calculator'
   );
 
   if (calculator?.kind === 'form') {
-    return <FormCalculatorScreen key={calculator.key} calculator={calculator} navigation={navigation} route={route} />;
+    const { calculationId } = route.params;
+    const FormScreen = calculationId === undefined ? DraftCalculator : SavedCalculationEditor;
+    return (
+      <FormScreen key={calculationId ?? calculator.key} calculator={calculator} navigation={navigation} route={route} />
+    );
   }
   const ToolScreen = calculator && TOOL_SCREENS[calculator.key];
   return ToolScreen ? <ToolScreen /> : <NotFound subject="Calculator" />;

@@ -1,9 +1,11 @@
+import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../../components/controls/Button';
+import { Button, IconButton } from '../../components/controls/Button';
+import { ButtonRow } from '../../components/controls/ButtonRow';
 import { Logo } from '../../components/controls/Logo';
 import { Screen } from '../../components/controls/Screen';
 import { SectionHeader } from '../../components/controls/SectionHeader';
@@ -14,17 +16,30 @@ import { CATEGORIES } from '../../utils/calculators/categories';
 import { atticBlownIn } from '../../utils/calculators/envelope/atticBlownIn';
 import { getCategoryCalculators } from '../../utils/calculators/registry';
 import type { ScreenProps } from '../navigation/routes';
+import { useOpenNewProject } from '../projects/useAddProject';
+import { AdSlot } from '../purchases/AdSlot';
 import { CalculatorList } from './CalculatorList';
+import { CurrentJobCard } from './CurrentJobCard';
 import { CategoryTiles, ReferenceTiles } from './HomeTiles';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isTablet = useIsTablet();
-  const overview = (
+  const openNewProject = useOpenNewProject();
+  const job = (
     <>
+      <CurrentJobCard onStartProject={openNewProject} />
+      <ButtonRow>
+        <Button variant="primary" icon={Plus} label="New project" onPress={openNewProject} />
+        <Button label="Projects" onPress={() => navigation.navigate('Projects')} />
+        <Button label="Price book" onPress={() => navigation.navigate('PriceBook')} />
+      </ButtonRow>
       <CalculatorList calculators={[atticBlownIn]} />
-      <CategoryTiles />
+    </>
+  );
+  const reference = (
+    <>
       <SectionHeader title="Reference" />
       <ReferenceTiles />
     </>
@@ -41,24 +56,48 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
       </View>
       <Screen isWide={isTablet}>
         {isTablet ? (
-          <View style={styles.columns}>
-            <View style={styles.column}>{overview}</View>
-            <View style={styles.column}>
-              {CATEGORIES.map(({ key, title }) => (
-                <Fragment key={key}>
-                  <SectionHeader title={title} />
-                  <CalculatorList calculators={getCategoryCalculators(key)} />
-                </Fragment>
-              ))}
+          <>
+            <View style={styles.columns}>
+              <View style={styles.column}>{job}</View>
+              <View style={styles.column}>
+                <CategoryTiles />
+              </View>
             </View>
-          </View>
+            {reference}
+            <AdSlot />
+            <CalculatorColumns />
+          </>
         ) : (
-          overview
+          <>
+            {job}
+            <CategoryTiles />
+            {reference}
+            <AdSlot />
+          </>
         )}
       </Screen>
     </View>
   );
 }
+
+/** Every calculator, with the categories alternating between two columns. */
+const CalculatorColumns = memo(function CalculatorColumns(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.columns}>
+      {[0, 1].map(columnIndex => (
+        <View key={columnIndex} style={styles.column}>
+          {CATEGORIES.filter((_, index) => index % 2 === columnIndex).map(({ key, title }) => (
+            <Fragment key={key}>
+              <SectionHeader title={title} />
+              <CalculatorList calculators={getCategoryCalculators(key)} />
+            </Fragment>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+});
 
 const useStyles = createUseStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.background },
@@ -70,6 +109,6 @@ const useStyles = createUseStyles(colors => ({
     paddingRight: SPACING.xs,
   },
   title: { flex: 1, marginLeft: SPACING.md },
-  columns: { flexDirection: 'row', gap: SPACING.xl },
+  columns: { flexDirection: 'row', gap: SPACING.lg },
   column: { flex: 1, gap: SPACING.md },
 }));

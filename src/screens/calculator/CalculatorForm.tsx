@@ -1,5 +1,14 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { IconButton } from '../../components/controls/Button';
 import { useShowToast } from '../../components/controls/Toast';
 import type { ChangeFieldHandler } from '../../components/fields/FieldList';
@@ -8,12 +17,11 @@ import { FormGroups } from '../../components/fields/FormGroups';
 import { HazardQuestions } from '../../components/fields/HazardQuestions';
 import { EstimateView } from '../../components/results/EstimateView';
 import { IncompleteView } from '../../components/results/IncompleteView';
-import { LineItemsCard } from '../../components/results/LineItemsCard';
 import { saveDraft } from '../../context/store/draftsSlice';
 import { useAppStore } from '../../context/store/hooks';
-import { useCalculationContext } from '../../context/store/useCalculationContext';
 import type { FormCalculator } from '../../utils/calculators/calculator';
-import type { NextStep } from '../../utils/calculators/estimate';
+import type { CalculationContext } from '../../utils/calculators/context';
+import type { Estimate, NextStep } from '../../utils/calculators/estimate';
 import { evaluateCalculator } from '../../utils/calculators/evaluateCalculator';
 import type { HazardAnswer } from '../../utils/calculators/hazardAnswers';
 import { findCalculator } from '../../utils/calculators/registry';
@@ -22,25 +30,47 @@ import { applyPatch } from '../../utils/forms/applyPatch';
 import type { FormValues } from '../../utils/forms/fields';
 import { setFieldValue } from '../../utils/forms/setFieldValue';
 import type { ScreenProps } from '../navigation/routes';
+import { PricedLineItems } from '../priceBook/PricedLineItems';
 import { CalculatorLayout, type CalculatorLayoutHandle } from './CalculatorLayout';
 import { FORM_ACCESSORIES } from './formAccessories';
 import { HardStop } from './HardStop';
 import { useCodeTarget } from './useCodeTarget';
-import { EMPTY_ENTRIES, useDraft } from './useDraft';
+import type { CalculatorEntries } from './useDraft';
+import { useSavedAreas } from './useSavedAreas';
 
 const NO_HAZARDS: Hazard[] = [];
 
+export type FormScreenProps = ScreenProps<'Calculator'> & { calculator: FormCalculator };
+
+interface CalculatorFormProps extends FormScreenProps {
+  context: CalculationContext;
+  entries: CalculatorEntries;
+  setEntries: Dispatch<SetStateAction<CalculatorEntries>>;
+  /** What the Reset button restores, and the message of its toast. Must be stable. */
+  reset: { entries: CalculatorEntries; message: string };
+  /** A change of this key remounts the hard stop, which shows a current stop inline without opening its sheet. */
+  hardStopKey?: number;
+  /** Shown above the fields. */
+  header?: ReactNode;
+  renderActions(estimate: Estimate): ReactNode;
+}
+
 /** Renders any form calculator: its fields, and the result on every keystroke. */
-export function FormCalculatorScreen({
+export function CalculatorForm({
   calculator,
   navigation,
   route,
-}: ScreenProps<'Calculator'> & { calculator: FormCalculator }): ReactNode {
+  context,
+  entries,
+  setEntries,
+  reset,
+  hardStopKey,
+  header,
+  renderActions,
+}: CalculatorFormProps): ReactNode {
   const store = useAppStore();
   const showToast = useShowToast();
-  const context = useCalculationContext();
   const layoutRef = useRef<CalculatorLayoutHandle>(null);
-  const [entries, setEntries] = useDraft(calculator);
   const { values } = entries;
   const { inputs, issues, hazardAnswers, result } = useMemo(
     () => evaluateCalculator(calculator, entries.values, context, entries.hazardAnswers),
@@ -94,28 +124,33 @@ export function FormCalculatorScreen({
         projectId: store.getState().currentJob.projectId,
       }),
     );
-    navigation.push('Calculator', { calculatorKey });
+    navigation.push('Calculator', { calculatorKey, projectId: route.params.projectId });
   }
 
   useEffect(() => {
-    const reset = (): void => {
-      offerUndo('Inputs cleared');
-      setEntries(EMPTY_ENTRIES);
+    const resetEntries = (): void => {
+      offerUndo(reset.message);
+      setEntries(reset.entries);
     };
     navigation.setOptions({
-      headerRight: () => <IconButton icon={RotateCcw} label="Reset" color="secondaryText" onPress={reset} />,
+      headerRight: () => <IconButton icon={RotateCcw} label="Reset" color="secondaryText" onPress={resetEntries} />,
     });
-  }, [navigation, offerUndo, setEntries]);
+  }, [navigation, offerUndo, reset, setEntries]);
 
   const onLookUpZone = useCodeTarget(calculator, { navigation, route }, patchValues);
   const [autoFocusPath] = useState(() =>
     result.kind === 'incomplete' && result.issue.isEmpty ? result.issue.path : undefined,
   );
-  const environment = useMemo(() => ({ autoFocusPath, onLookUpZone }), [autoFocusPath, onLookUpZone]);
+  const savedAreas = useSavedAreas(route.params, context);
+  const environment = useMemo(
+    () => ({ autoFocusPath, savedAreas, onLookUpZone }),
+    [autoFocusPath, savedAreas, onLookUpZone],
+  );
   const FormAccessory = FORM_ACCESSORIES[calculator.key];
 
   const inputViews = (
     <FormEnvironmentContext value={environment}>
+      {header}
       <FormGroups groups={calculator.groups} form={{ values, inputs, issues, context }} onChange={changeField}>
         {FormAccessory && <FormAccessory values={values} onApplyPatch={patchValues} />}
         {calculator.asksHazards && <HazardQuestions {...hazardAnswers} onAnswer={answerHazard} />}
@@ -125,19 +160,24 @@ export function FormCalculatorScreen({
   const output = (
     <>
       {calculator.asksHazards && (
-        <HardStop hazards={result.kind === 'hard-stop' ? result.hazards : NO_HAZARDS} onClear={clearHazard} />
+        <HardStop
+          key={hardStopKey}
+          hazards={result.kind === 'hard-stop' ? result.hazards : NO_HAZARDS}
+          onClear={clearHazard}
+        />
       )}
       {result.kind === 'incomplete' && <IncompleteView result={result} onApplyPatch={applySuggestion} />}
       {result.kind === 'estimate' && (
         <EstimateView
           estimate={result}
           drawDiagram={calculator.drawDiagram}
-          purchases={<LineItemsCard lineItems={result.lineItems} />}
+          purchases={<PricedLineItems lineItems={result.lineItems} prices={context.prices} />}
           onApplyPatch={applySuggestion}
           onOpenNextStep={openNextStep}
         />
       )}
     </>
   );
-  return <CalculatorLayout ref={layoutRef} result={result} inputs={inputViews} output={output} />;
+  const actions = result.kind === 'estimate' ? renderActions(result) : undefined;
+  return <CalculatorLayout ref={layoutRef} result={result} inputs={inputViews} output={output} actions={actions} />;
 }

@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, Divider } from '../../components/controls/Card';
+import { Text } from '../../components/controls/Text';
+import { NumberInput } from '../../components/fields/NumberInput';
+import { SPACING } from '../../context/theme/tokens';
+import type { ColorName } from '../../utils/colors';
+import type { NumberField } from '../../utils/forms/fields';
+import { MAX_PRICE_DOLLARS } from '../../utils/limits';
+import { calculateCostVariance, type CostVariance, type ProjectTotals } from '../../utils/pricing/projectTotals';
+import type { Project } from '../../utils/records/project';
+import { formatCents, formatNumber } from '../../utils/units/format';
+import { convertDollarsToCents } from '../../utils/units/rounding';
+import { useStoredNumber } from './useStoredNumber';
+
+const ACTUAL_COST_FIELD: NumberField = {
+  kind: 'number',
+  key: 'actualCost',
+  label: 'Actual cost',
+  unit: 'dollars',
+  layout: 'row',
+  isOptional: true,
+  min: 0,
+  max: MAX_PRICE_DOLLARS,
+};
+
+interface VarianceCardProps {
+  project: Project;
+  totals: ProjectTotals;
+  onChange(actualCostCents: number | null): void;
+}
+
+/** The actual cost, and how it compares with the estimate. */
+export function VarianceCard({ project: { actualCostCents }, totals, onChange }: VarianceCardProps): ReactNode {
+  const input = useStoredNumber(ACTUAL_COST_FIELD, convertToDollars(actualCostCents), dollars => {
+    const cents = dollars === null ? null : convertDollarsToCents(dollars);
+    onChange(cents);
+    return convertToDollars(cents);
+  });
+  return (
+    <Card testID="project-variance">
+      <NumberInput {...input} hint={`Estimated ${formatCents(totals.costCents)}`} />
+      {actualCostCents === null ? (
+        <Text variant="caption">Enter what the job cost you in all, to see the variance and the margin you made.</Text>
+      ) : (
+        <VarianceFigures {...calculateCostVariance(totals, actualCostCents)} />
+      )}
+    </Card>
+  );
+}
+
+function VarianceFigures({ varianceCents, quotedMarginPct, achievedMarginPct }: CostVariance): ReactNode {
+  const color = varianceCents > 0 ? 'warning' : 'success';
+  const difference = `${formatCents(Math.abs(varianceCents))} ${varianceCents > 0 ? 'over' : 'under'}`;
+  return (
+    <>
+      <Divider />
+      <LabeledFigure label="Variance" value={varianceCents === 0 ? 'On estimate' : difference} color={color} />
+      <View style={styles.margins}>
+        <LabeledFigure label="Margin quoted" value={formatMargin(quotedMarginPct)} />
+        <LabeledFigure label="Margin achieved" value={formatMargin(achievedMarginPct)} color={color} />
+      </View>
+    </>
+  );
+}
+
+function LabeledFigure({ label, value, color }: { label: string; value: string; color?: ColorName }): ReactNode {
+  return (
+    <View accessible style={styles.figure}>
+      <Text variant="caption">{label}</Text>
+      <Text variant="figure" color={color}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+function convertToDollars(cents: number | null): number | null {
+  return cents === null ? null : cents / 100;
+}
+
+function formatMargin(marginPct: number | null): string {
+  return marginPct === null ? '—' : `${formatNumber(marginPct, 1)}%`;
+}
+
+const styles = StyleSheet.create({
+  margins: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  figure: { flexGrow: 1 },
+});
