@@ -33,8 +33,7 @@ export function createAppStore(storage: KeyValueStorage): AppStore {
     storage: {
       getItem: async (): Promise<PersistedState> => {
         const { state, report } = await engine.loadInitialState();
-        store.dispatch(reportLoad(report));
-        return state;
+        return { ...state, storageStatus: { ...report, hasWriteFailed: false } };
       },
       setItem: (_key: string, state: PersistedState) => engine.save(state).then(reportWriteSuccess),
       removeItem: () => Promise.reject(new Error('Purging the persisted state is not supported')),
