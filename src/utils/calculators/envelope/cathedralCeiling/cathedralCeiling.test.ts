@@ -1,0 +1,172 @@
+import fc from 'fast-check';
+import { generateValues } from '../../../../../test/properties/generateValues';
+import {
+  calculateEstimate,
+  calculateIssue,
+  createContext,
+  formatUs,
+  getNoticeTitles,
+  getQuantities,
+  getStepValues,
+} from '../../../../../test/support/calculate';
+import { CLIMATE_ZONES } from '../../../data/climateZones';
+import { applyPatch } from '../../../forms/applyPatch';
+import { evaluateCalculator } from '../../evaluateCalculator';
+import { cathedralCeiling } from '.';
+
+const CEILING = { ridgeLengthFt: 20, slopeLengthFt: 12 };
+const ZONE_5 = { zone: '5A' };
+
+const calculate = (values = {}, context = {}) =>
+  calculateEstimate(cathedralCeiling, { ...CEILING, ...values }, context);
+const calculateR = (values = {}, context = {}) => formatUs(calculate(values, context).summary.value);
+const getIssue = (values, context = {}) => calculateIssue(cathedralCeiling, { ...CEILING, ...values }, context);
+
+describe('what fits', () => {
+  test.each([
+    ['2x6', 1, 'R-15'],
+    ['2x8', 1, 'R-21'],
+    ['2x10', 1, 'R-30'],
+    ['2x12', 1, 'R-38'],
+    ['2x6', 2, 'R-15'],
+    ['2x8', 2, 'R-15'],
+    ['2x10', 2, 'R-21'],
+    ['2x12', 2, 'R-30'],
+  ])('fiberglass in a %s with a %d in gap is %s', (rafterSize, ventGapIn, expectedR) => {
+    expect(calculateR({ rafterSize, ventGapIn })).toBe(expectedR);
+  });
+
+  test('no batt fits a vented 2×4', () => {
+    const estimate = calculate({ rafterSize: '2x4' });
+    expect([estimate.summary.value, estimate.lineItems]).toEqual(['Nothing', []]);
+  });
+
+  test('a 2 in baffle widens a 1 in gap and names the line item', () => {
+    const estimate = calculate({ baffleDepthIn: 2 });
+    expect(getStepValues(estimate)['Room for insulation']).toBe('7¼ in');
+    expect(estimate.lineItems.at(-1).name).toContain('2 in deep');
+  });
+
+  test('dense-pack fills the depth: 8.25 × 3.5 = R-28.8', () => {
+    expect(calculateR({ material: 'dense-pack' })).toBe('R-28.8');
+  });
+
+  test('the 8¼ in R-30 batt compressed to 7¼ in is R-27, as the maker’s chart prints', () => {
+    expect(calculateR({ ventGapIn: 2, allowsCompression: true })).toBe('R-27');
+  });
+
+  test('3 in of polyiso adds R-20.3', () => {
+    expect(calculateR({ boardType: 'polyiso', boardThickness: '3' })).toBe('R-50.3');
+  });
+});
+
+describe('quantities', () => {
+  test('480 sq ft takes 480 ÷ 56.83 = 9 bags, and 30 bays take 3 baffles each', () => {
+    expect(getQuantities(calculate())).toEqual({ 'batt/fiberglass-r30c/15.5': 9, 'baffle/16/1': 90 });
+  });
+
+  test('a 12 ft run at 9 in 12 is a 15 ft slope, less two 2 × 4 skylights', () => {
+    const steps = getStepValues(
+      calculate({ measuredBy: 'run', runFt: 12, pitch: 9, slopeCount: '1', skylights: [{ count: 2 }] }),
+    );
+    expect(steps).toMatchObject({ 'Slope length': '15 ft', 'Sloped area': '284 sq ft' });
+  });
+
+  test('435 sq ft of cavity × 2 in ÷ 0.8 = 1,087.5 board ft takes two 600 kits', () => {
+    expect(getQuantities(calculate({ material: 'closed-cell', foamDepthIn: 2 }))['spray-foam/closed-cell/600']).toBe(2);
+  });
+});
+
+describe('bad input', () => {
+  test('a gap under 1 in names the code minimum', () => {
+    expect(getIssue({ ventGapIn: 0.5 })).toMatchObject({
+      path: 'ventGapIn',
+      message: 'Code needs at least 1 in of air under the deck',
+    });
+  });
+
+  test('a gap as deep as the rafter leaves no room', () => {
+    expect(getIssue({ ventGapIn: 9.25 })).toMatchObject({
+      path: 'ventGapIn',
+      message: expect.stringContaining('9¼ in'),
+    });
+  });
+
+  test('skylights larger than the ceiling are refused', () => {
+    expect(getIssue({ skylights: [{ widthFt: 30, lengthFt: 20 }] }).path).toBe('skylights');
+  });
+});
+
+describe('unvented roofs', () => {
+  const UNVENTED = { roofType: 'unvented' };
+
+  test('need a climate zone', () => {
+    expect(getIssue(UNVENTED).message).toContain('climate zone');
+  });
+
+  test('of fiber alone are refused, with 20 ÷ 6.5 = 3.5 in of foam as the fix', () => {
+    expect(getIssue(UNVENTED, ZONE_5)).toMatchObject({
+      message: expect.stringContaining('rot the deck'),
+      fix: { patch: { deckFoamIn: 3.5 } },
+    });
+  });
+
+  test('with 3 in of foam, R-19.5, miss the R-20 of zone 5', () => {
+    expect(getIssue({ ...UNVENTED, deckFoamIn: 3 }, ZONE_5).path).toBe('deckFoamIn');
+  });
+
+  test('with 3.5 in of foam give R-22.7 plus an R-21 batt', () => {
+    expect(calculateR({ ...UNVENTED, deckFoamIn: 3.5 }, ZONE_5)).toBe('R-43.7');
+  });
+
+  test('refuse a foil-faced board', () => {
+    expect(getIssue({ ...UNVENTED, deckFoamIn: 3.5, boardType: 'polyiso' }, ZONE_5).path).toBe('boardType');
+  });
+
+  test('of open-cell foam need a coating from zone 5', () => {
+    expect(getNoticeTitles(calculate({ ...UNVENTED, material: 'open-cell' }, ZONE_5))).toContain(
+      'Coat the foam with a Class II vapor retarder',
+    );
+  });
+});
+
+describe('ways to reach the target', () => {
+  test('a 2×10 reaches R-49 by 3 in of polyiso, 5¾ in of furring or closed-cell foam', () => {
+    expect(calculate({}, ZONE_5).suggestions.items.map(({ patch }) => patch)).toMatchObject([
+      { boardType: 'polyiso', boardThickness: '3' },
+      { furringIn: 5.75 },
+      { material: 'closed-cell' },
+      { roofType: 'unvented', material: 'closed-cell', foamDepthIn: 8 },
+    ]);
+  });
+
+  test('a 2×6 reaches R-60 by furring and board together', () => {
+    expect(calculate({ rafterSize: '2x6', targetR: 60 }).suggestions.items.map(({ label }) => label)).toContain(
+      'Deepen the rafters and add board',
+    );
+  });
+
+  test('every offered way reaches the target when applied', () => {
+    let appliedCount = 0;
+    const property = fc.property(fc.gen(), fc.constantFrom(null, ...CLIMATE_ZONES), (generate, zone) => {
+      const context = createContext({ zone });
+      const values = generateValues(generate, cathedralCeiling.fields, CEILING, context);
+      const { result, inputs } = evaluateCalculator(cathedralCeiling, values, context);
+      for (const { patch } of result.suggestions?.items ?? []) {
+        const applied = calculateEstimate(
+          cathedralCeiling,
+          applyPatch(cathedralCeiling.fields, values, patch),
+          context,
+        );
+        expect(applied.summary.value.value).toBeGreaterThanOrEqual(inputs.targetR - 1e-9);
+        appliedCount += 1;
+      }
+    });
+    fc.assert(property, { seed: 20270110, numRuns: 3000, endOnFailure: true });
+    expect(appliedCount).toBeGreaterThan(500);
+  });
+
+  test('a shortfall mentions the code’s R-30 allowance', () => {
+    expect(getNoticeTitles(calculate())).toContain('Code has a limited R-30 allowance');
+  });
+});
