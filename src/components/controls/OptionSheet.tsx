@@ -1,14 +1,18 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../context/theme/tokens';
 import { Divider } from './Card';
 import { Swatch, type Option } from './Chips';
 import { Icon } from './Icon';
+import { SearchInput } from './SearchInput';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import type { SheetController } from './useSheet';
+
+/** A longer list gets a search box. */
+const MAX_UNSEARCHED_OPTION_COUNT = 20;
 
 interface OptionSheetProps<Value extends string> {
   sheet: SheetController;
@@ -26,12 +30,19 @@ export function OptionSheet<Value extends string>({
   value,
   onChange,
 }: OptionSheetProps<Value>): ReactNode {
+  const [query, setQuery] = useState('');
+  const normalizedQuery = query.trim().toLowerCase();
+  const matches = normalizedQuery
+    ? options.filter(({ label }) => label.toLowerCase().includes(normalizedQuery))
+    : options;
   return (
     <Sheet {...sheet.props} title={title} isScrollable={false}>
+      {options.length > MAX_UNSEARCHED_OPTION_COUNT && <SearchInput label="Search" query={query} onChange={setQuery} />}
       <FlatList
         role="radiogroup"
         aria-label={title}
-        data={options}
+        data={matches}
+        ListEmptyComponent={<Text color="secondaryText">Nothing matches your search.</Text>}
         extraData={value}
         initialNumToRender={20}
         keyboardShouldPersistTaps="handled"

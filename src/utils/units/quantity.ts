@@ -13,6 +13,10 @@ export function toQuantity(value: number, unit: Unit): Quantity {
   return { value, unit };
 }
 
+export function toDollars(cents: number): Quantity {
+  return { value: cents / 100, unit: 'dollars' };
+}
+
 /** Template tag: richText`${toQuantity(40, 'ft')} × ${toQuantity(25, 'ft')}`. */
 export function richText(literals: TemplateStringsArray, ...values: (RichText | number)[]): RichText {
   const parts: (string | Quantity)[] = [];

@@ -1,0 +1,119 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import { memo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/controls/Card';
+import { Text } from '../../components/controls/Text';
+import { DiagramView } from '../../components/diagrams/DiagramView';
+import { NumberInput } from '../../components/fields/NumberInput';
+import { Chain } from '../../components/results/Chain';
+import { useAppSelector } from '../../context/store/hooks';
+import { selectProjectsByRecency } from '../../context/store/projectSelectors';
+import { SPACING } from '../../context/theme/tokens';
+import { useFormatText } from '../../context/theme/UnitSystemContext';
+import { DISCLAIMER } from '../../utils/data/disclaimer';
+import { drawCostBars } from '../../utils/diagrams/costBars';
+import type { FieldValue, NumberField } from '../../utils/forms/fields';
+import { parseNumberField } from '../../utils/forms/parseNumberField';
+import {
+  compareCosts,
+  describeMargins,
+  describeVariance,
+  listComparisonSteps,
+} from '../../utils/pricing/costComparison';
+import type { Project } from '../../utils/records/project';
+import { formatCount } from '../../utils/units/format';
+import { convertDollarsToCents } from '../../utils/units/rounding';
+import { useChangeProject } from '../projects/useProject';
+import { ProjectCardList } from './ProjectCardList';
+
+const ACTUAL_COST_FIELD: NumberField = {
+  kind: 'number',
+  key: 'actualCost',
+  label: 'Actual cost',
+  unit: 'dollars',
+  layout: 'row',
+  isOptional: true,
+  min: 0,
+};
+
+export function QuotedVersusActualTool(): ReactNode {
+  return (
+    <ProjectCardList
+      icon={ChartColumn}
+      emptyMessage="When a job is done, type what it really cost to see the margin you achieved."
+      header={<AllJobsSummary />}
+      renderProject={project => <JobCard project={project} />}
+    />
+  );
+}
+
+function AllJobsSummary(): ReactNode {
+  const formatText = useFormatText();
+  const comparison = compareCosts(useAppSelector(selectProjectsByRecency));
+  if (!comparison) {
+    return <Text color="secondaryText">Type what a job really cost to compare it with your estimate.</Text>;
+  }
+  return (
+    <View style={styles.summary}>
+      <Card>
+        <View>
+          <Text variant="caption">{`Across ${formatCount(comparison.jobCount, 'job')} with an actual cost`}</Text>
+          <Text variant="hero" color="accentText">
+            {describeVariance(comparison)}
+          </Text>
+          <Text variant="label">{formatText(describeMargins(comparison))}</Text>
+        </View>
+        <DiagramView diagram={drawCostBars(comparison)} />
+      </Card>
+      <Chain steps={listComparisonSteps(comparison)} />
+      <Text variant="caption">{DISCLAIMER}</Text>
+    </View>
+  );
+}
+
+const JobCard = memo(function JobCard({ project }: { project: Project }): ReactNode {
+  const formatText = useFormatText();
+  const changeProject = useChangeProject();
+  const [value, setValue] = useState<FieldValue>(
+    project.actualCostCents === null ? null : project.actualCostCents / 100,
+  );
+  const parsed = parseNumberField(ACTUAL_COST_FIELD, value);
+  const comparison = compareCosts([project]);
+
+  function changeActualCost(nextValue: FieldValue): void {
+    setValue(nextValue);
+    const next = parseNumberField(ACTUAL_COST_FIELD, nextValue);
+    if (next.ok) {
+      changeProject(project.id, () => ({
+        actualCostCents: next.value === undefined ? null : convertDollarsToCents(next.value),
+      }));
+    }
+  }
+
+  return (
+    <Card>
+      <Text variant="heading" role="heading">
+        {project.name}
+      </Text>
+      <NumberInput
+        field={ACTUAL_COST_FIELD}
+        value={value}
+        onChange={changeActualCost}
+        error={parsed.ok ? undefined : formatText(parsed.message)}
+      />
+      {comparison && (
+        <>
+          <DiagramView diagram={drawCostBars(comparison)} />
+          <View>
+            <Text variant="figure" color={comparison.varianceCents > 0 ? 'warning' : 'success'}>
+              {describeVariance(comparison)}
+            </Text>
+            <Text variant="caption">{formatText(describeMargins(comparison))}</Text>
+          </View>
+        </>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({ summary: { gap: SPACING.md } });

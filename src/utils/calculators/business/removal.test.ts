@@ -1,0 +1,40 @@
+import {
+  calculateEstimate,
+  calculateIssue,
+  createContext,
+  getQuantities,
+  getStepValues,
+} from '../../../../test/support/calculate';
+import { createAreaValue } from '../../forms/area';
+import { evaluateCalculator } from '../evaluateCalculator';
+import { removal } from './removal';
+
+const createValues = (areaSqFt, depthIn) => ({ area: createAreaValue(areaSqFt), existingDepths: [{ depthIn }] });
+
+test('1,000 sq ft at 6 in is 500 cu ft: 375 lb, 500 ÷ 56 = 9 bags, 1,000 ÷ 150 = 7 hours, 18.5 cu yd', () => {
+  expect(getStepValues(calculateEstimate(removal, createValues(1000, 6)))).toMatchObject({
+    Volume: '500 cu ft',
+    Weight: '375 lb',
+    Bags: '9 bags',
+    'Crew time': '7 hours',
+    Dumpster: '20-yard',
+  });
+});
+
+test('1,080 cu ft exactly fills one 40-yard dumpster', () => {
+  expect(getQuantities(calculateEstimate(removal, createValues(1080, 12)))['dumpster/40']).toBe(1);
+});
+
+test('1,350 cu ft, 50 cu yd, takes two 30-yard dumpsters', () => {
+  expect(getQuantities(calculateEstimate(removal, createValues(1350, 12)))['dumpster/30']).toBe(2);
+});
+
+test('a depth of 0 leaves nothing to remove', () => {
+  expect(calculateIssue(removal, createValues(1000, 0)).path).toBe('existingDepths.0.depthIn');
+});
+
+test('vermiculite is a hard stop', () => {
+  expect(
+    evaluateCalculator(removal, { ...createValues(1000, 6), existingType: 'vermiculite' }, createContext()).result.kind,
+  ).toBe('hard-stop');
+});
