@@ -1,0 +1,65 @@
+import assert from 'node:assert/strict';
+import { after, before, describe, test } from 'node:test';
+import axe from 'axe-core';
+import type { Page } from 'playwright-core';
+import { loadScenes, openScene, VARIANTS } from '../screenshots/openScene';
+import { startPreview, type Preview } from './support/preview';
+
+const MIN_TOUCH_SIZE = 48;
+
+/** Rules about keyboard focus and HTML documents, which have no counterpart on a phone. */
+const WEB_ONLY_RULES = ['scrollable-region-focusable', 'aria-hidden-focus', 'meta-viewport'];
+
+let preview: Preview;
+before(async () => (preview = await startPreview()));
+after(() => preview.close());
+
+async function listViolations(page: Page) {
+  await page.evaluate(axe.source);
+  const options = {
+    runOnly: ['wcag2a', 'wcag2aa'],
+    iframes: false,
+    rules: Object.fromEntries(WEB_ONLY_RULES.map(id => [id, { enabled: false }])),
+  };
+  const { violations } = await page.evaluate(runOptions => window.axe.run(runOptions), options);
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(
+      ({ html, failureSummary }) =>
+        `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 140)} ${failureSummary?.slice(0, 200)}`,
+    ),
+  );
+}
+
+/** The header's back button is the platform's own on a phone. */
+function listSmallTargets(page: Page) {
+  return page.evaluate(minSize => {
+    const controls = [
+      ...document.querySelectorAll<HTMLElement>(
+        '[role=button], [role=radio], [role=switch], [role=checkbox], input[type=text], textarea',
+      ),
+    ];
+    return controls
+      .filter(
+        control =>
+          control.offsetHeight > 0 && !/back$/.test(control.ariaLabel ?? '') && !control.closest('[aria-hidden=true]'),
+      )
+      .filter(control => control.offsetHeight < minSize || control.offsetWidth < minSize)
+      .map(
+        control =>
+          `touch-target: "${control.ariaLabel ?? control.innerText}" is ${control.offsetWidth} × ${control.offsetHeight}`,
+      );
+  }, MIN_TOUCH_SIZE);
+}
+
+describe('roles, labels, contrast and touch targets', { concurrency: 3 }, async () => {
+  for (const scene of await loadScenes()) {
+    for (const variantName of ['dark', 'light']) {
+      test(`${scene.name}, ${variantName}`, async () => {
+        const page = await openScene(preview, scene, VARIANTS[variantName]);
+        const problems = [...(await listViolations(page)), ...(await listSmallTargets(page))];
+        await page.context().close();
+        assert.deepEqual(problems, []);
+      });
+    }
+  }
+});
