@@ -72,6 +72,11 @@ export function addManualItem(items: ShoppingItem[], id: string, { name, quantit
   return items.map(item => (item === existingItem ? mergedItem : item));
 }
 
+/** Undoes a deletion, unless the item has been added again since. */
+export function restoreListItem(items: ShoppingItem[], item: ShoppingItem, index: number): ShoppingItem[] {
+  return items.some(({ id }) => id === item.id) ? items : [...items.slice(0, index), item, ...items.slice(index)];
+}
+
 export function getItemQuantity({ quantities }: ShoppingItem): number {
   return removeFloatError(Object.values(quantities).reduce((total, quantity) => total + quantity, 0));
 }
