@@ -1,3 +1,5 @@
 import type { FormCalculator } from '../calculator';
+import { existingR } from './existingR';
+import { savingsPayback } from './savingsPayback';
 
-export const PERFORMANCE_CALCULATORS: FormCalculator[] = [];
+export const PERFORMANCE_CALCULATORS: FormCalculator[] = [existingR, savingsPayback];

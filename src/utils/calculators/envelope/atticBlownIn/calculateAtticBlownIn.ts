@@ -1,7 +1,17 @@
 import type { AtticGeometry } from '../../../diagrams/atticSection';
+import { priceLineItem } from '../../../pricing/priceLineItems';
 import { richText, toQuantity } from '../../../units/quantity';
 import type { CalculationContext } from '../../context';
-import { createInputError, type Estimate, type InputError, type Notice, type Step } from '../../estimate';
+import {
+  createInputError,
+  type Estimate,
+  type InputError,
+  type LineItem,
+  type NextStep,
+  type Notice,
+  type Step,
+} from '../../estimate';
+import { createSavingsNextStep } from '../../performance/savingsPayback/nextStep';
 import { CLEARANCE_NOTICES } from '../../shared/ceilingAccessories';
 import { createTargetStep, getCodeBadge } from '../../shared/codeCheck';
 import { measureExistingLayer, type ExistingLayer } from '../../shared/existingLayer';
@@ -54,6 +64,7 @@ export function calculateAtticBlownIn(
   const ceiling = checkCeiling(inputs, plan, existingLayer);
   const rulerMark = toQuantity(getRulerMarkIn(plan, existingLayer), 'depthIn');
   const totalR = (existingLayer?.rValue ?? 0) + rToAdd;
+  const lineItems = [createBagLineItem(material, plan.bagCount, plan.bagWeightLb), ...listAccessories(inputs)];
   return {
     kind: 'estimate',
     summary: {
@@ -84,10 +95,11 @@ export function calculateAtticBlownIn(
       { label: 'Weight to carry', value: toQuantity(plan.bagCount * plan.bagWeightLb, 'lb') },
       ...ceiling.totals,
     ],
-    lineItems: [createBagLineItem(material, plan.bagCount, plan.bagWeightLb), ...listAccessories(inputs)],
+    lineItems,
     notices: [...(isCoverageSuspect ? [createCoverageNotice(plan)] : []), ...ceiling.notices],
     tables: [compareMaterials(plan, rToAdd, waste.areaSqFt, context)],
     suggestions: isCoverageTyped ? undefined : suggestLowerRow(plan, targetR, rToAdd, waste.areaSqFt),
+    nextSteps: [createNextStep(area.areaSqFt, existingLayer?.rValue ?? 0, targetR, lineItems, context)],
     installations: [
       {
         part: 'Attic',
@@ -102,6 +114,28 @@ export function calculateAtticBlownIn(
     ],
     geometry: createAtticGeometry(inputs, existingLayer, plan),
   };
+}
+
+/** `lineItems` starts with the bags. The cost carries over only when they are priced; accessories alone would understate it. */
+function createNextStep(
+  areaSqFt: number,
+  beforeR: number,
+  afterR: number,
+  lineItems: LineItem[],
+  { prices }: CalculationContext,
+): NextStep {
+  const totalsCents = lineItems.map(lineItem => priceLineItem(lineItem, prices).totalCents);
+  const costDollars = totalsCents[0]
+    ? totalsCents.reduce<number>((sum, cents) => sum + (cents ?? 0), 0) / 100
+    : undefined;
+  const cost =
+    costDollars === undefined ? '' : richText`, for ${toQuantity(costDollars, 'dollars')} of materials before labor`;
+  return createSavingsNextStep(
+    'Savings and payback',
+    richText`From ${toQuantity(beforeR, 'r')} to ${toQuantity(afterR, 'r')}${cost}`,
+    areaSqFt,
+    { assemblyType: 'attic', beforeR, afterR, costDollars },
+  );
 }
 
 function describeTargetMet(

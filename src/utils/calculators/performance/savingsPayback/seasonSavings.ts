@@ -1,0 +1,116 @@
+import { ELECTRICITY, FUELS } from '../../../data/fuels';
+import { richText, toQuantity, type Quantity } from '../../../units/quantity';
+import { roundToDecimals } from '../../../units/rounding';
+import type { Step } from '../../estimate';
+import { isElectric, type SavingsInputs } from './inputs';
+
+/** An area with its whole-assembly R before and after the work. */
+export interface Improvement {
+  areaSqFt: number;
+  beforeR: number;
+  afterR: number;
+}
+
+export interface SeasonClimate {
+  degreeDays: number;
+  source: string;
+}
+
+export interface SeasonSaving {
+  savingDollars: number;
+  steps: Step[];
+}
+
+const HOURS_PER_DAY = 24;
+/** HSPF and SEER are BTU moved per watt-hour. */
+const BTU_PER_WATT_HOUR = ELECTRICITY.btuPerUnit / 1000;
+
+export function calculateHeatingSaving(
+  improvement: Improvement,
+  climate: SeasonClimate,
+  inputs: SavingsInputs,
+): SeasonSaving {
+  const fuel = FUELS[inputs.fuelType];
+  const { energy, steps } = calculateEnergy(improvement, climate, 'Heating degree days', 'Heat kept in');
+  const furnaceEfficiencyPct = inputs.efficiencyPct ?? fuel.efficiencyPct;
+  const efficiency = toQuantity(furnaceEfficiencyPct ?? convertRatingToPct(inputs.hspf), 'percent');
+  const unitCount = energy.value / (efficiency.value / 100) / fuel.btuPerUnit;
+  const fuelSaved = richText`${toQuantity(unitCount, 'number')} ${fuel.pluralUnitName}`;
+  const price = toQuantity(inputs.fuelPriceDollars ?? fuel.priceDollars, 'unitDollars');
+  const priceSource = inputs.fuelPriceDollars === undefined ? `${fuel.priceYear} US average` : 'your price';
+  const savingDollars = roundToDecimals(unitCount * price.value, 2);
+  return {
+    savingDollars,
+    steps: [
+      ...steps,
+      ...(furnaceEfficiencyPct === undefined ? [createRatingStep('Heat pump efficiency', 'HSPF', inputs.hspf)] : []),
+      {
+        label: `${isElectric(inputs.fuelType) ? 'Electricity' : fuel.name} saved`,
+        value: fuelSaved,
+        formula: richText`${energy} ÷ ${efficiency} efficiency ÷ ${toQuantity(fuel.btuPerUnit, 'btu')} per ${fuel.unitName}`,
+      },
+      {
+        label: 'Heating saving',
+        value: toQuantity(savingDollars, 'dollars'),
+        formula: richText`${fuelSaved} × ${price} per ${fuel.unitName} (${priceSource})`,
+      },
+    ],
+  };
+}
+
+export function calculateCoolingSaving(
+  improvement: Improvement,
+  climate: SeasonClimate,
+  inputs: SavingsInputs,
+): SeasonSaving {
+  const { energy, steps } = calculateEnergy(improvement, climate, 'Cooling degree days', 'Heat kept out');
+  const efficiency = toQuantity(convertRatingToPct(inputs.seer), 'percent');
+  const kilowattHours = energy.value / (efficiency.value / 100) / ELECTRICITY.btuPerUnit;
+  const priceDollars = isElectric(inputs.fuelType)
+    ? (inputs.fuelPriceDollars ?? ELECTRICITY.priceDollars)
+    : inputs.electricityPriceDollars;
+  const savingDollars = roundToDecimals(kilowattHours * priceDollars, 2);
+  return {
+    savingDollars,
+    steps: [
+      ...steps,
+      createRatingStep('Cooling efficiency', 'SEER', inputs.seer),
+      {
+        label: 'Cooling saving',
+        value: toQuantity(savingDollars, 'dollars'),
+        formula: richText`${energy} ÷ ${efficiency} ÷ ${toQuantity(ELECTRICITY.btuPerUnit, 'btu')} per kWh × ${toQuantity(priceDollars, 'unitDollars')} per kWh`,
+      },
+    ],
+  };
+}
+
+/** The conducted heat that the work avoids in one season. Negative when the R-value falls. */
+function calculateEnergy(
+  { areaSqFt, beforeR, afterR }: Improvement,
+  climate: SeasonClimate,
+  climateLabel: string,
+  energyLabel: string,
+): { energy: Quantity; steps: Step[] } {
+  const degreeDays = toQuantity(climate.degreeDays, 'degreeDays');
+  const energy = toQuantity(areaSqFt * (1 / beforeR - 1 / afterR) * degreeDays.value * HOURS_PER_DAY, 'btu');
+  const formula = richText`${toQuantity(areaSqFt, 'sqFt')} × (1 ÷ ${toQuantity(beforeR, 'r')} − 1 ÷ ${toQuantity(afterR, 'r')}) × ${degreeDays} × ${HOURS_PER_DAY} h`;
+  return {
+    energy,
+    steps: [
+      { label: climateLabel, value: degreeDays, formula: climate.source },
+      { label: energyLabel, value: energy, formula },
+    ],
+  };
+}
+
+function convertRatingToPct(btuPerWattHour: number): number {
+  return (100 * btuPerWattHour) / BTU_PER_WATT_HOUR;
+}
+
+function createRatingStep(label: string, ratingName: string, rating: number): Step {
+  return {
+    label,
+    value: toQuantity(convertRatingToPct(rating), 'percent'),
+    formula: richText`${ratingName} ${toQuantity(rating, 'number')} ÷ ${toQuantity(BTU_PER_WATT_HOUR, 'number')}`,
+  };
+}
