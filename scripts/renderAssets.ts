@@ -13,7 +13,7 @@ const { accent, onAccent, background } = COLORS.dark;
 /** The shapes of components/controls/Logo.tsx on its 32-unit grid, with the insulation extended past every edge. */
 const drawField = (color: string): string => `<rect x="-16" y="-16" width="64" height="64" fill="${color}"/>`;
 const drawInsulation = (color: string, opacity = 0.3): string =>
-  `<path d="M-16 21q4 2 8 1t8-1q4-3 8-1t8 0 8 0 8 0 8 0 8 0v28h-64z" fill="${color}" opacity="${opacity}"/>`;
+  `<path d="M-16 21q4-1 8 1t8-1 8-1 8 0 8 0 8 0 8 0 8 0v28h-64z" fill="${color}" opacity="${opacity}"/>`;
 const drawRuler = (color: string): string =>
   `<path d="M12 27V6h9M12 11h6M12 16h9" fill="none" stroke="${color}" stroke-width="2.6" stroke-linecap="round" stroke-linejoin="round"/>`;
 

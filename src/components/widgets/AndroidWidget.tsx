@@ -124,7 +124,7 @@ function Shortcuts({ shortcuts, colors }: { shortcuts: ShortcutsContent; colors:
           key={index}
           style={{ flex: 1, width: 'match_parent', height: 0, flexDirection: 'row', flexGap: SPACING.sm }}
         >
-          {row.map(({ label, url }) => (
+          {row.map(({ label, color, url }) => (
             <FlexWidget
               key={url}
               {...createLinkProps(url, label)}
@@ -132,12 +132,14 @@ function Shortcuts({ shortcuts, colors }: { shortcuts: ShortcutsContent; colors:
                 flex: 1,
                 width: 0,
                 height: 'match_parent',
-                alignItems: 'center',
+                paddingHorizontal: SPACING.md,
                 justifyContent: 'center',
+                flexGap: SPACING.sm,
                 borderRadius: RADIUS.control,
                 backgroundColor: colors.control,
               }}
             >
+              <FlexWidget style={{ width: 28, height: 6, borderRadius: 3, backgroundColor: colors[color] }} />
               <Label text={label} color={colors.text} fontSize={16} fontFamily={FONTS.semiBold} />
             </FlexWidget>
           ))}

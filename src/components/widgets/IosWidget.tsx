@@ -1,4 +1,4 @@
-import { HStack, Link, Spacer, Text, VStack } from '@expo/ui/swift-ui';
+import { Capsule, HStack, Link, Spacer, Text, VStack } from '@expo/ui/swift-ui';
 import {
   background,
   containerBackground,
@@ -8,6 +8,7 @@ import {
   frame,
   lineLimit,
   minimumScaleFactor,
+  padding,
   privacySensitive,
   widgetURL,
 } from '@expo/ui/swift-ui/modifiers';
@@ -102,12 +103,16 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
             {row.map(shortcut => (
               <Link key={shortcut.url} destination={shortcut.url}>
                 <VStack
+                  alignment="leading"
+                  spacing={6}
                   modifiers={[
-                    frame({ maxWidth: Infinity, maxHeight: Infinity }),
+                    padding({ horizontal: 12 }),
+                    frame({ maxWidth: Infinity, maxHeight: Infinity, alignment: 'leading' }),
                     background(tileColor),
                     cornerRadius(12),
                   ]}
                 >
+                  <Capsule modifiers={[foregroundStyle(colors[shortcut.color]), frame({ width: 28, height: 6 })]} />
                   {renderText(shortcut.label, 15, 'semibold', colors.text, 1)}
                 </VStack>
               </Link>

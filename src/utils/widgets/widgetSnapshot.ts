@@ -1,3 +1,4 @@
+import type { MaterialColor } from '../colors';
 import { calculateProjectTotals, getCalculationCents } from '../pricing/projectTotals';
 import type { Project } from '../records/project';
 import { formatCents, formatCount } from '../units/format';
@@ -26,7 +27,7 @@ export interface JobContent {
 
 export interface ShortcutsContent {
   kind: 'shortcuts';
-  rows: { label: string; url: string }[][];
+  rows: { label: string; color: MaterialColor; url: string }[][];
   url: string;
 }
 
@@ -38,14 +39,14 @@ export type WidgetSnapshot = Record<WidgetName, WidgetContent>;
 const URL_PREFIX = 'depthmark://';
 const MAX_JOB_ROWS = 3;
 
-export const SHORTCUT_ROWS = [
+export const SHORTCUT_ROWS: { label: string; color: MaterialColor; calculatorKey: string }[][] = [
   [
-    { label: 'Attic blown-in', calculatorKey: 'attic-blown-in' },
-    { label: 'Cathedral ceiling', calculatorKey: 'cathedral-ceiling' },
+    { label: 'Attic blown-in', color: 'cellulose', calculatorKey: 'attic-blown-in' },
+    { label: 'Cathedral ceiling', color: 'board', calculatorKey: 'cathedral-ceiling' },
   ],
   [
-    { label: 'Wall batts', calculatorKey: 'wall-batts' },
-    { label: 'Spray foam', calculatorKey: 'spray-foam' },
+    { label: 'Wall batts', color: 'fiberglass', calculatorKey: 'wall-batts' },
+    { label: 'Spray foam', color: 'sprayFoam', calculatorKey: 'spray-foam' },
   ],
 ];
 
@@ -80,7 +81,7 @@ function createShortcutsContent(): ShortcutsContent {
   return {
     kind: 'shortcuts',
     rows: SHORTCUT_ROWS.map(row =>
-      row.map(({ label, calculatorKey }) => ({ label, url: `${URL_PREFIX}calculator/${calculatorKey}` })),
+      row.map(({ label, color, calculatorKey }) => ({ label, color, url: `${URL_PREFIX}calculator/${calculatorKey}` })),
     ),
     url: URL_PREFIX,
   };
