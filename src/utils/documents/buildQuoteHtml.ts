@@ -26,7 +26,7 @@ export interface TotalRow {
 
 const ITEM: Column = { heading: 'Item' };
 const QUANTITY: Column = { heading: 'Quantity', isNumeric: true, widthPt: 90 };
-const RATE: Column = { heading: 'Unit price', isNumeric: true, widthPt: 100 };
+const RATE: Column = { heading: 'Unit price', isNumeric: true, widthPt: 104 };
 const AMOUNT: Column = { heading: 'Amount', isNumeric: true, widthPt: 90 };
 
 /** Returns the customer's quote as a complete HTML document. A quote that was never shared is dated today. */
@@ -94,11 +94,11 @@ export function listTotalRows({ markupPct, quote }: Project, totals: ProjectTota
 function renderLineItems(project: Project, layout: QuoteLayout, unitSystem: UnitSystem): Html {
   const showsRates = layout === 'show-markup';
   const columns = showsRates ? [ITEM, QUANTITY, RATE, AMOUNT] : [ITEM, QUANTITY, AMOUNT];
-  const renderLine = ({ name, quantity, rate, amountCents }: QuoteLine): Html =>
+  const renderLine = ({ name, quantity, rate = '', rateNote, amountCents }: QuoteLine): Html =>
     renderRow(columns, [
       name,
       formatText(quantity, unitSystem),
-      ...(showsRates ? [formatText(rate ?? '', unitSystem)] : []),
+      ...(showsRates ? [html`${formatText(rate, unitSystem)}${rateNote && html`<p class="small muted">${rateNote}</p>`}`] : []),
       amountCents === null ? '—' : formatCents(amountCents),
     ]);
   const rows = listQuoteGroups(project, layout).map(
@@ -112,7 +112,7 @@ function renderLineItems(project: Project, layout: QuoteLayout, unitSystem: Unit
 }
 
 function renderTotals(rows: TotalRow[], unpricedLineCount: number): Html {
-  const unpricedNote = `The total excludes ${formatCount(unpricedLineCount, 'item')} marked —, not yet priced.`;
+  const unpricedNote = `${formatCount(unpricedLineCount, 'item marked “—” is', 'items marked “—” are')} not priced yet, and not in the total.`;
   const renderTotal = ({ label, amountCents, isTotal }: TotalRow): Html =>
     html`<tr class="${isTotal && 'total'}">
       <td>${label}</td>

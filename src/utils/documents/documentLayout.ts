@@ -67,7 +67,7 @@ export function renderDocument(project: Project, { business }: DocumentContext, 
         ${parts.body} ${renderClearances(project)}
         <div class="unsplit">
           ${parts.closing}
-          <footer>${DISCLAIMER} ${!brand && 'Prepared with Depthmark.'}</footer>
+          <footer><p>${DISCLAIMER}</p>${!brand && html`<p>Prepared with Depthmark</p>`}</footer>
         </div>
       </body>
     </html>`.source;

@@ -11,6 +11,8 @@ export interface QuoteLine {
   quantity: RichText;
   /** The contractor's cost per unit. Absent from an unpriced line and from the "prices-only" layout. */
   rate?: RichText;
+  /** A factor that applies to `rate`. */
+  rateNote?: string;
   /** Null for an unpriced line. */
   amountCents: number | null;
 }
@@ -60,12 +62,11 @@ function createMaterialLine({ name, quantity, unit, unitPriceDollars }: SavedLin
 }
 
 function createLaborLine(line: LaborLine): QuoteLine {
-  const isByArea = line.basis === 'sqft';
-  const rate = toQuantity(line.rateDollars, isByArea ? 'dollarsPerSqFt' : 'unitDollars');
   return {
     name: line.label || 'Labor',
     quantity: toQuantity(line.quantity, line.basis === 'sqft' ? 'sqFt' : line.basis),
-    rate: line.accessFactor === 1 ? rate : richText`${rate} × ${toQuantity(line.accessFactor, 'number')} access`,
+    rate: toQuantity(line.rateDollars, line.basis === 'sqft' ? 'dollarsPerSqFt' : 'unitDollars'),
+ rateNote: line.accessFactor === 1 ? undefined : `× ${formatNumber(line.accessFactor, 3)} for access`,
     amountCents: getLaborCents(line),
   };
 }

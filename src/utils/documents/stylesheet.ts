@@ -23,7 +23,7 @@ export const STYLESHEET: Html = {
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
 body { font: 10pt/1.35 ${FONT_FAMILY}; color: ${text}; background: #FFF; overflow-wrap: break-word; font-variant-numeric: tabular-nums; }
 h1 { font-size: 24pt; line-height: 1.1; letter-spacing: -0.5pt; }
-h2 { font-size: 12pt; margin: 16pt 0 4pt; }
+h2 { font-size: 12pt; margin: 14pt 0 3pt; }
 h3 { font-size: 10pt; margin: 12pt 0 2pt; }
 h2, h3, .group { break-after: avoid; page-break-after: avoid; }
 tr, .unsplit, .notice { break-inside: avoid; page-break-inside: avoid; }
@@ -38,19 +38,19 @@ tr, .unsplit, .notice { break-inside: avoid; page-break-inside: avoid; }
 header.row { align-items: center; gap: 12pt; }
 .logo { max-width: 130pt; max-height: 56pt; }
 .business-name { font-size: 14pt; font-weight: 700; line-height: 1.2; }
-.branded .title { flex: none; max-width: 150pt; text-align: right; }
+.branded .title { flex: none; max-width: 190pt; text-align: right; }
 .branded h1 { font-size: 20pt; }
 .tape { display: block; width: 100%; height: 9pt; margin: 10pt 0 12pt; }
 .highlight { padding: 8pt 12pt; border-radius: 6pt; background: ${background}; }
 
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 thead { display: table-header-group; }
-th, td { padding: 4pt 0 4pt 10pt; text-align: left; vertical-align: baseline; }
+th, td { padding: 3.5pt 0 3.5pt 10pt; text-align: left; vertical-align: baseline; }
 th:first-child, td:first-child { padding-left: 0; }
 th { border-bottom: 1pt solid ${text}; vertical-align: bottom; }
 td { border-bottom: 0.5pt solid ${border}; }
 .numeric { text-align: right; }
-.group td { padding-top: 8pt; font-weight: 700; }
+.group td { padding: 7pt 0 0; border: 0; font-weight: 700; }
 .totals { flex: none; width: 230pt; }
 .totals td { border: 0; padding-top: 2.5pt; padding-bottom: 2.5pt; }
 .totals .total td { border-top: 1.5pt solid ${text}; padding-top: 5pt; font-size: 13pt; font-weight: 700; }
