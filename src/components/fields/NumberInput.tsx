@@ -143,7 +143,9 @@ export function NumberInput({
 }
 
 function formatInputNumber(usValue: number, unit: Unit, unitSystem: UnitSystem): string {
-  return formatNumber(convertFromUs(usValue, unit, unitSystem), getUnitNotation(unit, unitSystem).maxDecimals);
+  const { maxDecimals, minDecimals } = getUnitNotation(unit, unitSystem);
+  const value = convertFromUs(usValue, unit, unitSystem);
+  return formatNumber(value, maxDecimals, Number.isInteger(value) ? 0 : minDecimals);
 }
 
 function getToolbarKeys({ unit, min = 0 }: NumberField, unitSystem: UnitSystem): string[] {

@@ -54,6 +54,7 @@ export function ProjectCardList({ icon, emptyMessage, header, renderProject }: P
         ListHeaderComponent={header}
         renderItem={({ item }) => renderProject(item)}
         keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ minIndexForVisible: 0 }}
         contentContainerStyle={styles.content}
       />
     </Screen>
