@@ -1,4 +1,12 @@
-export type BattMaterial = 'fiberglass' | 'mineral-wool';
+export const BATT_MATERIALS = ['fiberglass', 'mineral-wool'] as const;
+export type BattMaterial = (typeof BATT_MATERIALS)[number];
+
+export const BATT_MATERIAL_NAMES: Record<BattMaterial, string> = {
+  fiberglass: 'Fiberglass',
+  'mineral-wool': 'Mineral wool',
+};
+
+export type BattFacing = 'kraft' | 'unfaced';
 
 export interface BattPackage {
   widthIn: number;
@@ -12,6 +20,7 @@ export interface Batt {
   name: string;
   rValue: number;
   thicknessIn: number;
+  facing: BattFacing;
   unit: 'bag' | 'roll';
   /** Packages for framing at 16 and 24 in on center. */
   narrow: BattPackage;
@@ -30,11 +39,14 @@ type BattRow = [
   wideSqFt: number,
 ];
 
+const R19_COMPRESSION_CHART: [number, number][] = [
+  [3.5, 14],
+  [5.5, 18],
+];
+
 const COMPRESSION_CHARTS: Record<string, [number, number][]> = {
-  'fiberglass-r19': [
-    [3.5, 14],
-    [5.5, 18],
-  ],
+  'fiberglass-r19': R19_COMPRESSION_CHART,
+  'fiberglass-r19-roll': R19_COMPRESSION_CHART,
   'fiberglass-r21': [[3.5, 15]],
   'fiberglass-r30c': [
     [5.5, 22],
@@ -63,6 +75,7 @@ function createBatts(material: BattMaterial, name: string, rows: BattRow[]): Bat
     name,
     rValue,
     thicknessIn,
+    facing: material === 'fiberglass' ? 'kraft' : 'unfaced',
     unit: 'bag',
     narrow: { widthIn: narrowWidthIn, areaSqFt: narrowSqFt },
     wide: { widthIn: wideWidthIn, areaSqFt: wideSqFt },
@@ -93,3 +106,30 @@ export const BATTS: Batt[] = [
     ['mineral-wool-r38', 38, 9.5, 15.25, 19.9, 23, 22.5],
   ]),
 ].sort((first, second) => first.rValue - second.rValue || first.thicknessIn - second.thicknessIn);
+
+/** The fact sheet's unfaced R-30 bag. The other unfaced bags are taken to match the faced ones, which is not verified. */
+const UNFACED_R30_PACKAGES = { narrow: { widthIn: 16, areaSqFt: 53.33 }, wide: { widthIn: 24, areaSqFt: 80 } };
+
+function removeFacing(batt: Batt): Batt {
+  return {
+    ...batt,
+    ...(batt.id === 'fiberglass-r30' && UNFACED_R30_PACKAGES),
+    id: `${batt.id}-unfaced`,
+    name: `unfaced ${batt.name}`,
+    facing: 'unfaced',
+  };
+}
+
+/** BATTS without facing, in the same order. Mineral wool never has one. */
+export const UNFACED_BATTS: Batt[] = BATTS.map(batt => (batt.facing === 'kraft' ? removeFacing(batt) : batt));
+
+/** Unfaced attic rolls, ordered by R. The R-25 roll is not verified, and the R-19 is sized as the faced roll. */
+export const ATTIC_ROLLS: Batt[] = createBatts('fiberglass', 'unfaced fiberglass roll', [
+  ['fiberglass-r19-roll', 19, 6.25, 15, 48.96, 23, 75.07],
+  ['fiberglass-r25-roll', 25, 8, 15, 22.5, 23, 34.5],
+  ['fiberglass-r30-roll', 30, 9, 15, 31.25, 23, 47.92],
+]).map(roll => ({
+  ...roll,
+  facing: 'unfaced',
+  unit: 'roll',
+}));

@@ -37,6 +37,8 @@ export interface SectionLayout {
   scale: number;
   /** One box per layer. */
   boxes: Box[];
+  /** Every stud or joist, by layer and then by position. */
+  members: Box[];
 }
 
 /** Further parts, drawn over the layers. */
@@ -68,7 +70,10 @@ export function drawLayeredSection(
   );
   const layout = layOutLayers(section, calloutsHeight);
   const placedLayers = layers.map((layer, index) => ({ layer, box: layout.boxes[index] as Box }));
-  const overlay = createOverlay?.(layout);
+  const members = placedLayers.flatMap(({ layer, box }) =>
+    layOutFraming(layer, box, layout.scale, orientation).map(member => ({ member, color: layer.framing?.color })),
+  );
+  const overlay = createOverlay?.({ ...layout, members: members.map(({ member }) => member) });
   const bottomY = Math.max(0, ...layout.boxes.map(box => box.y + box.height));
   const bottomMargin = sideLabels && orientation === 'floor' ? SIDE_LABEL_HEIGHT : 4;
   const height = Math.max(bottomY + bottomMargin, calloutsHeight + (overlay?.callouts.length ?? 0) * CALLOUT_HEIGHT);
@@ -86,7 +91,7 @@ export function drawLayeredSection(
     height,
     shapes: [
       ...placedLayers.flatMap(({ layer, box }) => drawLayer(layer, box, orientation)),
-      ...placedLayers.flatMap(({ layer, box }) => drawFraming(layer, box, layout.scale, orientation)),
+      ...members.flatMap(({ member, color }) => drawSolid(member, color ?? 'wood')),
       ...(overlay?.shapes ?? []),
       ...drawSideLabels(section, layout.boxes, bottomY),
       ...drawCallouts(callouts, LABEL_X, height),
@@ -96,7 +101,17 @@ export function drawLayeredSection(
   };
 }
 
-function layOutLayers({ orientation, layers, sideLabels }: LayeredSection, calloutsHeight: number): SectionLayout {
+/** Drops the empty layers of a cavity and runs its framing through the rest. */
+export function frameCavityLayers(layers: SectionLayer[], framing: SectionLayer['framing']): SectionLayer[] {
+  return layers
+    .filter(layer => layer.thicknessIn > 0)
+    .map((layer, index) => (index === 0 ? { ...layer, framing } : layer));
+}
+
+function layOutLayers(
+  { orientation, layers, sideLabels }: LayeredSection,
+  calloutsHeight: number,
+): Omit<SectionLayout, 'members'> {
   const isFloor = orientation === 'floor';
   const top = sideLabels ? SIDE_LABEL_HEIGHT : 4;
   const wallLength = Math.max(MIN_WALL_LENGTH, calloutsHeight);
@@ -127,7 +142,10 @@ function drawLayer({ color, texture }: SectionLayer, box: Box, orientation: Laye
   }
   switch (texture) {
     case 'batt':
-      return drawBatt(box, color, orientation === 'floor' ? 'horizontal' : 'vertical');
+      return [
+        ...drawBatt(box, color, orientation === 'floor' ? 'horizontal' : 'vertical'),
+        { kind: 'rect', ...box, stroke: 'hatch', strokeWidth: 1, opacity: 0.4 },
+      ];
     case 'loose':
       return drawLooseFill(box, color);
     case 'speckled':
@@ -137,12 +155,12 @@ function drawLayer({ color, texture }: SectionLayer, box: Box, orientation: Laye
   }
 }
 
-function drawFraming(
+function layOutFraming(
   { framing }: SectionLayer,
   box: Box,
   scale: number,
   orientation: LayeredSection['orientation'],
-): Shape[] {
+): Box[] {
   if (!framing) {
     return [];
   }
@@ -153,14 +171,14 @@ function drawFraming(
   const lastStart = (isFloor ? box.width : box.height) - thickness;
   const spacing = framing.spacingIn * scale;
   const centeringOffset = ((lastStart + 0.01) % spacing) / 2;
-  const shapes: Shape[] = [];
+  const members: Box[] = [];
   for (let start = centeringOffset + (framing.offsetIn ?? 0) * scale; start <= lastStart + 0.01; start += spacing) {
     const member = isFloor
       ? { x: box.x + start, y: box.y, width: thickness, height: depth }
       : { x: box.x, y: box.y + start, width: depth, height: thickness };
-    shapes.push(...drawSolid(member, framing.color ?? 'wood'));
+    members.push(member);
   }
-  return shapes;
+  return members;
 }
 
 function drawSideLabels({ orientation, sideLabels }: LayeredSection, boxes: Box[], bottomY: number): Shape[] {

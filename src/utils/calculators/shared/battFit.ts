@@ -1,7 +1,9 @@
 import { BATTS, type Batt, type BattMaterial, type BattPackage } from '../../data/batts';
+import { FRAMING_THICKNESS_IN } from '../../data/framing';
 import { formatText } from '../../units/format';
-import { toQuantity } from '../../units/quantity';
+import { richText, toQuantity } from '../../units/quantity';
 import { isAtLeast, roundDown } from '../../units/rounding';
+import type { Step } from '../estimate';
 import { addWaste, countPackages, type Takeoff } from './packages';
 
 export interface FittedBatt {
@@ -46,9 +48,9 @@ export function findBestBatt(
   return best;
 }
 
-/** Bays wider than 16 in on center take the wide batt. */
+/** A bay wider than the narrow batt takes the wide one. */
 export function getBattPackage(batt: Batt, spacingIn: number): BattPackage {
-  return spacingIn > 16 ? batt.wide : batt.narrow;
+  return spacingIn - FRAMING_THICKNESS_IN > batt.narrow.widthIn ? batt.wide : batt.narrow;
 }
 
 export function getBattName(batt: Batt): string {
@@ -62,11 +64,12 @@ export function takeOffBatts(
   wastePct: number,
 ): Takeoff & { packageCount: number } {
   const { widthIn, areaSqFt: packageAreaSqFt } = getBattPackage(batt, spacingIn);
-  const waste = addWaste(areaSqFt, wastePct);
+  const trimmed = addTrimLoss(areaSqFt, widthIn, spacingIn);
+  const waste = addWaste(trimmed.areaSqFt, wastePct);
   const { count, step } = countPackages('Batts to buy', waste.areaSqFt, packageAreaSqFt, batt.unit);
   return {
     packageCount: count,
-    steps: [...waste.steps, step],
+    steps: [...trimmed.steps, ...waste.steps, step],
     lineItems: [
       {
         productKey: `batt/${batt.id}/${widthIn}`,
@@ -77,4 +80,16 @@ export function takeOffBatts(
       },
     ],
   };
+}
+
+/** At an odd spacing each batt is cut into strips one bay wide, and the rest of its width is lost. */
+function addTrimLoss(areaSqFt: number, battWidthIn: number, spacingIn: number): { areaSqFt: number; steps: Step[] } {
+  const stripCount = Math.max(1, roundDown(battWidthIn / (spacingIn - FRAMING_THICKNESS_IN)));
+  const coveredWidthIn = stripCount * spacingIn;
+  if (isAtLeast(coveredWidthIn, battWidthIn)) {
+    return { areaSqFt, steps: [] };
+  }
+  const totalSqFt = (areaSqFt * battWidthIn) / coveredWidthIn;
+  const formula = richText`${toQuantity(areaSqFt, 'sqFt')} × ${toQuantity(battWidthIn, 'fractionIn')} batt ÷ ${toQuantity(coveredWidthIn, 'in')} covered`;
+  return { areaSqFt: totalSqFt, steps: [{ label: 'With offcuts', value: toQuantity(totalSqFt, 'sqFt'), formula }] };
 }

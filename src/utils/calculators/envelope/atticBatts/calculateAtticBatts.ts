@@ -1,0 +1,183 @@
+import type { BattFacing } from '../../../data/batts';
+import type { LayeredSection } from '../../../diagrams/layeredSection';
+import { createAreaValue, type Area } from '../../../forms/area';
+import { joinRichText, richText, toQuantity } from '../../../units/quantity';
+import type { CalculationContext } from '../../context';
+import type { Estimate, NextStep, Notice, Step } from '../../estimate';
+import { listAtticAccessories, type AtticAccessoryInputs } from '../../shared/atticAccessories';
+import { CLEARANCE_NOTICES } from '../../shared/ceilingAccessories';
+import { createTargetStep, getCodeBadge } from '../../shared/codeCheck';
+import type { ExistingInsulationInputs } from '../../shared/commonFields';
+import { measureExistingLayer, type ExistingLayer } from '../../shared/existingLayer';
+import { getFramingMember, type FramingInputs } from '../../shared/framingFields';
+import { mergeLineItems } from '../../shared/mergeLineItems';
+import { createAreaStep } from '../../shared/packages';
+import { getRToAdd } from '../atticBlownIn/blowPlan';
+import { createAtticBattSection } from './atticBattSection';
+import {
+  MAX_VOID_IN,
+  planAtticLayers,
+  type AtticLayerJob,
+  type AtticLayers,
+  type AtticProduct,
+} from './planAtticLayers';
+import {
+  createLayerSteps,
+  listAtticInstallations,
+  takeOffAtticLayers,
+  type AtticPackaging,
+} from './takeOffAtticLayers';
+
+export interface AtticBattInputs extends FramingInputs, ExistingInsulationInputs, AtticAccessoryInputs, AtticPackaging {
+  area: Area;
+  targetR: number;
+  material: AtticProduct;
+  facing: BattFacing;
+}
+
+export function createAtticLayerJob(inputs: AtticBattInputs, existing?: ExistingLayer): AtticLayerJob {
+  return {
+    product: inputs.material,
+    facing: inputs.facing,
+    roomIn: Math.max(0, getFramingMember(inputs).depthIn - (existing?.depthIn ?? 0)),
+    rToAdd: getRToAdd(inputs.targetR, existing),
+  };
+}
+
+/** A first layer that fills the joists and an unfaced layer across them, over any existing insulation. */
+export function calculateAtticBatts(inputs: AtticBattInputs, context: CalculationContext): Estimate<LayeredSection> {
+  const { area, targetR } = inputs;
+  const existing = measureExistingLayer(inputs);
+  const job = createAtticLayerJob(inputs, existing);
+  if (existing && job.rToAdd === 0) {
+    return describeTargetMet(inputs, existing, context);
+  }
+
+  const layers = planAtticLayers(job);
+  const { first, crosswise } = layers;
+  const takeoff = takeOffAtticLayers(layers, area.areaSqFt, inputs);
+  const totalR = toQuantity((existing?.rValue ?? 0) + layers.addedR, 'r');
+  const crosswiseDepthIn = crosswise ? crosswise.batt.thicknessIn * crosswise.layerCount : 0;
+  const bayDepthIn = (existing?.depthIn ?? 0) + (crosswise ? job.roomIn : (first?.depthIn ?? 0));
+  const [unit = 'bag', otherUnit] = new Set(takeoff.lineItems.map(lineItem => lineItem.unit));
+  const packages = toQuantity(
+    takeoff.lineItems.reduce((sum, { quantity }) => sum + quantity, 0),
+    otherUnit ? 'pack' : unit,
+  );
+  const layerCount = (first ? 1 : 0) + (crosswise?.layerCount ?? 0);
+  const layerSteps = createLayerSteps(layers);
+  const rTerms = [...(existing ? [existing.step] : []), ...layerSteps].map(({ value }) => value);
+  return {
+    kind: 'estimate',
+    summary: {
+      value: packages,
+      caption: layerCount === 1 ? 'in one layer' : `in ${layerCount} layers`,
+      detail:
+        rTerms.length > 1 ? richText`${joinRichText(rTerms, ' + ')} = ${totalR}` : richText`${totalR} in the attic`,
+      badge: getCodeBadge(context, 'attic', totalR.value),
+    },
+    synopsis: richText`${existing ? 'Top-up to ' : ''}${totalR} · ${toQuantity(area.areaSqFt, 'sqFt')} · ${packages}`,
+    steps: [
+      createTargetStep(context, 'attic', targetR),
+      ...(existing ? [existing.step] : []),
+      createRoomStep(inputs, job.roomIn, existing),
+      ...layerSteps,
+      { label: 'R achieved', value: totalR, formula: richText`${joinRichText(rTerms, ' + ')}: reaches the target` },
+      createAreaStep('Area', area),
+      ...takeoff.steps,
+    ],
+    totals: [
+      { label: 'Finished R-value', value: totalR },
+      { label: 'Finished depth', value: toQuantity(bayDepthIn + crosswiseDepthIn, 'fractionIn') },
+    ],
+    lineItems: mergeLineItems([...takeoff.lineItems, ...listAtticAccessories(inputs, inputs.spacingIn)]),
+    notices: [...listLayerNotices(layers, job.roomIn), ...CLEARANCE_NOTICES],
+    nextSteps: [createBlownInStep(inputs, existing)],
+    installations: listAtticInstallations('Attic', layers, area.areaSqFt),
+    geometry: createAtticBattSection(inputs, layers, existing),
+  };
+}
+
+function describeTargetMet(
+  inputs: AtticBattInputs,
+  existing: ExistingLayer,
+  context: CalculationContext,
+): Estimate<LayeredSection> {
+  const verdict = richText`Existing ${toQuantity(existing.rValue, 'r')} meets ${toQuantity(inputs.targetR, 'r')}`;
+  return {
+    kind: 'estimate',
+    summary: {
+      value: 'No batts',
+      caption: 'needed',
+      detail: verdict,
+      badge: getCodeBadge(context, 'attic', existing.rValue),
+    },
+    synopsis: verdict,
+    steps: [
+      createTargetStep(context, 'attic', inputs.targetR),
+      existing.step,
+      { label: 'R to add', value: 'None', formula: verdict },
+    ],
+    totals: [],
+    lineItems: [],
+    notices: CLEARANCE_NOTICES,
+    geometry: createAtticBattSection(inputs, {}, existing),
+  };
+}
+
+function createRoomStep(inputs: AtticBattInputs, roomIn: number, existing?: ExistingLayer): Step {
+  const joistDepth = toQuantity(getFramingMember(inputs).depthIn, 'fractionIn');
+  const existingDepth = toQuantity(existing?.depthIn ?? 0, 'in');
+  if (roomIn === 0) {
+    return {
+      label: 'Room in the joists',
+      value: 'None',
+      formula: richText`The existing ${existingDepth} fills the ${joistDepth} joists`,
+    };
+  }
+  return {
+    label: 'Room in the joists',
+    value: toQuantity(roomIn, 'fractionIn'),
+    formula: richText`${joistDepth} joists${existing ? richText` − ${existingDepth} existing` : ''}`,
+  };
+}
+
+function listLayerNotices({ first, crosswise }: AtticLayers, roomIn: number): Notice[] {
+  const voidIn = roomIn - (first?.depthIn ?? 0);
+  const notices: Notice[] = [];
+  if (crosswise && voidIn > MAX_VOID_IN) {
+    notices.push({
+      tone: 'warning',
+      title: 'Level the bays first',
+      body: richText`${toQuantity(voidIn, 'fractionIn')} stays empty under the crosswise layer, and cold air can run through it. Fill it with loose insulation.`,
+    });
+  }
+  if (first?.batt.facing === 'kraft') {
+    notices.push({
+      tone: 'warning',
+      title: 'The facing goes down',
+      body: 'Lay it against the ceiling drywall. Kraft paper burns and must not be left exposed.',
+    });
+  }
+  if (crosswise) {
+    notices.push({
+      tone: 'warning',
+      title: 'Only unfaced on top',
+      body: 'A facing between layers traps moisture. The crosswise layer also hides the joists, so work backward toward the hatch.',
+    });
+  }
+  return notices;
+}
+
+function createBlownInStep({ area, targetR, existingType }: AtticBattInputs, existing?: ExistingLayer): NextStep {
+  return {
+    label: 'Compare with blown-in',
+    detail: 'The same attic and target, in bags of loose fill',
+    calculatorKey: 'attic-blown-in',
+    values: {
+      area: createAreaValue(area.areaSqFt),
+      targetR,
+      ...(existing && { existingType, existingDepths: [{ depthIn: existing.depthIn }] }),
+    },
+  };
+}

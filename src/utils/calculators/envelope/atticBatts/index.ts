@@ -1,0 +1,98 @@
+import type { Batt } from '../../../data/batts';
+import { drawLayeredSection } from '../../../diagrams/layeredSection';
+import type { FieldGuidance, NumberField } from '../../../forms/fields';
+import { defineCalculator } from '../../calculator';
+import { createAtticAccessoryGroup } from '../../shared/atticAccessories';
+import { createFacingField, createPackageAreaField } from '../../shared/battFields';
+import { getBattPackage } from '../../shared/battFit';
+import { createExistingInsulationFields, createTargetField, createWasteField } from '../../shared/commonFields';
+import { measureExistingLayer } from '../../shared/existingLayer';
+import { createFramingFields } from '../../shared/framingFields';
+import { calculateAtticBatts, createAtticLayerJob, type AtticBattInputs } from './calculateAtticBatts';
+import { planAtticLayers, type AtticLayers } from './planAtticLayers';
+import { CROSSWISE_SPACING_IN } from './takeOffAtticLayers';
+
+/** A typed package area belongs to one product, so it resets with anything that selects the layers. */
+const LAYER_KEYS = [
+  'targetR',
+  'material',
+  'facing',
+  'existingType',
+  'existingDepths',
+  'framingSize',
+  'measuredDepthIn',
+  'spacingIn',
+];
+
+/** Undefined while the fields that select the layers are incomplete, or nothing is to be added. */
+function previewLayers(inputs: Partial<AtticBattInputs>): AtticLayers | undefined {
+  if (inputs.targetR === undefined || (inputs.framingSize === 'measured' && !inputs.measuredDepthIn)) {
+    return undefined;
+  }
+  const job = createAtticLayerJob(inputs as AtticBattInputs, measureExistingLayer(inputs));
+  return job.rToAdd > 0 ? planAtticLayers(job) : undefined;
+}
+
+function getPackageGuidance(batt: Batt | undefined, spacingIn = CROSSWISE_SPACING_IN): FieldGuidance {
+  return batt ? { prefill: getBattPackage(batt, spacingIn).areaSqFt } : { hint: 'This job has no such layer' };
+}
+
+const PACKAGE_FIELDS: NumberField<AtticBattInputs>[] = [
+  {
+    ...createPackageAreaField<AtticBattInputs>('firstPackageAreaSqFt', 'First layer package', LAYER_KEYS),
+    getGuidance: inputs => getPackageGuidance(previewLayers(inputs)?.first?.batt, inputs.spacingIn),
+  },
+  {
+    ...createPackageAreaField<AtticBattInputs>('crosswisePackageAreaSqFt', 'Crosswise package', LAYER_KEYS),
+    getGuidance: inputs => getPackageGuidance(previewLayers(inputs)?.crosswise?.batt),
+  },
+];
+
+export const atticBatts = defineCalculator({
+  key: 'attic-batts',
+  category: 'envelope',
+  title: 'Attic batts & rolls',
+  description: 'Between the joists, then crosswise',
+  icon: 'layers-2',
+  keywords: ['fiberglass', 'mineral wool', 'unfaced', 'second layer', 'top-up', 'blanket', 'loft'],
+  inputVersion: 1,
+  groups: [
+    { fields: [{ kind: 'area', key: 'area', label: 'Attic floor' }] },
+    {
+      fields: [
+        createTargetField('attic', 49, [30, 38, 49, 60]),
+        {
+          kind: 'choice',
+          key: 'material',
+          label: 'Material',
+          defaultValue: 'fiberglass',
+          options: [
+            { value: 'fiberglass', label: 'Fiberglass batts', color: 'fiberglass' },
+            { value: 'fiberglass-rolls', label: 'Fiberglass rolls', color: 'fiberglass' },
+            { value: 'mineral-wool', label: 'Mineral wool', color: 'mineralWool' },
+          ],
+        },
+        ...createExistingInsulationFields<AtticBattInputs>(),
+        {
+          ...createFacingField<AtticBattInputs>('unfaced'),
+          label: 'First layer',
+          isVisible: inputs => inputs.material === 'fiberglass' && inputs.existingType === 'none',
+        },
+      ],
+    },
+    {
+      fields: createFramingFields<AtticBattInputs>({
+        member: 'Joist',
+        sizes: ['2x4', '2x6', '2x8', '2x10', '2x12'],
+        defaultSize: '2x6',
+        defaultSpacingIn: 24,
+      }),
+    },
+    { isAdvanced: true, title: 'Packages', fields: [...PACKAGE_FIELDS, createWasteField(0)] },
+    createAtticAccessoryGroup<AtticBattInputs>(),
+  ],
+  asksHazards: true,
+  getImpliedHazards: inputs => (inputs.existingType === 'vermiculite' ? ['vermiculite'] : []),
+  calculate: calculateAtticBatts,
+  drawDiagram: drawLayeredSection,
+});

@@ -1,0 +1,67 @@
+import { ATTIC_ROLLS, type Batt, type BattFacing, type BattMaterial } from '../../../data/batts';
+import { isAtLeast, removeFloatError, roundUp } from '../../../units/rounding';
+import { listFittingBatts, listStockBatts, type SelectedBatt } from '../../shared/battChoice';
+import type { FittedBatt } from '../../shared/battFit';
+
+export type AtticProduct = BattMaterial | 'fiberglass-rolls';
+
+export interface AtticLayerJob {
+  product: AtticProduct;
+  /** Of the layer between the joists. A crosswise layer is always unfaced. */
+  facing: BattFacing;
+  /** The joist depth that is still empty. */
+  roomIn: number;
+  /** Greater than 0. */
+  rToAdd: number;
+}
+
+export interface AtticLayers {
+  /** Undefined when no batt fits between the joists. */
+  first?: SelectedBatt;
+  /** Undefined when the first layer reaches the target. */
+  crosswise?: { batt: Batt; layerCount: number };
+  addedR: number;
+}
+
+/** A first layer that stops further below the joist tops leaves an air channel under the crosswise layer. */
+export const MAX_VOID_IN = 1;
+
+/** Returns the layers that reach `rToAdd` with the least label R, which stands in for cost. */
+export function planAtticLayers({ product, facing, roomIn, rToAdd }: AtticLayerJob): AtticLayers {
+  const material = product === 'fiberglass-rolls' ? 'fiberglass' : product;
+  const unfacedBatts = product === 'fiberglass-rolls' ? ATTIC_ROLLS : listStockBatts(material, 'unfaced');
+  const rollFits = product === 'fiberglass-rolls' ? listFittingBatts(ATTIC_ROLLS, roomIn, 'floor') : [];
+  const fits = rollFits.length > 0 ? rollFits : listFittingBatts(listStockBatts(material, facing), roomIn, 'floor');
+
+  const createPlan = (fit?: FittedBatt): AtticLayers => {
+    const firstR = fit?.rValue ?? 0;
+    const crosswise = isAtLeast(firstR, rToAdd) ? undefined : chooseCrosswise(unfacedBatts, rToAdd - firstR);
+    return {
+      first: fit && { kind: 'batt', ...fit, depthIn: Math.min(roomIn, fit.batt.thicknessIn) },
+      crosswise,
+      addedR: firstR + (crosswise ? crosswise.batt.rValue * crosswise.layerCount : 0),
+    };
+  };
+  const soleFit = fits.find(({ rValue }) => isAtLeast(rValue, rToAdd));
+  if (soleFit || fits.length === 0) {
+    return createPlan(soleFit);
+  }
+  const minThicknessIn = Math.min(roomIn - MAX_VOID_IN, Math.max(...fits.map(({ batt }) => batt.thicknessIn)));
+  return fits
+    .filter(({ batt }) => isAtLeast(batt.thicknessIn, minThicknessIn))
+    .map(createPlan)
+    .reduce((best, plan) => (sumLabelR(plan) < sumLabelR(best) ? plan : best));
+}
+
+/** As few layers as possible of the lowest batt that reaches `rValue`. An open attic needs no high-density batt. */
+function chooseCrosswise(batts: Batt[], rValue: number): AtticLayers['crosswise'] {
+  const layerCount = roundUp(rValue / Math.max(...batts.map(batt => batt.rValue)));
+  const batt = batts
+    .filter(candidate => isAtLeast(candidate.rValue, removeFloatError(rValue / layerCount)))
+    .reduce((best, candidate) => (candidate.rValue === best.rValue ? candidate : best));
+  return { batt, layerCount };
+}
+
+function sumLabelR({ first, crosswise }: AtticLayers): number {
+  return (first?.batt.rValue ?? 0) + (crosswise ? crosswise.batt.rValue * crosswise.layerCount : 0);
+}

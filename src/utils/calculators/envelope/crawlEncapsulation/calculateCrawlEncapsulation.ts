@@ -1,0 +1,134 @@
+import type { CrawlGeometry } from '../../../diagrams/crawlSection';
+import { richText, toQuantity } from '../../../units/quantity';
+import { roundUp } from '../../../units/rounding';
+import type { CalculationContext } from '../../context';
+import type { Estimate, InputError, LineItem, Notice } from '../../estimate';
+import {
+  createBoardInstallation,
+  createBoardStep,
+  describeBoard,
+  getBoard,
+  suggestBoards,
+} from '../../shared/continuousBoard';
+import { checkRequirements, createWaysToTarget } from '../../shared/requirements';
+import { createBoardAnchorLineItem, createBoardTapeLineItem, takeOffSheets } from '../../shared/rigidBoard';
+import { createSheetingTapeLineItem, takeOffPolyethylene } from '../../shared/sheeting';
+import { COMBUSTION_NOTICE, FOAM_COVER_NOTICE, WATER_NOTICE } from '../notices';
+import type { CrawlInputs } from './fields';
+import { measureCrawlSpace } from './measureCrawlSpace';
+
+/** Not verified. */
+const PINS_PER_BOX = 100;
+
+const CRAWL_NOTICES: Notice[] = [
+  WATER_NOTICE,
+  COMBUSTION_NOTICE,
+  FOAM_COVER_NOTICE,
+  {
+    tone: 'info',
+    title: 'A sealed crawl space must be dried',
+    body: 'Plan on a dehumidifier, an exhaust fan or air from the house, and test for radon. Confirm with your code office.',
+  },
+  {
+    tone: 'info',
+    title: 'The termite gap is a local rule',
+    body: richText`${toQuantity(3, 'in')} is common, and some states ask for ${toQuantity(6, 'in')}. Confirm with your code office and your termite warranty.`,
+  },
+];
+
+/** Board on the foundation walls and a sealed barrier over the ground (IRC R408.3). */
+export function calculateCrawlEncapsulation(
+  inputs: CrawlInputs,
+  context: CalculationContext,
+): Estimate<CrawlGeometry> | InputError {
+  const crawlSpace = measureCrawlSpace(inputs);
+  if (crawlSpace.kind === 'input-error') {
+    return crawlSpace;
+  }
+
+  const { perimeterFt, pierPerimeterFt, boardAreaSqFt, barrierAreaSqFt } = crawlSpace;
+  const thicknessMil = Number(inputs.thicknessMil);
+  const board = getBoard(inputs.boardType, inputs.boardThickness);
+  const requirements = { targetR: inputs.targetR, continuousTargetR: 0 };
+  const check = checkRequirements(context, 'crawl', requirements, { cavityR: 0, continuousR: board.rValue });
+  const sheets = takeOffSheets(board.type, board.thicknessIn, boardAreaSqFt, inputs.boardWastePct);
+  const barrier = takeOffPolyethylene({ ...inputs, thicknessMil, areaSqFt: barrierAreaSqFt });
+  const edgeFt = perimeterFt + pierPerimeterFt;
+  const tapeLength = toQuantity(barrier.seamFt + edgeFt, 'ft');
+  const sheetCount = toQuantity(sheets.sheetCount, 'sheet');
+  const rollCount = toQuantity(barrier.rollCount, 'roll');
+  return {
+    kind: 'estimate',
+    summary: {
+      value: sheetCount,
+      caption: richText`of ${describeBoard(board)}`,
+      detail: check.shortfall ?? richText`And ${rollCount} of ground barrier`,
+      badge: check.badge,
+    },
+    synopsis: richText`${toQuantity(board.rValue, 'r')} walls · ${toQuantity(inputs.area.areaSqFt, 'sqFt')} · ${sheetCount}, ${rollCount}`,
+    steps: [
+      ...check.targetSteps,
+      createBoardStep('Board on the walls', board),
+      ...crawlSpace.boardSteps,
+      ...sheets.steps,
+      ...crawlSpace.barrierSteps,
+      ...barrier.steps,
+      {
+        label: 'Seams to tape',
+        value: tapeLength,
+        formula: richText`${toQuantity(barrier.seamFt, 'ft')} of laps + ${toQuantity(edgeFt, 'ft')} of edges`,
+      },
+    ],
+    totals: [
+      { label: 'Board area', value: toQuantity(boardAreaSqFt, 'sqFt') },
+      { label: 'Barrier area', value: toQuantity(barrierAreaSqFt, 'sqFt') },
+    ],
+    lineItems: [
+      ...sheets.lineItems,
+      createBoardAnchorLineItem(sheets.sheetCount),
+      createBoardTapeLineItem(sheets.sheetCount),
+      ...barrier.lineItems,
+      createSheetingTapeLineItem(tapeLength.value),
+      createPinLineItem(perimeterFt, inputs.pinSpacingIn),
+      {
+        productKey: 'crawl-vent-cover',
+        name: 'Foundation vent cover',
+        quantity: inputs.ventCount,
+        unit: 'each',
+        note: 'One per vent',
+      },
+    ],
+    notices: CRAWL_NOTICES,
+    suggestions: check.isMet
+      ? undefined
+      : createWaysToTarget(requirements, suggestBoards(requirements, 0, 'on the walls')),
+    nextSteps: [
+      {
+        label: 'Insulate the rim joist',
+        detail: richText`The same ${toQuantity(perimeterFt, 'ft')} perimeter, above the wall board`,
+        calculatorKey: 'rim-joist',
+        values: { perimeterFt },
+      },
+    ],
+    installations: [createBoardInstallation('Crawl space walls', board, boardAreaSqFt)],
+    geometry: {
+      wallHeightIn: inputs.wallHeightFt * 12,
+      termiteGapIn: inputs.termiteGapIn,
+      turnUpIn: inputs.turnUpIn,
+      thicknessMil,
+      board: { thicknessIn: board.thicknessIn, rValue: board.rValue, label: describeBoard(board) },
+      pierWidthIn: inputs.pierCount > 0 ? inputs.pierWidthIn : undefined,
+    },
+  };
+}
+
+function createPinLineItem(perimeterFt: number, pinSpacingIn: number): LineItem {
+  const pinCount = roundUp((perimeterFt * 12) / pinSpacingIn);
+  return {
+    productKey: 'barrier-pins',
+    name: `Barrier wall pins, box of ${PINS_PER_BOX}`,
+    quantity: roundUp(pinCount / PINS_PER_BOX),
+    unit: 'box',
+    note: richText`${toQuantity(pinCount, 'number')} pins, one every ${toQuantity(pinSpacingIn, 'in')}`,
+  };
+}
