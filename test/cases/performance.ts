@@ -1,7 +1,78 @@
 import { createAreaValue } from '../../src/utils/forms/area';
+import type { FormValues } from '../../src/utils/forms/fields';
 import type { CalculatorCases } from './calculatorCase';
 
+export const WALL_LAYERS: FormValues[] = [
+  { materialId: 'vinyl-siding' },
+  { materialId: 'xps' },
+  { materialId: 'osb' },
+  { materialId: 'fiberglass-batt', stockId: 'fiberglass-r13' },
+  { materialId: 'drywall' },
+];
+
+export const CAPE_HOUSE: FormValues = {
+  mode: 'house',
+  lengthFt: 34,
+  widthFt: 26,
+  stories: '1.5',
+  atticR: 11,
+  zone: '5A',
+};
+
+const PRICE_ROWS: FormValues[] = [
+  { materialId: 'cellulose', priceDollars: 14.98 },
+  { materialId: 'fiberglass', priceDollars: 52 },
+  { materialId: 'fiberglass-batts', productKey: 'batt/fiberglass-r38/24', priceDollars: 89 },
+  { materialId: 'xps', productKey: 'board/xps/2', priceDollars: 48 },
+];
+
 export const PERFORMANCE_CASES: CalculatorCases = {
+  'r-value-stack': {
+    createValues: () => ({ layers: WALL_LAYERS, hasFraming: true }),
+    extremes: {
+      typed: { layers: [{ rValue: 13 }, { rValue: 5 }] },
+      attic: {
+        layers: [{ materialId: 'blown-cellulose', depthIn: 48 }, { materialId: 'drywall' }],
+        hasFraming: true,
+        use: 'ceiling',
+        framingDepthIn: 5.5,
+      },
+      many: { layers: [...WALL_LAYERS, ...WALL_LAYERS, ...WALL_LAYERS] },
+    },
+  },
+  'heat-loss': {
+    createValues: scale => ({
+      zone: '5A',
+      surfaces: [
+        { area: createAreaValue(1000 * scale), insulationR: 19 },
+        { surfaceType: 'wood-wall', area: [{ lengthFt: 40 * scale, widthFt: 24 }] },
+        { surfaceType: 'floor', area: createAreaValue(1000 * scale), outsideF: 55 },
+        { surfaceType: 'double-pane', area: createAreaValue(150 * scale) },
+      ],
+    }),
+    extremes: {
+      house: CAPE_HOUSE,
+      many: {
+        zone: '8',
+        surfaces: Array.from({ length: 12 }, (_, index) => ({
+          name: 'The long north wall of the addition behind the garage',
+          area: createAreaValue(999_999 / 3 ** index),
+          rValue: 0.5,
+        })),
+      },
+    },
+  },
+  'cost-per-r': {
+    createValues: scale => ({ area: createAreaValue(1000 * scale), priceRows: PRICE_ROWS }),
+    extremes: {
+      limited: {
+        area: createAreaValue(999_999),
+        maxDepthIn: 9,
+        priceRows: [...PRICE_ROWS, { materialId: 'closed-cell', priceDollars: 899 }],
+      },
+      single: { area: createAreaValue(4), priceRows: PRICE_ROWS.slice(0, 1) },
+    },
+  },
   'existing-r': {
     createValues: scale => ({
       area: [{ lengthFt: 40 * scale, widthFt: 25 }],

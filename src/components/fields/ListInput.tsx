@@ -5,12 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../context/theme/tokens';
 import type { FieldView } from '../../utils/forms/describeFields';
 import type { FormValues, ListField } from '../../utils/forms/fields';
+import { hasRowError, readRowInputs } from '../../utils/forms/listRows';
 import { getRows } from '../../utils/forms/parseForm';
 import { MAX_LIST_ROWS } from '../../utils/limits';
 import { Button, IconButton } from '../controls/Button';
 import { ButtonRow } from '../controls/ButtonRow';
 import { Divider } from '../controls/Card';
 import { Text } from '../controls/Text';
+import { CollapsibleRows } from './CollapsibleRows';
 import type { ChangeFieldHandler, FieldListProps } from './FieldList';
 import { FieldError, FieldTitle } from './FieldText';
 
@@ -24,7 +26,7 @@ interface ListInputProps {
   Fields: ComponentType<FieldListProps>;
 }
 
-/** Rows of the same fields, added and removed one at a time. */
+/** Rows of the same fields, added and removed one at a time. With `summarizeRow` they collapse. */
 export function ListInput({ field, view, hint, error, onChange, Fields }: ListInputProps): ReactNode {
   const [autoFocusPath, setAutoFocusPath] = useState<string>();
   const { path, rows: rowViews = [] } = view;
@@ -34,13 +36,34 @@ export function ListInput({ field, view, hint, error, onChange, Fields }: ListIn
   const canRemove = rows.length > (field.minRowCount ?? 0);
   const isSingleField = field.fields.length === 1;
 
+  const [expandedIndex, setExpandedIndex] = useState<number>();
+  const summaries = field.summarizeRow
+    ? rowViews.map(views => (hasRowError(views) ? undefined : field.summarizeRow?.(readRowInputs(views))))
+    : [];
+  // While no row is open, the first one that needs attention opens, and stays open once it is complete.
+  const unfinishedIndex = summaries.indexOf(undefined);
+  if (unfinishedIndex >= 0 && (expandedIndex === undefined || expandedIndex >= rows.length)) {
+    setExpandedIndex(unfinishedIndex);
+  }
+
+  function expandRow(index: number | undefined): void {
+    setAutoFocusPath('');
+    setExpandedIndex(index);
+  }
+
   function addRow(values: FormValues): void {
     const firstEmptyField = field.fields.find(
       rowField => rowField.kind === 'number' && rowField.defaultValue === undefined && !(rowField.key in values),
     );
-    setAutoFocusPath(`${path}.${rows.length}.${firstEmptyField?.key}`);
+    const hasAreaFirst = field.fields.find(({ kind }) => kind === 'area' || kind === 'number')?.kind === 'area';
+    setAutoFocusPath(hasAreaFirst ? '' : `${path}.${rows.length}.${firstEmptyField?.key}`);
+    setExpandedIndex(rows.length);
     onChange(path, [...rows, values]);
   }
+
+  const renderFields = (views: FieldView[]): ReactNode => (
+    <Fields views={views} onChange={onChange} autoFocusPath={autoFocusPath} />
+  );
 
   function renderRemoveButton(index: number): ReactNode {
     const removeRow = (): void =>
@@ -61,6 +84,28 @@ export function ListInput({ field, view, hint, error, onChange, Fields }: ListIn
     );
   }
 
+  function renderOpenRow(views: FieldView[], index: number): ReactNode {
+    return isSingleField ? (
+      <View key={index} style={styles.singleFieldRow}>
+        <View style={styles.growing}>{renderFields(views)}</View>
+        {renderRemoveButton(index)}
+      </View>
+    ) : (
+      <View key={index}>
+        <Divider />
+        <View style={styles.rowHeader}>
+          <Text
+            variant="captionStrong"
+            color="secondaryText"
+            style={styles.growing}
+          >{`${rowLabel.charAt(0).toUpperCase()}${rowLabel.slice(1)} ${index + 1}`}</Text>
+          {renderRemoveButton(index)}
+        </View>
+        {renderFields(views)}
+      </View>
+    );
+  }
+
   const addButton = (
     <Button
       variant="link"
@@ -74,28 +119,19 @@ export function ListInput({ field, view, hint, error, onChange, Fields }: ListIn
   return (
     <View style={styles.field}>
       <FieldTitle label={field.label} hint={hint} accessory={rows.length === 0 && addButton} />
-      {rowViews.map((views, index) =>
-        isSingleField ? (
-          <View key={index} style={styles.singleFieldRow}>
-            <View style={styles.growing}>
-              <Fields views={views} onChange={onChange} autoFocusPath={autoFocusPath} />
-            </View>
-            {renderRemoveButton(index)}
-          </View>
-        ) : (
-          <View key={index}>
-            <Divider />
-            <View style={styles.rowHeader}>
-              <Text
-                variant="captionStrong"
-                color="secondaryText"
-                style={styles.growing}
-              >{`${rowLabel.charAt(0).toUpperCase()}${rowLabel.slice(1)} ${index + 1}`}</Text>
-              {renderRemoveButton(index)}
-            </View>
-            <Fields views={views} onChange={onChange} autoFocusPath={autoFocusPath} />
-          </View>
-        ),
+      {field.summarizeRow ? (
+        <CollapsibleRows
+          field={field}
+          rows={rows}
+          rowViews={rowViews}
+          summaries={summaries}
+          expandedIndex={expandedIndex}
+          onExpand={expandRow}
+          onChange={nextRows => onChange(path, nextRows)}
+          renderFields={renderFields}
+        />
+      ) : (
+        rowViews.map(renderOpenRow)
       )}
       <FieldError message={error} />
       {field.rowPresets && (

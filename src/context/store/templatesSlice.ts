@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
 import type { Template } from '../../utils/records/template';
 import { deleteRecord, putRecord, type Collection } from './collectionReducers';
 
@@ -9,3 +9,7 @@ export const templatesSlice = createSlice({
 });
 
 export const { saveTemplate, deleteTemplate } = templatesSlice.actions;
+
+export const selectTemplatesByName = createSelector([templatesSlice.selectSlice], templates =>
+  Object.values(templates).sort((first, second) => first.name.localeCompare(second.name)),
+);

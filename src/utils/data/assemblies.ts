@@ -1,5 +1,3 @@
-import type { CodeAssembly } from './codeMinimums';
-
 /** [nominal R of the insulation, R of the whole assembly with framing and air films]. */
 export type AssemblyRating = [insulationR: number, assemblyR: number];
 
@@ -7,7 +5,6 @@ export interface Assembly {
   name: string;
   /** Names a surface in a ranking. */
   surfaceName: string;
-  codeAssembly: CodeAssembly;
   /** The R of the assembly with no insulation. */
   bareR: number;
   /** Ordered by insulation. Empty for masonry, whose insulation is continuous and adds in full. */
@@ -15,7 +12,7 @@ export interface Assembly {
 }
 
 function createWall(name: string, bareR: number, ratings: AssemblyRating[] = []): Assembly {
-  return { name, surfaceName: 'Wall', codeAssembly: 'wall', bareR, ratings };
+  return { name, surfaceName: 'Wall', bareR, ratings };
 }
 
 function rateWall(r11: number, r13: number, r19: number, r21: number): AssemblyRating[] {
@@ -35,7 +32,6 @@ export const ASSEMBLIES = {
   attic: {
     name: 'Attic floor',
     surfaceName: 'Attic floor',
-    codeAssembly: 'attic',
     bareR: 2.2,
     ratings: [
       [11, 10.9],
@@ -51,7 +47,6 @@ export const ASSEMBLIES = {
   roof: {
     name: 'Sloped ceiling',
     surfaceName: 'Sloped ceiling',
-    codeAssembly: 'attic',
     bareR: 3.7,
     ratings: [
       [11, 13.9],
@@ -71,7 +66,6 @@ export const ASSEMBLIES = {
   floor: {
     name: 'Framed floor',
     surfaceName: 'Floor',
-    codeAssembly: 'floor',
     bareR: 5.9,
     ratings: [
       [11, 15.6],
@@ -85,7 +79,6 @@ export const ASSEMBLIES = {
   foundation: {
     name: 'Concrete foundation wall',
     surfaceName: 'Foundation wall',
-    codeAssembly: 'basement',
     bareR: 1.5,
     ratings: [],
   },

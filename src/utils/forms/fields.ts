@@ -106,6 +106,14 @@ export interface AreaField<Inputs = ParsedInputs> extends BaseField<Inputs> {
   hasPitch?: boolean;
 }
 
+/** A list row on one line. */
+export interface RowSummary {
+  /** Defaults to the option chosen in the row's first choice field. */
+  title?: string;
+  detail: RichText;
+  value: RichText;
+}
+
 /** Parses to an array with one object per row. */
 export interface ListField<Inputs = ParsedInputs> extends BaseField<Inputs> {
   kind: 'list';
@@ -116,6 +124,10 @@ export interface ListField<Inputs = ParsedInputs> extends BaseField<Inputs> {
   minRowCount?: number;
   /** Rows that one tap adds. */
   rowPresets?: { label: string; values: FormValues }[];
+  /** Collapses the rows, of which one at a time opens for editing. Returns undefined for an incomplete row. */
+  summarizeRow?(row: ParsedInputs): RowSummary | undefined;
+  /** Collapsed rows can be dragged and moved. */
+  isReorderable?: boolean;
 }
 
 export type Field<Inputs = ParsedInputs> =

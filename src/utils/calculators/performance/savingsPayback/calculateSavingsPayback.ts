@@ -25,7 +25,7 @@ interface Payback {
 }
 
 /** 16 CFR 460.19 prescribes this wording for every savings claim. */
-const SAVINGS_STATEMENT =
+export const SAVINGS_STATEMENT =
   "Savings vary. Find out why in the seller's fact sheet on R-values. Higher R-values mean greater insulating power.";
 const LONG_TERM_YEARS = 20;
 

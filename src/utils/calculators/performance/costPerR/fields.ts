@@ -1,0 +1,127 @@
+import { DEFAULT_YIELD_LOSS_PCT } from '../../../data/sprayFoams';
+import type { Field, FieldGroup, NumberField, RowSummary } from '../../../forms/fields';
+import { MAX_PRICE_DOLLARS } from '../../../limits';
+import { toQuantity } from '../../../units/quantity';
+import type { CalculationContext } from '../../context';
+import { createTargetField } from '../../shared/commonFields';
+import { DEFAULT_SHEET_WASTE_PCT } from '../../shared/rigidBoard';
+import { getCatalog, type Product } from './catalog';
+import type { CostPerRInputs, PriceRow } from './inputs';
+
+function listProducts({ materialId }: Partial<PriceRow>, context: CalculationContext): Product[] {
+  return getCatalog(context.materials).find(({ id }) => id === materialId)?.products ?? [];
+}
+
+function findProduct(row: Partial<PriceRow>, context: CalculationContext): Product | undefined {
+  return listProducts(row, context).find(({ productKey }) => productKey === row.productKey);
+}
+
+const PRICE_ROW_FIELDS: Field<PriceRow>[] = [
+  {
+    kind: 'choice',
+    key: 'materialId',
+    label: 'Material',
+    defaultValue: 'cellulose',
+    getOptions: (_row, context) =>
+      getCatalog(context.materials).map(({ id, name, color }) => ({ value: id, label: name, color })),
+  },
+  {
+    kind: 'choice',
+    key: 'productKey',
+    label: 'Size',
+    defaultValue: 'batt/fiberglass-r30/16',
+    chipCount: 0,
+    resetsOn: ['materialId'],
+    getOptions: (row, context) =>
+      listProducts(row, context).map(({ productKey, size }) => ({ value: productKey, label: size })),
+  },
+  {
+    kind: 'number',
+    key: 'priceDollars',
+    label: 'Price',
+    unit: 'unitDollars',
+    layout: 'row',
+    isOptional: true,
+    max: MAX_PRICE_DOLLARS,
+    resetsOn: ['materialId', 'productKey'],
+    getGuidance: (row, context) => {
+      const prefill = context.prices.packagePrices.get(row.productKey ?? '');
+      const source = prefill === undefined ? '' : '. Your price book’s, or type one';
+      return { hint: `Per ${findProduct(row, context)?.unit ?? 'package'}${source}`, prefill };
+    },
+  },
+  {
+    kind: 'number',
+    key: 'packageAreaSqFt',
+    label: 'One bag covers',
+    hint: 'Or type your bag’s',
+    unit: 'sqFt',
+    layout: 'row',
+    isOptional: true,
+    min: 1,
+    max: 2000,
+    resetsOn: ['materialId', 'productKey'],
+    getGuidance: (row, context) => {
+      const product = findProduct(row, context);
+      return { prefill: product?.kind === 'layer' ? product.packageAreaSqFt : undefined };
+    },
+    isVisible: row => row.productKey?.startsWith('batt/') === true,
+  },
+];
+
+function summarizePrice({ priceDollars }: Partial<PriceRow>): RowSummary | undefined {
+  return priceDollars === undefined
+    ? undefined
+    : { detail: 'Typed here', value: toQuantity(priceDollars, 'unitDollars') };
+}
+
+function createLossField(key: string, label: string, defaultValue: number): NumberField<CostPerRInputs> {
+  return { kind: 'number', key, label, unit: 'percent', layout: 'row', defaultValue, min: 0, max: 60 };
+}
+
+export const COST_PER_R_GROUPS: FieldGroup<CostPerRInputs>[] = [
+  { fields: [{ kind: 'area', key: 'area', label: 'Area to insulate' }] },
+  {
+    fields: [
+      createTargetField('attic', 38, [13, 19, 38, 49]),
+      {
+        kind: 'number',
+        key: 'maxDepthIn',
+        label: 'Depth limit',
+        hint: 'If the space is tight',
+        unit: 'in',
+        layout: 'row',
+        isOptional: true,
+        max: 120,
+      },
+    ],
+  },
+  {
+    fields: [
+      {
+        kind: 'list',
+        key: 'priceRows',
+        label: 'Prices to compare',
+        hint: 'Your price book is already included',
+        rowLabel: 'price',
+        fields: PRICE_ROW_FIELDS as Field[],
+        rowPresets: [
+          { label: 'Cellulose', values: { materialId: 'cellulose' } },
+          { label: 'Fiberglass', values: { materialId: 'fiberglass' } },
+          { label: 'Batts', values: { materialId: 'fiberglass-batts' } },
+          { label: 'Board', values: { materialId: 'xps', productKey: 'board/xps/2' } },
+          { label: 'Foam', values: { materialId: 'closed-cell' } },
+        ],
+        summarizeRow: summarizePrice,
+      },
+    ],
+  },
+  {
+    isAdvanced: true,
+    fields: [
+      createLossField('boardWastePct', 'Board waste', DEFAULT_SHEET_WASTE_PCT),
+      createLossField('kitYieldLossPct', 'Foam kit yield loss', DEFAULT_YIELD_LOSS_PCT.kits),
+      createLossField('drumYieldLossPct', 'Foam drum yield loss', DEFAULT_YIELD_LOSS_PCT.drums),
+    ],
+  },
+];
