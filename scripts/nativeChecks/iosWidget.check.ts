@@ -59,7 +59,7 @@ function flattenNodes(node: unknown): ViewNode[] {
 
 function renderWidget(content: WidgetContent | undefined, widgetFamily = 'systemMedium'): ViewNode[] {
   const props = content ? { content, palettes: COLORS } : {};
-  return flattenNodes(structuredClone(context.__expoWidgetRender(props, { widgetFamily, colorScheme: 'dark' })));
+  return flattenNodes(context.__expoWidgetRender(props, { widgetFamily, colorScheme: 'dark' }));
 }
 
 const listTexts = (nodes: ViewNode[]): string[] => nodes.flatMap(({ props }) => props.text ?? []);

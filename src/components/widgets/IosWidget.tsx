@@ -25,8 +25,7 @@ export interface IosWidgetProps {
 
 /**
  * The 'widget' directive compiles this function to a string that runs in the widget extension. There it can reach
- * only its arguments and the exports of @expo/ui: no other import, no module constant and no Babel helper, which
- * rules out spread syntax and array destructuring.
+ * only its arguments and the exports of @expo/ui: no other import, no module constant and no Babel helper.
  */
 export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment): JSX.Element {
   'widget';
