@@ -45,6 +45,8 @@ test('the link of the job widget opens its project', async () => {
 test('the widgets keep their content when storage cannot be read', async () => {
   const services = createFakeServices(PRO_RECORDS);
   jest.spyOn(services.storage, 'getAllKeys').mockRejectedValue(new Error('Simulated storage fault'));
+  // redux-persist logs the refused write.
+  jest.spyOn(console, 'error').mockImplementation();
   await renderApp({ services });
   expect(services.widgets.updateWidgets).not.toHaveBeenCalled();
 });

@@ -1,4 +1,3 @@
-import { useLinkTo } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -11,25 +10,39 @@ import { IconTile } from '../controls/Icon';
 import { ListRow } from '../controls/ListRow';
 
 const PROMOTIONS = [
-  { icon: FileText, title: 'Your logo on every quote', subtitle: 'Depthmark Pro. Pay once, keep it.' },
-  { icon: FolderOpen, title: 'Keep every job you bid', subtitle: 'Depthmark Pro has no project limit.' },
-  { icon: Table, title: 'Load your supplier’s prices', subtitle: 'Depthmark Pro reads CSV price lists.' },
-  { icon: LayoutGrid, title: 'Today’s job at a glance', subtitle: 'Depthmark Pro adds widgets.' },
+  {
+    feature: 'branding',
+    icon: FileText,
+    title: 'Your logo on every quote',
+    subtitle: 'Depthmark Pro. Pay once, keep it.',
+  },
+  {
+    feature: 'projects',
+    icon: FolderOpen,
+    title: 'Keep every job you bid',
+    subtitle: 'Depthmark Pro has no project limit.',
+  },
+  {
+    feature: 'csv',
+    icon: Table,
+    title: 'Load your supplier’s prices',
+    subtitle: 'Depthmark Pro reads CSV price lists.',
+  },
+  { feature: 'widgets', icon: LayoutGrid, title: 'Today’s job at a glance', subtitle: 'Depthmark Pro adds widgets.' },
 ] as const;
 
 /** The shipped `AdBanner`: the app's own bundled promotions, one per day. It makes no network request. */
-export function PromotionBanner({ onLoad }: AdBannerProps): ReactNode {
+export function PromotionBanner({ onLoad, onOpenOffer }: AdBannerProps): ReactNode {
   const { clock } = useServices();
-  const linkTo = useLinkTo();
   useEffect(onLoad, [onLoad]);
-  const { icon, title, subtitle } = PROMOTIONS[clock.getNow().getDate() % PROMOTIONS.length] ?? PROMOTIONS[0];
+  const { feature, icon, title, subtitle } = PROMOTIONS[clock.getNow().getDate() % PROMOTIONS.length] ?? PROMOTIONS[0];
   return (
     <ListCard>
       <ListRow
         title={title}
         subtitle={subtitle}
         leading={<IconTile glyph={icon} />}
-        onPress={() => linkTo('/settings')}
+        onPress={() => onOpenOffer(feature)}
       />
     </ListCard>
   );

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { ProFeature } from '../../utils/records/entitlement';
 import type { WidgetSnapshot } from '../../utils/widgets/widgetSnapshot';
 import type { BillingService } from './billing';
 
@@ -47,6 +48,8 @@ export interface ShareService {
 export interface AdBannerProps {
   onLoad(): void;
   onFail(): void;
+  /** The user tapped a promotion of this Pro feature. */
+  onOpenOffer(feature: ProFeature): void;
 }
 
 export interface WidgetService {

@@ -5,6 +5,7 @@ import { useServices } from '../../context/services/ServicesContext';
 import { useAppSelector } from '../../context/store/hooks';
 import { SPACING } from '../../context/theme/tokens';
 import { isAdFree } from '../../utils/records/entitlement';
+import { useRequirePro } from './UpgradePrompt';
 
 const LOAD_TIMEOUT_MS = 3000;
 
@@ -15,6 +16,7 @@ export function AdSlot(): ReactNode {
 
 function AdLoader(): ReactNode {
   const { AdBanner } = useServices();
+  const requirePro = useRequirePro();
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
   const handleLoad = useCallback(() => setStatus(current => (current === 'loading' ? 'loaded' : current)), []);
   const handleFail = useCallback(() => setStatus('failed'), []);
@@ -34,7 +36,7 @@ function AdLoader(): ReactNode {
   return (
     <View testID="ad-slot" style={isLoading ? styles.collapsed : styles.slot}>
       <Text variant="caption">Advertisement</Text>
-      <AdBanner onLoad={handleLoad} onFail={handleFail} />
+      <AdBanner onLoad={handleLoad} onFail={handleFail} onOpenOffer={feature => requirePro(feature, () => undefined)} />
     </View>
   );
 }

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/controls/Icon';
 import { Text } from '../../components/controls/Text';
 import { SPACING } from '../../context/theme/tokens';
-import { PRO_FEATURES, type ProFeature } from './proFeatures';
+import type { ProFeature } from '../../utils/records/entitlement';
+import { PRO_FEATURES } from './proFeatures';
 
 const NO_ADS_ROW = { icon: MegaphoneOff, title: 'No ads' };
 

@@ -1,35 +1,46 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { ButtonRow } from '../../components/controls/ButtonRow';
-import { IconTile } from '../../components/controls/Icon';
 import { Text } from '../../components/controls/Text';
 import { createUseStyles } from '../../context/theme/ThemeContext';
 import { RADIUS, SPACING } from '../../context/theme/tokens';
+import type { ProFeature } from '../../utils/records/entitlement';
 import { PurchaseButton, RestoreButton } from './CheckoutButtons';
+import { ProDrawing } from './ProDrawing';
 import { ProFeatureList } from './ProFeatureList';
-import { PRO_FEATURES, type ProFeature } from './proFeatures';
+import { PRO_FEATURES } from './proFeatures';
 import { PurchaseNotice } from './PurchaseNotice';
 import { useCheckout } from './useCheckout';
+
+/** In a shorter window, the drawing would push the purchase button out of view. */
+const DRAWING_MIN_WINDOW_HEIGHT = 760;
 
 /** The content of the upgrade sheet, led by the feature that the user asked for. */
 export function UpgradeOffer({ feature, onDismiss }: { feature: ProFeature; onDismiss(): void }): ReactNode {
   const styles = useStyles();
   const checkout = useCheckout();
-  const { icon, title, detail } = PRO_FEATURES[feature];
+  const { height } = useWindowDimensions();
+  const { title, detail } = PRO_FEATURES[feature];
   return (
     <>
       <View style={styles.feature}>
-        <IconTile glyph={icon} size={56} />
-        <View style={styles.featureText}>
-          <Text variant="figure">{title}</Text>
-          <Text variant="caption">{detail}</Text>
-        </View>
+        {height >= DRAWING_MIN_WINDOW_HEIGHT && <ProDrawing />}
+        <Text variant="figure" style={styles.centered}>
+          {title}
+        </Text>
+        <Text variant="caption" style={styles.centered}>
+          {detail}
+        </Text>
       </View>
-      <ProFeatureList excludedFeature={feature} />
-      {checkout.notice && <PurchaseNotice noticeKey={checkout.notice.key} />}
+      {/* The notice replaces the list, so that the buttons stay in view on a small phone. */}
+      {checkout.notice ? (
+        <PurchaseNotice noticeKey={checkout.notice.key} />
+      ) : (
+        <ProFeatureList excludedFeature={feature} />
+      )}
       <PurchaseButton sku="pro" checkout={checkout} />
-      <Text variant="caption" style={styles.terms}>
+      <Text variant="caption" style={styles.centered}>
         One payment. No subscription.
       </Text>
       <ButtonRow>
@@ -42,13 +53,10 @@ export function UpgradeOffer({ feature, onDismiss }: { feature: ProFeature; onDi
 
 const useStyles = createUseStyles(colors => ({
   feature: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.lg,
+    gap: SPACING.xs,
     padding: SPACING.lg,
     borderRadius: RADIUS.card,
     backgroundColor: colors.background,
   },
-  featureText: { flex: 1, gap: SPACING.xs },
-  terms: { textAlign: 'center' },
+  centered: { textAlign: 'center' },
 }));

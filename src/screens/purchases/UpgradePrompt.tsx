@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 import { Sheet } from '../../components/controls/Sheet';
 import { useShowToast } from '../../components/controls/Toast';
 import { useAppSelector, useAppStore } from '../../context/store/hooks';
-import type { ProFeature } from './proFeatures';
+import type { ProFeature } from '../../utils/records/entitlement';
 import { UpgradeOffer } from './UpgradeOffer';
 
 type RequirePro = (feature: ProFeature, onUnlocked: () => void) => void;

@@ -5,8 +5,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Table from 'lucide-react-native/icons/table';
 import type { IconGlyph } from '../../components/controls/Icon';
 import { FREE_PROJECT_LIMIT } from '../../utils/limits';
-
-export type ProFeature = 'projects' | 'branding' | 'csv' | 'templates' | 'widgets';
+import type { ProFeature } from '../../utils/records/entitlement';
 
 interface ProFeatureDescription {
   icon: IconGlyph;
@@ -19,7 +18,7 @@ export const PRO_FEATURES: Record<ProFeature, ProFeatureDescription> = {
   projects: {
     icon: FolderOpen,
     title: 'Unlimited projects',
-    detail: `The free version holds ${FREE_PROJECT_LIMIT}. What you have entered stays put while you decide.`,
+    detail: `The free version holds ${FREE_PROJECT_LIMIT}. Pro holds every job you bid. Your work stays put while you decide.`,
   },
   branding: {
     icon: FileText,

@@ -16,6 +16,8 @@ export const SKUS = ['noAds', 'pro'] as const;
 
 export type Sku = (typeof SKUS)[number];
 
+export type ProFeature = 'projects' | 'branding' | 'csv' | 'templates' | 'widgets';
+
 /** The store's answer. A SKU that is neither owned nor in `revokedSkus` is unknown, as on a signed-out device. */
 export interface EntitlementReport extends Entitlement {
   revokedSkus: Sku[];

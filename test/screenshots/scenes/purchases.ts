@@ -4,7 +4,10 @@ import { pressButton } from '../../browser/support/actions';
 import type { Scene } from '../scene';
 
 const PRO = { entitlement: { noAds: false, pro: true } };
-const THREE_PROJECTS = { ...createSampleRecords(), 'projects/oak': createSampleProject({ id: 'oak', name: 'Oak Avenue attic' }) };
+const THREE_PROJECTS = {
+  ...createSampleRecords(),
+  'projects/oak': createSampleProject({ id: 'oak', name: 'Oak Avenue attic' }),
+};
 const PURCHASE_STATES: Record<string, Record<string, string>> = {
   busy: { purchase: 'slow' },
   cancelled: { purchase: 'cancelled' },
@@ -38,10 +41,13 @@ function createSettingsScene(name: string, scene: Partial<Scene> = {}): Scene {
     async prepare(page) {
       await scene.prepare?.(page);
       await page.waitForTimeout(100);
-      await page.getByText('Depthmark Pro', { exact: true }).last().evaluate(title => {
-        title.style.scrollMarginTop = '32px';
-        title.scrollIntoView();
-      });
+      await page
+        .getByText('Depthmark Pro', { exact: true })
+        .last()
+        .evaluate(title => {
+          title.style.scrollMarginTop = '32px';
+          title.scrollIntoView();
+        });
     },
   };
 }
@@ -68,7 +74,12 @@ export const scenes: Scene[] = [
   ]),
   createSettingsScene('no-ads', { prepare: page => pressButton(page, /^Remove ads for/) }),
   createSettingsScene('pro', { records: PRO }),
-  ...['bundled promotions', 'loads', 'slow', 'fails'].map(ad => ({ name: `ad-${ad.replace(' ', '-')}`, switches: { ad }, isFullLength: true })),
+  ...['bundled promotions', 'loads', 'slow', 'fails'].map(ad => ({
+    name: `ad-${ad.replace(' ', '-')}`,
+    switches: { ad },
+    isFullLength: true,
+  })),
+  { name: 'upgrade-from-ad', prepare: page => pressButton(page, /Depthmark Pro/) },
   { name: 'ad-removed', records: PRO, isFullLength: true },
   { name: 'widgets-locked', records: createSampleRecords(), prepare: openWidgetGallery },
   { name: 'widgets-empty', records: PRO, prepare: openWidgetGallery },
