@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useColors } from '../../context/theme/ThemeContext';
-import { FONTS } from '../../context/theme/tokens';
 import { COLORS } from '../../utils/colors';
 
 const PAPER = COLORS.light;
@@ -41,9 +40,10 @@ export function ProDrawing(): ReactNode {
         <Rect x={220} y={30} width={92} height={78} rx={14} fill={colors.surface} stroke={colors.border} />
         <Rect x={232} y={43} width={28} height={4} rx={2} fill={colors.secondaryText} />
         <Rect x={232} y={53} width={54} height={6} rx={3} fill={colors.text} />
-        <SvgText x={232} y={95} fontFamily={FONTS.figure} fontSize={23} fill={colors.accentText}>
-          $2,480
-        </SvgText>
+        <Rect x={232} y={72} width={48} height={12} rx={4} fill={colors.accent} />
+        <Rect x={232} y={91} width={34} height={5} rx={2.5} fill={colors.info} />
+        <Rect x={268} y={91} width={17} height={5} rx={2.5} fill={colors.warning} />
+        <Rect x={287} y={91} width={13} height={5} rx={2.5} fill={colors.success} />
       </Svg>
     </View>
   );

@@ -13,19 +13,19 @@ import { PRO_FEATURES } from './proFeatures';
 import { PurchaseNotice } from './PurchaseNotice';
 import { useCheckout } from './useCheckout';
 
-/** In a shorter window, the drawing would push the purchase button out of view. */
+/** In a shorter window, or with larger text, the drawing would push the purchase button out of view. */
 const DRAWING_MIN_WINDOW_HEIGHT = 760;
 
 /** The content of the upgrade sheet, led by the feature that the user asked for. */
 export function UpgradeOffer({ feature, onDismiss }: { feature: ProFeature; onDismiss(): void }): ReactNode {
   const styles = useStyles();
   const checkout = useCheckout();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const { title, detail } = PRO_FEATURES[feature];
   return (
     <>
       <View style={styles.feature}>
-        {height >= DRAWING_MIN_WINDOW_HEIGHT && <ProDrawing />}
+        {height / fontScale >= DRAWING_MIN_WINDOW_HEIGHT && <ProDrawing />}
         <Text variant="figure" style={styles.centered}>
           {title}
         </Text>
