@@ -167,6 +167,7 @@ describe('calculations', () => {
 
   test('Rename changes the row', async () => {
     await chooseCalculationAction('Rename');
+    await advanceTime();
     typeText('Label', 'Main attic');
     await pressControl('Save');
     expect(screen.getByRole('button', { name: /^Main attic/ })).toBeOnTheScreen();

@@ -68,8 +68,9 @@ describe('the free limit', () => {
 
   test('a purchase completes the save', async () => {
     const services = await requestFourthProject();
-    await pressControl(/Pro/);
-    await advanceTime(2000);
+    await pressControl(/^Get Pro/);
+    await advanceTime();
+    await advanceTime();
     expect(getListedBagCount(services.storage.readCollection('projects').find(({ name }) => name === 'Oak Lane'))).toBe(
       35,
     );
@@ -107,6 +108,22 @@ describe('saving a draft', () => {
     await pressControl(/^Attic blown-in/);
     await saveWithDefaults();
     expect(services.storage.readRecord('projects/sunroom').calculations).toHaveLength(2);
+  });
+
+  test('labor opened from a project takes its 69 bags, not the current job’s', async () => {
+    const records = { ...createSampleRecords(), currentJob: { projectId: 'sunroom' } };
+    await renderApp({ path: 'calculator/labor?projectId=maple', records });
+    await chooseOption('Bag');
+    typeText('Rate', '2');
+    expect(getChain().getByText('69 bags')).toBeOnTheScreen();
+  });
+
+  test('View still opens the project after leaving the calculator', async () => {
+    await openAtticDraft();
+    await saveWithDefaults();
+    await pressBack();
+    await pressControl('View');
+    expect(screen.getByTestId('project-total')).toBeOnTheScreen();
   });
 
   test('a project with 200 calculations refuses with the reason', async () => {

@@ -1,6 +1,6 @@
 import { SAMPLE_DATE } from '../../../dev/samples/sampleRecords';
 import { createProject } from '../../utils/records/project';
-import { setEntitlement } from './entitlementSlice';
+import { applyEntitlementReport } from './entitlementSlice';
 import { selectProject, selectProjectsByRecency } from './projectSelectors';
 import { addProject, restoreProject, updateProject } from './projectsSlice';
 import { reduceRootState } from './rootReducer';
@@ -8,7 +8,10 @@ import { reduceRootState } from './rootReducer';
 function createState(projectIds: string[], hasPro: boolean) {
   return projectIds
     .map(id => addProject({ project: createProject(id, id, SAMPLE_DATE), hasPro }))
-    .reduce(reduceRootState, reduceRootState(undefined, setEntitlement({ noAds: hasPro, pro: hasPro })));
+    .reduce(
+      reduceRootState,
+      reduceRootState(undefined, applyEntitlementReport({ noAds: false, pro: hasPro, revokedSkus: [] })),
+    );
 }
 
 test('the reducer refuses a fourth free project', () => {
@@ -28,7 +31,10 @@ test('restoring a project ignores the free limit', () => {
 });
 
 test('losing Pro keeps every project', () => {
-  const state = reduceRootState(createState(['a', 'b', 'c', 'd'], true), setEntitlement({ noAds: false, pro: false }));
+  const state = reduceRootState(
+    createState(['a', 'b', 'c', 'd'], true),
+    applyEntitlementReport({ noAds: false, pro: false, revokedSkus: ['pro'] }),
+  );
   expect(selectProjectsByRecency(state)).toHaveLength(4);
 });
 

@@ -114,13 +114,14 @@ export function CalculatorForm({
   const clearHazard = useCallback((hazard: Hazard) => answerHazard(hazard, 'cleared'), [answerHazard]);
 
   function openNextStep({ calculatorKey, values: nextValues }: NextStep): void {
-    const { inputVersion } = findCalculator(calculatorKey) as FormCalculator;
+    const { inputVersion, asksHazards } = findCalculator(calculatorKey) as FormCalculator;
     store.dispatch(
       saveDraft({
         id: calculatorKey,
         inputVersion,
         values: nextValues,
-        hazardAnswers,
+        // Without the hazard questions, a calculator has no control that lifts a stop.
+        hazardAnswers: asksHazards ? hazardAnswers : {},
         projectId: store.getState().currentJob.projectId,
       }),
     );

@@ -1,5 +1,9 @@
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useAppSelector } from '../../context/store/hooks';
+import { selectTargetProject } from '../../context/store/projectSelectors';
 import { useCalculationContext } from '../../context/store/useCalculationContext';
+import type { CalculationContext } from '../../utils/calculators/context';
+import { listBagCounts } from '../../utils/projects/jobMeasurements';
 import { CalculatorActions } from './CalculatorActions';
 import { CalculatorForm, type FormScreenProps } from './CalculatorForm';
 import { SaveSheet, type SaveSheetHandle } from './SaveSheet';
@@ -10,7 +14,7 @@ const RESET = { entries: EMPTY_ENTRIES, message: 'Inputs cleared' };
 /** A form calculator on its unsaved draft. */
 export function DraftCalculator(props: FormScreenProps): ReactNode {
   const { calculator, route } = props;
-  const context = useCalculationContext();
+  const context = useProjectContext(route.params.projectId);
   const [entries, setEntries] = useDraft(calculator);
   const [saveCount, setSaveCount] = useState(0);
   const saveSheetRef = useRef<SaveSheetHandle>(null);
@@ -46,5 +50,15 @@ export function DraftCalculator(props: FormScreenProps): ReactNode {
         onSaved={resetHazardAnswers}
       />
     </>
+  );
+}
+
+/** A calculator opened from a project takes that project's bags, not the current job's. */
+function useProjectContext(projectId: string | undefined): CalculationContext {
+  const context = useCalculationContext();
+  const calculations = useAppSelector(state => selectTargetProject(state, projectId)?.calculations);
+  return useMemo(
+    () => ({ ...context, jobBagCount: listBagCounts(calculations ?? [])[0]?.bagCount }),
+    [context, calculations],
   );
 }

@@ -1,5 +1,5 @@
 import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, ProBadge } from '../../components/controls/Badge';
@@ -66,7 +66,7 @@ interface RadioRowProps {
 function RadioRow({ label, description, isSelected, accessory, onPress }: RadioRowProps): ReactNode {
   return (
     <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={styles.row}>
-      <Icon glyph={isSelected ? CircleDot : Circle} color={isSelected ? 'accentText' : 'secondaryText'} size={22} />
+      <Icon glyph={isSelected ? CircleCheck : Circle} color={isSelected ? 'accentText' : 'secondaryText'} size={22} />
       <View style={styles.text}>
         <Text variant="label" numberOfLines={2}>
           {label}

@@ -26,15 +26,13 @@ export const CalculationRow = memo(function CalculationRow({
 }: CalculationRowProps): ReactNode {
   const formatText = useFormatText();
   const isOnHold = isBlocked(calculation);
-  const clearance = Object.values(calculation.hazardAnswers).includes('cleared') ? ' · Hazard cleared' : '';
+  const clearance = Object.values(calculation.hazardAnswers).includes('cleared') ? '\nHazard cleared' : '';
   return (
     <View style={styles.row}>
       <View style={styles.content}>
         <ListRow
           title={calculation.label}
-          subtitle={
-            isOnHold ? 'Open it to confirm the hazard is cleared' : formatText(calculation.synopsis) + clearance
-          }
+          subtitle={isOnHold ? 'Open to confirm it is safe' : formatText(calculation.synopsis) + clearance}
           trailing={
             isOnHold ? (
               <Badge label="On hold" color="danger" icon={OctagonAlert} />

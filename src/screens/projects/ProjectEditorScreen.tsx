@@ -112,7 +112,7 @@ export function ProjectEditorScreen({ navigation, route }: ScreenProps<'ProjectE
         <Card>
           <ToggleRow
             label="Make it the current job"
-            hint="Shown on Home, and offered first when you save"
+            hint="Shown on Home and picked for saving"
             isOn={shouldBeCurrent}
             onChange={setShouldBeCurrent}
           />
