@@ -260,12 +260,12 @@ describe('markup, margin and variance', () => {
     expect(getInput('Markup').props.value).toBe('25');
   });
 
-  test('$2,000 spent on $1,878.50 is $121.50 over, a margin of 348.13 ÷ 2,348.13 = 14.8%', async () => {
+  test('$2,000 spent on $1,878.50 is $121.50 over, a margin of 348.13 ÷ 2,348.13 = 14.83%', async () => {
     await openMaple();
     typeText('Actual cost', '2,000');
     const variance = within(screen.getByTestId('project-variance'));
     expect(variance.getByText('$121.50 over')).toBeOnTheScreen();
     expect(variance.getByText('20%')).toBeOnTheScreen();
-    expect(variance.getByText('14.8%')).toBeOnTheScreen();
+    expect(variance.getByText('14.83%')).toBeOnTheScreen();
   });
 });

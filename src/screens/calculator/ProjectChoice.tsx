@@ -2,7 +2,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge, ProBadge } from '../../components/controls/Badge';
+import { ProBadge } from '../../components/controls/Badge';
 import { Icon } from '../../components/controls/Icon';
 import { SearchInput } from '../../components/controls/SearchInput';
 import { Text } from '../../components/controls/Text';
@@ -38,9 +38,10 @@ export function ProjectChoice({ projects, selectedProject, onSelect }: ProjectCh
           <RadioRow
             key={project.id}
             label={project.name}
-            description={project.customerName}
+            description={[project.id === currentProjectId && 'Current job', project.customerName]
+              .filter(Boolean)
+              .join(' · ')}
             isSelected={project === selectedProject}
-            accessory={project.id === currentProjectId && <Badge label="Current job" color="accentText" />}
             onPress={() => onSelect(project.id)}
           />
         ))}
@@ -59,7 +60,7 @@ interface RadioRowProps {
   label: string;
   description?: string;
   isSelected: boolean;
-  accessory: ReactNode;
+  accessory?: ReactNode;
   onPress(): void;
 }
 

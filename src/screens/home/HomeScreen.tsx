@@ -32,8 +32,10 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
       <CurrentJobCard onStartProject={openNewProject} />
       <ButtonRow>
         <Button variant="primary" icon={Plus} label="New project" onPress={openNewProject} />
-        <Button label="Projects" onPress={() => navigation.navigate('Projects')} />
-        <Button label="Price book" onPress={() => navigation.navigate('PriceBook')} />
+        <ButtonRow>
+          <Button label="Projects" onPress={() => navigation.navigate('Projects')} />
+          <Button label="Price book" onPress={() => navigation.navigate('PriceBook')} />
+        </ButtonRow>
       </ButtonRow>
       <CalculatorList calculators={[atticBlownIn]} />
     </>
@@ -59,9 +61,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
           <>
             <View style={styles.columns}>
               <View style={styles.column}>{job}</View>
-              <View style={styles.column}>
-                <CategoryTiles />
-              </View>
+              <CategoryTiles style={styles.tileColumn} />
             </View>
             {reference}
             <AdSlot />
@@ -110,5 +110,6 @@ const useStyles = createUseStyles(colors => ({
   },
   title: { flex: 1, marginLeft: SPACING.md },
   columns: { flexDirection: 'row', gap: SPACING.lg },
+  tileColumn: { flex: 1, alignContent: 'stretch' },
   column: { flex: 1, gap: SPACING.md },
 }));

@@ -8,7 +8,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Table from 'lucide-react-native/icons/table';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { CATEGORY_COLORS } from '../../components/controls/CalculatorRow';
 import { Icon, IconTile, type IconGlyph } from '../../components/controls/Icon';
 import { Text } from '../../components/controls/Text';
@@ -34,11 +34,11 @@ const REFERENCE_TILES = [
   { route: 'Converters', label: 'Convert', icon: ArrowLeftRight },
 ] as const;
 
-export function CategoryTiles(): ReactNode {
+export function CategoryTiles({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   return (
-    <View style={styles.grid}>
+    <View style={[styles.grid, style]}>
       {CATEGORIES.map(({ key, title }) => (
         <Touchable
           key={key}
@@ -76,7 +76,7 @@ export function ReferenceTiles(): ReactNode {
 const useStyles = createUseStyles(colors => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: { flexGrow: 1, borderRadius: RADIUS.card, backgroundColor: colors.surface },
-  categoryTile: { flexBasis: '40%', padding: 14, gap: SPACING.md },
+  categoryTile: { flexBasis: '40%', padding: 14, justifyContent: 'space-between', gap: SPACING.md },
   referenceTile: {
     minWidth: '21%',
     alignItems: 'center',

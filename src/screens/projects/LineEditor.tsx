@@ -43,9 +43,7 @@ export function LineEditor<Line>({
   const formatText = useFormatText();
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { inputs, issues } = parseForm([...form.fields, ...form.trailingFields], values, context);
-  // `describeFields` marks no empty field; after a submit, an empty field is an error too.
-  const shownIssues = hasSubmitted ? issues.map(issue => ({ ...issue, isEmpty: false })) : issues;
-  const formState = { values, inputs, issues: shownIssues, context };
+  const formState = { values, inputs, issues, context, showsEmptyIssues: hasSubmitted };
   const [firstIssue] = issues;
   const { basis } = inputs;
   const offers = useMemo(

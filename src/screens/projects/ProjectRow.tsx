@@ -17,16 +17,16 @@ export function ProjectRow({ project, onPress }: { project: Project; onPress(): 
   const details = [project.customerName, formatCount(project.calculations.length, 'calculation')].filter(Boolean);
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <View style={styles.heading}>
-        <View style={styles.name}>
-          <Text variant="strong" numberOfLines={2}>
+      <View>
+        <View style={styles.heading}>
+          <Text variant="strong" numberOfLines={2} style={styles.name}>
             {project.name}
           </Text>
-          <Text variant="caption" numberOfLines={2}>
-            {details.join(' · ')}
-          </Text>
+          <Text variant="figure">{formatCents(calculateProjectTotals(project).totalCents)}</Text>
         </View>
-        <Text variant="figure">{formatCents(calculateProjectTotals(project).totalCents)}</Text>
+        <Text variant="caption" numberOfLines={2}>
+          {details.join(' · ')}
+        </Text>
       </View>
       <View style={styles.badges}>
         <StatusBadge status={project.status} />
@@ -41,7 +41,7 @@ export function ProjectRow({ project, onPress }: { project: Project; onPress(): 
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 14, gap: SPACING.sm },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.md },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
   badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   date: { marginLeft: 'auto' },

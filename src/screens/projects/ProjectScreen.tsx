@@ -115,9 +115,9 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>): Re
           <View style={styles.column}>
             {overview}
             {costs}
-            {price}
           </View>
           <View style={styles.column}>
+            {price}
             {paperwork}
             {variance}
           </View>
@@ -137,6 +137,6 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>): Re
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: SPACING.xl },
+  columns: { flexDirection: 'row', gap: SPACING.lg },
   column: { flex: 1, gap: SPACING.md },
 });

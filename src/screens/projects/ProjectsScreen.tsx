@@ -1,8 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useMemo, useState, type ReactNode } from 'react';
-import { useNavigation } from '@react-navigation/native';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { ListCard } from '../../components/controls/Card';
 import { Chips, type Option } from '../../components/controls/Chips';
@@ -82,12 +82,19 @@ export function ProjectsScreen(): ReactNode {
         contentContainerStyle={styles.list}
         ListHeaderComponentStyle={styles.filters}
         ListHeaderComponent={
-          <Chips<StatusFilter>
-            label="Status"
-            options={FILTER_OPTIONS}
-            value={statusFilter}
-            onChange={setStatusFilter}
-          />
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.filterRow}
+          >
+            <Chips<StatusFilter>
+              label="Status"
+              options={FILTER_OPTIONS}
+              value={statusFilter}
+              onChange={setStatusFilter}
+            />
+          </ScrollView>
         }
         ListEmptyComponent={
           <EmptyState
@@ -121,5 +128,6 @@ function describeFreeAllowance(projectCount: number): string {
 const styles = StyleSheet.create({
   list: { flexGrow: 1, gap: SPACING.sm, paddingBottom: SPACING.lg },
   filters: { marginBottom: SPACING.xs },
+  filterRow: { flexGrow: 1, flexDirection: 'column' },
   allowance: { textAlign: 'center' },
 });

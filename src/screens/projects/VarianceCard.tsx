@@ -7,9 +7,11 @@ import { SPACING } from '../../context/theme/tokens';
 import type { ColorName } from '../../utils/colors';
 import type { NumberField } from '../../utils/forms/fields';
 import { MAX_PRICE_DOLLARS } from '../../utils/limits';
+import { describeVariance } from '../../utils/pricing/costComparison';
 import { calculateCostVariance, type CostVariance, type ProjectTotals } from '../../utils/pricing/projectTotals';
 import type { Project } from '../../utils/records/project';
-import { formatCents, formatNumber } from '../../utils/units/format';
+import { formatCents, formatText } from '../../utils/units/format';
+import { toQuantity } from '../../utils/units/quantity';
 import { convertDollarsToCents } from '../../utils/units/rounding';
 import { useStoredNumber } from './useStoredNumber';
 
@@ -43,19 +45,19 @@ export function VarianceCard({ project: { actualCostCents }, totals, onChange }:
       {actualCostCents === null ? (
         <Text variant="caption">Enter what the job cost you in all, to see the variance and the margin you made.</Text>
       ) : (
-        <VarianceFigures {...calculateCostVariance(totals, actualCostCents)} />
+        <VarianceFigures variance={calculateCostVariance(totals, actualCostCents)} />
       )}
     </Card>
   );
 }
 
-function VarianceFigures({ varianceCents, quotedMarginPct, achievedMarginPct }: CostVariance): ReactNode {
+function VarianceFigures({ variance }: { variance: CostVariance }): ReactNode {
+  const { varianceCents, quotedMarginPct, achievedMarginPct } = variance;
   const color = varianceCents > 0 ? 'warning' : 'success';
-  const difference = `${formatCents(Math.abs(varianceCents))} ${varianceCents > 0 ? 'over' : 'under'}`;
   return (
     <>
       <Divider />
-      <LabeledFigure label="Variance" value={varianceCents === 0 ? 'On estimate' : difference} color={color} />
+      <LabeledFigure label="Variance" value={describeVariance(variance)} color={color} />
       <View style={styles.margins}>
         <LabeledFigure label="Margin quoted" value={formatMargin(quotedMarginPct)} />
         <LabeledFigure label="Margin achieved" value={formatMargin(achievedMarginPct)} color={color} />
@@ -80,7 +82,7 @@ function convertToDollars(cents: number | null): number | null {
 }
 
 function formatMargin(marginPct: number | null): string {
-  return marginPct === null ? '—' : `${formatNumber(marginPct, 1)}%`;
+  return marginPct === null ? '—' : formatText(toQuantity(marginPct, 'percent'), 'us');
 }
 
 const styles = StyleSheet.create({

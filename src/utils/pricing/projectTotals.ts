@@ -79,7 +79,10 @@ export interface CostVariance {
   achievedMarginPct: number | null;
 }
 
-export function calculateCostVariance({ costCents, priceCents }: ProjectTotals, actualCostCents: number): CostVariance {
+export function calculateCostVariance(
+  { costCents, priceCents }: Pick<ProjectTotals, 'costCents' | 'priceCents'>,
+  actualCostCents: number,
+): CostVariance {
   const getMarginPct = (cents: number): number | null =>
     priceCents === 0 ? null : (100 * (priceCents - cents)) / priceCents;
   return {
