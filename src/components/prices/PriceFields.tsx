@@ -4,13 +4,13 @@ import { SPACING } from '../../context/theme/tokens';
 import { useUnitSystem } from '../../context/theme/UnitSystemContext';
 import { MAX_NAME_LENGTH } from '../../utils/limits';
 import {
-  getUnitsPerPackageField,
+  getFactorField,
   PRICE_FIELD,
   type PriceFormErrors,
   type PriceFormValues,
   type PriceTarget,
 } from '../../utils/pricing/priceForm';
-import { formatPerUnit, normalizeUnit } from '../../utils/pricing/priceUnits';
+import { getPackageNames, isUsuallyBulk, normalizeUnit } from '../../utils/pricing/priceUnits';
 import type { UnitSystem } from '../../utils/units/units';
 import { Chips } from '../controls/Chips';
 import { Text } from '../controls/Text';
@@ -37,9 +37,10 @@ function listUnitChoices({ item, lineItem }: PriceTarget, unitSystem: UnitSystem
 export function PriceFields({ target, values, errors, onChange }: PriceFieldsProps): ReactNode {
   const unitChoices = listUnitChoices(target, useUnitSystem());
   const [isOtherUnit, setIsOtherUnit] = useState(() => !unitChoices.includes(normalizeUnit(values.unit)));
-  const factorField = getUnitsPerPackageField(values.unit, target);
+  const factorField = getFactorField(values, target);
+  const packageNames = getPackageNames(target.lineItem?.unit ?? 'each');
   // A factor belongs to one unit, so a change of unit asks for it again.
-  const changeUnit = (unit: string): void => onChange({ unit, unitsPerPackage: null });
+  const changeUnit = (unit: string): void => onChange({ unit, factor: null, isBulkUnit: isUsuallyBulk(unit) });
   const selectedUnit = isOtherUnit ? OTHER_UNIT : normalizeUnit(values.unit);
 
   function chooseUnit(unit: string): void {
@@ -104,13 +105,24 @@ export function PriceFields({ target, values, errors, onChange }: PriceFieldsPro
         />
       )}
       {factorField && (
-        <NumberInput
-          field={factorField}
-          value={values.unitsPerPackage}
-          onChange={unitsPerPackage => onChange({ unitsPerPackage })}
-          error={errors.unitsPerPackage}
-          hint={`Your price is ${formatPerUnit(values.unit)}. Type 1 if they are the same, or 0.025 if it buys 40.`}
-        />
+        <>
+          <Chips
+            label="Size of the unit"
+            options={[
+              { value: 'part', label: `One ${packageNames.singular} or less` },
+              { value: 'bulk', label: `Several ${packageNames.plural}` },
+            ]}
+            value={values.isBulkUnit ? 'bulk' : 'part'}
+            onChange={size => onChange({ isBulkUnit: size === 'bulk' })}
+          />
+          <NumberInput
+            field={factorField}
+            value={values.factor}
+            onChange={factor => onChange({ factor })}
+            error={errors.factor}
+            hint="Type 1 if they are the same."
+          />
+        </>
       )}
     </>
   );

@@ -2,7 +2,6 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatPerUnit, formatUnitPrice } from '../../utils/pricing/priceUnits';
 import type { PriceBookItem } from '../../utils/records/priceBookItem';
-import { formatCount } from '../../utils/units/format';
 import { ListRow } from '../controls/ListRow';
 import { Text } from '../controls/Text';
 
@@ -14,7 +13,7 @@ interface PriceRowProps {
 
 export const PriceRow = memo(function PriceRow({ item, onPress }: PriceRowProps): ReactNode {
   const { name, sku, links, priceDollars, unit } = item;
-  const details = [sku && `SKU ${sku}`, links.length > 0 && `Prices ${formatCount(links.length, 'product')}`];
+  const details = [sku && `SKU ${sku}`, links.length > 0 && 'Used in calculators'];
   return (
     <ListRow
       title={name}

@@ -92,7 +92,7 @@ const SubtotalRow = memoizeByContent(function SubtotalRow({
   unpricedCount: number;
 }): ReactNode {
   return (
-    <View accessible style={styles.row}>
+    <View accessible testID="line-subtotal" style={styles.row}>
       <View style={styles.text}>
         <Text variant="strong">Subtotal</Text>
         {unpricedCount > 0 && (

@@ -15,7 +15,7 @@ function putItem(prices: Prices, item: PriceBookItem): Prices {
   prices[item.id]?.links.forEach(({ productKey }) => gainedProductKeys.delete(productKey));
   if (gainedProductKeys.size > 0) {
     for (const otherItem of Object.values(prices)) {
-      if (otherItem.id !== item.id) {
+      if (otherItem.links.length > 0 && otherItem.id !== item.id) {
         nextPrices[otherItem.id] = removeLinks(otherItem, gainedProductKeys);
       }
     }

@@ -1,6 +1,6 @@
 import { combineSlices, createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { createPriceIndex, type PriceIndex } from '../../utils/pricing/priceLineItems';
-import { isUnpricedDraft, priceDraftProject } from '../../utils/pricing/projectPrices';
+import { listUnpricedDraftLines, priceDraftProject } from '../../utils/pricing/projectPrices';
 import type { Project } from '../../utils/records/project';
 import { businessProfileSlice } from './businessProfileSlice';
 import { currentJobSlice } from './currentJobSlice';
@@ -40,9 +40,10 @@ export function reduceRootState(state: RootState | undefined, action: UnknownAct
     return nextState;
   }
   if (savePrice.match(action)) {
-    return priceDrafts(nextState, Object.values(nextState.projects), () => createPriceIndex([action.payload]));
+    const candidates = action.payload.links.length > 0 ? Object.values(nextState.projects) : [];
+    return priceDrafts(nextState, candidates, () => createPriceIndex([action.payload]));
   }
-  // With the same prices, only a changed project can hold a line to price: after Undo, or a return to draft.
+  // Without new prices, only a changed project can hold a line to price: after Undo, or a return to draft.
   const candidates = Object.values(nextState.projects).filter(
     project => mergeRecords.match(action) || project !== state.projects[project.id],
   );
@@ -51,7 +52,7 @@ export function reduceRootState(state: RootState | undefined, action: UnknownAct
 
 /** A draft's unpriced lines take a price as soon as one exists. Every other project keeps its reference. */
 function priceDrafts(state: RootState, candidates: Project[], getPrices: () => PriceIndex): RootState {
-  const drafts = candidates.filter(isUnpricedDraft);
+  const drafts = candidates.filter(project => listUnpricedDraftLines(project).length > 0);
   if (drafts.length === 0) {
     return state;
   }

@@ -34,7 +34,6 @@ export function BackupScreen(): ReactNode {
   }
   return (
     <Screen>
-      {failure && <FailureBanner failure={failure} onDismiss={dismiss} />}
       {isIncomplete && (
         <Banner
           tone="warning"
@@ -68,6 +67,7 @@ export function BackupScreen(): ReactNode {
           onPress={() => void saveBackup()}
         />
       </Card>
+      {failure && <FailureBanner failure={failure} onDismiss={dismiss} />}
       <Card>
         <CardTitle icon={RotateCcw} color="info" title="Restore">
           You see what a backup adds before anything changes. No project here is overwritten or deleted.

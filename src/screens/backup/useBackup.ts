@@ -9,6 +9,8 @@ import { mergeRecords } from '../../context/store/rootReducer';
 import { usePersistence } from '../../context/store/StoreProvider';
 import { formatBackup, parseBackup, type Backup } from '../../utils/backup/backupFile';
 import { avoidUnreadableKeys, planRestore } from '../../utils/backup/planRestore';
+import { MAX_BACKUP_BYTES } from '../../utils/limits';
+import { formatFileSize } from '../../utils/units/formatFileSize';
 
 export interface PendingRestore extends Backup {
   fileName: string;
@@ -35,22 +37,27 @@ export function useBackup(): BackupController {
   const [failure, setFailure] = useState<Failure>();
   const [pendingRestore, setPendingRestore] = useState<PendingRestore>();
 
+  function refuseBackup(message: string): void {
+    const retry = { label: 'Retry', onPress: () => void saveBackup() };
+    setFailure({ title: 'The backup couldn’t be saved', message, retry });
+  }
+
   async function saveBackup(): Promise<void> {
+    const now = clock.getNow();
+    const text = formatBackup(store.getState(), now);
+    // A larger file could not be restored.
+    if (new TextEncoder().encode(text).length > MAX_BACKUP_BYTES) {
+      refuseBackup(`It would be over ${formatFileSize(MAX_BACKUP_BYTES)}. Delete projects that you no longer need.`);
+      return;
+    }
     setFailure(undefined);
     setActivity('saving');
-    const now = clock.getNow();
     const fileName = `depthmark-backup-${formatISO(now, { representation: 'date' })}.json`;
     try {
-      const uri = await files.writeTemporaryFile(fileName, formatBackup(store.getState(), now));
-      if ((await share.shareFile(uri, 'application/json')) === 'shared') {
-        showToast({ message: `Shared ${fileName}` });
-      }
+      // No success message: Android's share sheet does not report whether the file was sent.
+      await share.shareFile(await files.writeTemporaryFile(fileName, text), 'application/json');
     } catch {
-      setFailure({
-        title: 'The backup couldn’t be saved',
-        message: 'Check that this device has free space, then try again.',
-        retry: { label: 'Retry', onPress: () => void saveBackup() },
-      });
+      refuseBackup('Check that this device has free space, then try again.');
     }
     setActivity(undefined);
   }

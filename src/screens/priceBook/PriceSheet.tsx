@@ -113,6 +113,7 @@ export function PriceSheet({ initialTarget, onHidden }: PriceSheetProps): ReactN
       {view === 'form' && (
         // Keeps these inputs out of the keyboard toolbar of the screen behind the sheet.
         <KeyboardToolbarProvider>
+          {canPickItem && <Button label="Choose from price book" icon={BookOpen} onPress={() => setView('picker')} />}
           <PriceFields target={target} values={values} errors={errors} onChange={changeValues} />
           <PriceEffects target={target} unit={values.unit} revisedItem={parsed.item} />
           <ButtonRow>
@@ -120,9 +121,6 @@ export function PriceSheet({ initialTarget, onHidden }: PriceSheetProps): ReactN
             <Button label="Cancel" onPress={close} />
             <Button label="Save price" variant="primary" onPress={saveItem} />
           </ButtonRow>
-          {canPickItem && (
-            <Button label="Choose from price book" variant="plain" icon={BookOpen} onPress={() => setView('picker')} />
-          )}
         </KeyboardToolbarProvider>
       )}
       {view === 'picker' && (

@@ -1,6 +1,6 @@
 import { readCsvRows } from './readCsvRows';
 
-export const MAX_HEADER_LINE = 100;
+const MAX_HEADER_LINE = 100;
 const DELIMITERS = [',', ';', '\t', '|'];
 
 /** Header aliases in order of preference, compared after `normalizeHeading`. */
@@ -93,7 +93,8 @@ function findColumnIndex(normalizedHeadings: string[], aliases: string[]): numbe
 }
 
 /** Finds the first row that names both an item and a price column, under each delimiter in turn. */
-export function findPriceColumns(lines: string[]): PriceColumns | undefined {
+export function findPriceColumns(lines: string[]): PriceColumns | { missingColumn?: 'name' | 'price' } {
+  let missingColumn: 'name' | 'price' | undefined;
   for (const delimiter of DELIMITERS) {
     for (const { cells: headings, lineNumber } of readCsvRows(lines.slice(0, MAX_HEADER_LINE), delimiter)) {
       const normalizedHeadings = headings.map(normalizeHeading);
@@ -113,7 +114,10 @@ export function findPriceColumns(lines: string[]): PriceColumns | undefined {
           skuIndex: findColumnIndex(normalizedHeadings, SKU_ALIASES),
         };
       }
+      if (nameIndex !== undefined || priceIndex !== undefined) {
+        missingColumn ??= nameIndex === undefined ? 'name' : 'price';
+      }
     }
   }
-  return undefined;
+  return { missingColumn };
 }

@@ -43,10 +43,10 @@ export function parsePriceBookCsv(text: string): ParsedPriceBookCsv {
     return { ok: false, message: TOO_MANY_ROWS };
   }
   const columns = findPriceColumns(lines);
-  if (!columns) {
-    const message =
-      'No row names the columns. Put “name”, “unit” and “price” in the first row, and save the file as “CSV UTF-8”.';
-    return { ok: false, message };
+  if (!('headings' in columns)) {
+    const cause = columns.missingColumn ? `has no “${columns.missingColumn}” column` : 'has no column names';
+    const fix = 'Put “name”, “unit” and “price” in the first row, and save it as “CSV UTF-8”.';
+    return { ok: false, message: `This file ${cause}. ${fix}` };
   }
   const priceHeading = columns.headings[columns.priceIndex] ?? '';
   if (columns.headings.filter(heading => normalizeHeading(heading) === normalizeHeading(priceHeading)).length > 1) {
@@ -90,7 +90,7 @@ function parseRows(rows: CsvRow[], columns: PriceColumns): Omit<PriceBookCsv, 'n
 
 function readText(cells: string[], index: number | undefined): string {
   const cell = index === undefined ? undefined : cells[index];
-  return cell ? unescapeFormula(cell.replace(/\s*\n\s*/g, ' ')).trim() : '';
+  return cell ? unescapeFormula(cell.replace(/\n+/g, ' ')).trim() : '';
 }
 
 function parseRow(row: CsvRow, columns: PriceColumns, decimalMark: DecimalMark | undefined): ParsedRow {

@@ -25,36 +25,40 @@ export interface PriceImport {
   isApplied: boolean;
 }
 
-/** Pairs each row with at most one item: by identity first, then by name where exactly one item remains. */
-function matchRows(rows: PriceDetails[], items: PriceBookItem[]): (PriceBookItem | undefined)[] {
-  if (items.length === 0) {
-    return [];
-  }
-  const itemsByIdentity = new Map(items.map(item => [getIdentityKey(item), item]));
-  const identityMatches = rows.map(row => itemsByIdentity.get(getIdentityKey(row)));
-  const matchedItems = new Set(identityMatches);
-
+function groupByName(items: PriceBookItem[]): Map<string, PriceBookItem[]> {
   const itemsByName = new Map<string, PriceBookItem[]>();
-  for (const item of items.filter(candidate => !matchedItems.has(candidate))) {
+  for (const item of items) {
     const name = normalizeName(item.name);
-    const namesakes = itemsByName.get(name) ?? [];
-    namesakes.push(item);
-    itemsByName.set(name, namesakes);
+    const group = itemsByName.get(name) ?? [];
+    group.push(item);
+    itemsByName.set(name, group);
   }
-  return rows.map((row, index) => {
-    if (identityMatches[index]) {
-      return identityMatches[index];
-    }
-    // Two different SKUs are two items, whatever their names.
-    const candidates = (itemsByName.get(normalizeName(row.name)) ?? []).filter(
-      item => !matchedItems.has(item) && !(item.sku && row.sku),
-    );
-    const sameUnitCandidates = candidates.filter(item => isSameUnit(item.unit, row.unit));
-    const matches = sameUnitCandidates.length > 0 ? sameUnitCandidates : candidates;
-    const match = matches.length === 1 ? matches[0] : undefined;
-    matchedItems.add(match);
-    return match;
-  });
+  return itemsByName;
+}
+
+/** Returns each row's item, if any: by identity, else by name and unit, else by name. An item matches one row. */
+function matchRows(rows: PriceDetails[], items: PriceBookItem[]): (PriceBookItem | undefined)[] {
+  const itemsByIdentity = new Map(items.map(item => [getIdentityKey(item), item]));
+  const matches = rows.map(row => itemsByIdentity.get(getIdentityKey(row)));
+  const matchedItems = new Set(matches);
+  const itemsByName = groupByName(items.filter(item => !matchedItems.has(item)));
+  for (const requiresSameUnit of [true, false]) {
+    rows.forEach((row, index) => {
+      if (matches[index]) {
+        return;
+      }
+      // Two different SKUs are two items, whatever their names.
+      const candidates = (itemsByName.get(normalizeName(row.name)) ?? []).filter(
+        item =>
+          !matchedItems.has(item) && !(item.sku && row.sku) && (!requiresSameUnit || isSameUnit(item.unit, row.unit)),
+      );
+      if (candidates.length === 1) {
+        matches[index] = candidates[0];
+        matchedItems.add(candidates[0]);
+      }
+    });
+  }
+  return matches;
 }
 
 function hasSameDetails(first: PriceDetails, second: PriceDetails): boolean {

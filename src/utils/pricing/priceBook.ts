@@ -24,9 +24,6 @@ export function addLink(item: PriceBookItem, link: PriceLink): PriceBookItem {
 
 /** Returns `item` itself when it links to none of `productKeys`. */
 export function removeLinks(item: PriceBookItem, productKeys: Set<string>): PriceBookItem {
-  if (item.links.length === 0) {
-    return item;
-  }
   const links = item.links.filter(({ productKey }) => !productKeys.has(productKey));
   return links.length === item.links.length ? item : { ...item, links };
 }

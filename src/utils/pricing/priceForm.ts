@@ -1,13 +1,13 @@
 import type { LineItem } from '../calculators/estimate';
 import type { FieldValue, NumberField } from '../forms/fields';
 import { parseNumberField } from '../forms/parseNumberField';
-import { MAX_PRICE_DOLLARS } from '../limits';
+import { MAX_NAME_LENGTH, MAX_PRICE_DOLLARS } from '../limits';
 import type { PriceBookItem, PriceDetails } from '../records/priceBookItem';
 import { formatText } from '../units/format';
-import { roundToDecimals } from '../units/rounding';
+import { removeFloatError, roundToDecimals } from '../units/rounding';
 import { addLink, findPricingItem, getIdentityKey, normalizeName, reviseItem } from './priceBook';
 import { getItemProductKey, UNIT_PRICE_DECIMALS } from './priceLineItems';
-import { getUnitConversion, normalizeUnit } from './priceUnits';
+import { getPackageNames, getUnitConversion, isUsuallyBulk, normalizeUnit } from './priceUnits';
 
 /** What the price sheet edits: an item, a new item, or the price of a calculation's line. */
 export interface PriceTarget {
@@ -20,8 +20,10 @@ export interface PriceFormValues {
   price: FieldValue;
   unit: string;
   sku: string;
-  /** Asked only when `unit` does not convert to the line's package. */
-  unitsPerPackage: FieldValue;
+  /** Asked only when `unit` does not convert to the line's package: units per package, or the inverse for a bulk unit. */
+  factor: FieldValue;
+  /** One `unit` holds several packages, as a pallet holds bags. */
+  isBulkUnit: boolean;
 }
 
 export type PriceFormErrors = Partial<Record<keyof PriceFormValues, string>>;
@@ -35,13 +37,17 @@ export const PRICE_FIELD: NumberField = {
   max: MAX_PRICE_DOLLARS,
 };
 
-/** Returns the question that relates `unit` to the line's package, or undefined when none is needed. */
-export function getUnitsPerPackageField(unit: string, { item, lineItem }: PriceTarget): NumberField | undefined {
-  if (!lineItem || isItemLine({ item, lineItem }) || !unit.trim() || getUnitConversion(unit, lineItem) !== 'unknown') {
+/** Returns the question that relates the form's unit to the line's package, or undefined when none is needed. */
+export function getFactorField({ unit, isBulkUnit }: PriceFormValues, target: PriceTarget): NumberField | undefined {
+  const { lineItem } = target;
+  if (!lineItem || isItemLine(target) || !unit.trim() || getUnitConversion(unit, lineItem) !== 'unknown') {
     return undefined;
   }
-  const label = `How many “${normalizeUnit(unit)}” make one ${lineItem.unit === 'each' ? 'of these' : lineItem.unit}?`;
-  return { kind: 'number', key: 'unitsPerPackage', label, unit: 'number' };
+  const { singular, plural } = getPackageNames(lineItem.unit);
+  const label = isBulkUnit
+    ? `How many ${plural} in one “${normalizeUnit(unit)}”?`
+    : `How many “${normalizeUnit(unit)}” in one ${singular}?`;
+  return { kind: 'number', key: 'factor', label, unit: 'number' };
 }
 
 /** Returns true when the line is the item itself, which needs no link. */
@@ -56,13 +62,15 @@ export function findItemForLine(items: PriceBookItem[], lineItem: LineItem): Pri
 }
 
 export function createPriceFormValues({ item, lineItem }: PriceTarget): PriceFormValues {
-  const factor = item?.links.find(({ productKey }) => productKey === lineItem?.productKey)?.unitsPerPackage;
+  const unitsPerPackage = item?.links.find(({ productKey }) => productKey === lineItem?.productKey)?.unitsPerPackage;
+  const unit = item?.unit ?? lineItem?.unit ?? 'bag';
   return {
-    name: item?.name ?? lineItem?.name ?? '',
+    name: item?.name ?? lineItem?.name.slice(0, MAX_NAME_LENGTH) ?? '',
     price: item?.priceDollars ?? null,
-    unit: item?.unit ?? lineItem?.unit ?? 'bag',
+    unit,
     sku: item?.sku ?? '',
-    unitsPerPackage: factor ?? null,
+    factor: unitsPerPackage ? removeFloatError(Math.max(unitsPerPackage, 1 / unitsPerPackage)) : null,
+    isBulkUnit: unitsPerPackage ? unitsPerPackage < 1 : isUsuallyBulk(unit),
   };
 }
 
@@ -79,13 +87,13 @@ export function parsePriceForm(
 ): { item?: PriceBookItem; errors: PriceFormErrors } {
   const [name, unit, sku] = [values.name.trim(), values.unit.trim(), values.sku.trim()];
   const price = parseNumber(PRICE_FIELD, values.price);
-  const factorField = getUnitsPerPackageField(unit, target);
-  const factor = factorField && parseNumber(factorField, values.unitsPerPackage);
+  const factorField = getFactorField(values, target);
+  const factor = factorField && parseNumber(factorField, values.factor);
   const errors: PriceFormErrors = {
     name: name ? undefined : 'Type a name',
     unit: unit ? undefined : 'Type a unit, like bundle',
     price: price.error,
-    unitsPerPackage: factor?.error,
+    factor: factor?.error,
   };
   if (price.value === undefined || Object.values(errors).some(Boolean)) {
     return { errors };
@@ -98,7 +106,10 @@ export function parsePriceForm(
   if (!lineItem || isItemLine(target)) {
     return { item, errors };
   }
-  const unitsPerPackage = getUnitConversion(unit, lineItem) === 'by-area' ? null : (factor?.value ?? 1);
+  let unitsPerPackage = getUnitConversion(unit, lineItem) === 'by-area' ? null : 1;
+  if (factor?.value !== undefined) {
+    unitsPerPackage = values.isBulkUnit ? 1 / factor.value : factor.value;
+  }
   return { item: addLink(item, { productKey: lineItem.productKey, unitsPerPackage }), errors };
 }
 

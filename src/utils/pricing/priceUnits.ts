@@ -1,7 +1,7 @@
 import type { LineItem } from '../calculators/estimate';
 import { formatText } from '../units/format';
 import { toQuantity } from '../units/quantity';
-import { SQ_M_PER_SQ_FT } from '../units/units';
+import { PACKAGE_UNITS, SQ_M_PER_SQ_FT, type PackageUnit } from '../units/units';
 
 /** Supplier spellings by canonical unit, in lower case and without spaces, periods or commas. */
 const UNIT_SPELLINGS: Record<string, string[]> = {
@@ -32,6 +32,8 @@ const SQ_FT_PER_UNIT = new Map([
   ['m²', 1 / SQ_M_PER_SQ_FT],
 ]);
 
+const BULK_UNITS = ['pallet', 'case', 'carton', 'bundle', 'box', 'pack', 'dozen'];
+
 /** Returns "bag" for "BAGS" and "sq ft" for "per SF". An unknown unit is only trimmed and lower-cased. */
 export function normalizeUnit(unit: string): string {
   const lowerCaseUnit = unit.trim().toLowerCase();
@@ -53,6 +55,17 @@ export function getUnitConversion(unit: string, lineItem: LineItem): 'same-unit'
     return 'same-unit';
   }
   return lineItem.packageAreaSqFt !== undefined && getSqFtPerUnit(unit) !== undefined ? 'by-area' : 'unknown';
+}
+
+/** Chooses which way round the conversion question is asked first. */
+export function isUsuallyBulk(unit: string): boolean {
+  return BULK_UNITS.includes(normalizeUnit(unit));
+}
+
+export function getPackageNames(unit: PackageUnit): { singular: string; plural: string } {
+  return unit === 'each'
+    ? { singular: 'item', plural: 'items' }
+    : { singular: unit, plural: PACKAGE_UNITS[unit].us.suffix ?? unit };
 }
 
 export function formatUnitPrice(priceDollars: number): string {

@@ -42,15 +42,26 @@ function getDifferingPrice(line: SavedLineItem, prices: PriceIndex): number | nu
   return currentPrice === line.unitPriceDollars ? null : currentPrice;
 }
 
-export function isUnpricedDraft({ status, calculations }: Project): boolean {
-  return (
-    status === 'draft' && calculations.some(({ lineItems }) => lineItems.some(line => line.unitPriceDollars === null))
-  );
+/** Projects are immutable, and every price edit asks this of every draft. */
+const unpricedLinesCache = new WeakMap<Project, SavedLineItem[]>();
+
+/** Returns the lines of a draft that are waiting for a price. A project in any other status has none. */
+export function listUnpricedDraftLines(project: Project): SavedLineItem[] {
+  let lines = unpricedLinesCache.get(project);
+  if (!lines) {
+    const calculations = project.status === 'draft' ? project.calculations : [];
+    lines = calculations.flatMap(({ lineItems }) => lineItems.filter(line => line.unitPriceDollars === null));
+    unpricedLinesCache.set(project, lines);
+  }
+  return lines;
 }
 
 /** Prices a draft's unpriced lines. Returns `project` itself when it is not a draft or no line takes a price. */
 export function priceDraftProject(project: Project, prices: PriceIndex): Project {
-  return isUnpricedDraft(project)
+  const canBePriced = listUnpricedDraftLines(project).some(
+    ({ productKey }) => prices.packagePrices.has(productKey) || prices.sqFtPrices.has(productKey),
+  );
+  return canBePriced
     ? changeLinePrices(project, line => (line.unitPriceDollars === null ? getPackagePrice(line, prices) : null))
     : project;
 }
