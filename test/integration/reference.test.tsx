@@ -36,7 +36,8 @@ describe('climate zone table', () => {
     await pressControl('Zones');
     expect(screen.getByLabelText(/^Zone: 5, 4C. Attic: 60\./)).toBeOnTheScreen();
 
-    await chooseOption('2018');
+    await pressControl('Code edition');
+    await chooseOption('2018 IECC');
     expect(screen.getByLabelText(/^Zone: 5, 4C. Attic: 49\./)).toBeOnTheScreen();
   });
 

@@ -124,9 +124,28 @@ describe('as a tool', () => {
     expect(screen.getByRole('radio', { name: 'R-38' })).toBeChecked();
   });
 
+  test('hands both parts of a wall alternative to the wall calculator', async () => {
+    await renderApp({ path: TOOL_PATH, records: createZoneRecords('5A') });
+    await chooseOption('Wall');
+    await chooseOption(/^R-13 \+ R-10 continuous/);
+    await pressControl('Use as target');
+
+    expect(screen.getByRole('radio', { name: 'R-13' })).toBeChecked();
+    expect(screen.getByDisplayValue('10')).toBeOnTheScreen();
+  });
+
+  test('does not hand a two-part alternative to a calculator with one target', async () => {
+    await renderApp({ path: TOOL_PATH, records: createZoneRecords('5A') });
+    await chooseOption('Crawl space');
+    await chooseOption(/^R-13 \+ R-5 continuous/);
+
+    expect(screen.getByText(/installs one layer/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Use as target' })).toBeNull();
+  });
+
   test('offers no target where the code asks for none', async () => {
     await renderApp({ path: TOOL_PATH, records: createZoneRecords('1A') });
-    await chooseOption('Slab edge');
+    await chooseOption('Slab');
 
     expect(getMinimum().getByText('None')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Use as target' })).toBeNull();
@@ -134,7 +153,7 @@ describe('as a tool', () => {
 
   test('an unverified footnote says to confirm it', async () => {
     await renderApp({ path: TOOL_PATH, records: createZoneRecords('5A', 2018) });
-    await chooseOption('Basement wall');
+    await chooseOption('Basement');
 
     expect(screen.getByText('Confirm with your code office')).toBeOnTheScreen();
   });

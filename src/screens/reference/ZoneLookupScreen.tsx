@@ -2,12 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/controls/Button';
 import { Text } from '../../components/controls/Text';
-import {
-  findDestination,
-  listAcceptedTargets,
-  type CodeTarget,
-  type TargetDestination,
-} from '../../utils/codes/targetDestinations';
+import { findDestination, getRefusal, type TargetDestination } from '../../utils/codes/targetDestinations';
 import { ASSEMBLY_NAMES, type CodeAlternative, type CodeAssembly } from '../../utils/data/codeMinimums';
 import type { ScreenProps } from '../navigation/routes';
 import { ClimateZoneTool } from './ClimateZoneTool';
@@ -30,23 +25,30 @@ interface FieldLookupProps {
 function FieldLookup({ destination, fieldAssembly }: FieldLookupProps): ReactNode {
   const navigation = useNavigation<ScreenProps<'ZoneLookup'>['navigation']>();
   const [assembly, setAssembly] = useState(fieldAssembly);
+  const { calculator, field } = destination;
 
-  function returnTarget({ calculator, field }: TargetDestination, target: CodeTarget): void {
-    navigation.popTo(
-      'Calculator',
-      { calculatorKey: calculator.key, targetFieldKey: field.key, ...target },
-      { merge: true },
-    );
+  function returnTarget({ cavityR, continuousR }: CodeAlternative): void {
+    const params = { calculatorKey: calculator.key, targetFieldKey: field.key, cavityR, continuousR };
+    navigation.popTo('Calculator', params, { merge: true });
   }
 
   function renderFooter(alternative: CodeAlternative | undefined): ReactNode {
     if (assembly === fieldAssembly) {
-      return alternative && <TargetBar alternative={alternative} destination={destination} onUse={returnTarget} />;
+      return (
+        alternative && (
+          <TargetBar
+            alternative={alternative}
+            calculatorTitle={calculator.title}
+            refusal={getRefusal(destination, alternative)}
+            onPress={() => returnTarget(alternative)}
+          />
+        )
+      );
     }
     const assemblyName = ASSEMBLY_NAMES[fieldAssembly].toLowerCase();
     return (
       <>
-        <Text variant="caption">{`${destination.calculator.title} takes the ${assemblyName} figure.`}</Text>
+        <Text variant="caption">{`${calculator.title} takes the ${assemblyName} figure.`}</Text>
         <Button label={`Show the ${assemblyName} minimum`} onPress={() => setAssembly(fieldAssembly)} />
       </>
     );
@@ -57,7 +59,7 @@ function FieldLookup({ destination, fieldAssembly }: FieldLookupProps): ReactNod
       assembly={assembly}
       onChangeAssembly={setAssembly}
       renderFooter={renderFooter}
-      isPreferred={alternative => listAcceptedTargets(destination.field, alternative).length > 0}
+      isPreferred={alternative => getRefusal(destination, alternative) === undefined}
     />
   );
 }

@@ -7,7 +7,7 @@ import { ListRow } from '../../components/controls/ListRow';
 import { Screen } from '../../components/controls/Screen';
 import { SectionHeader } from '../../components/controls/SectionHeader';
 import { Text } from '../../components/controls/Text';
-import { Chips } from '../../components/controls/Chips';
+import { Select } from '../../components/controls/Select';
 import { useAppSelector } from '../../context/store/hooks';
 import { useIsTablet } from '../../context/theme/ThemeContext';
 import { useFormatText, useUnitSystem } from '../../context/theme/UnitSystemContext';
@@ -17,7 +17,6 @@ import { getZoneRowIndex, ZONE_ROWS, type ClimateZone } from '../../utils/data/c
 import {
   ASSEMBLY_NAMES,
   CODE_ASSEMBLIES,
-  CODE_EDITIONS,
   getCodeAlternatives,
   getEnergyStarAlternatives,
   getEnergyStarTopUpR,
@@ -27,8 +26,8 @@ import {
 import { DISCLAIMER } from '../../utils/data/disclaimer';
 import { richText, toQuantity } from '../../utils/units/quantity';
 import type { ScreenProps } from '../navigation/routes';
+import { EDITION_OPTIONS } from './zones/ZoneSettings';
 
-const EDITION_OPTIONS = CODE_EDITIONS.map(edition => ({ value: String(edition), label: String(edition) }));
 const ZONE_COLUMN = { title: 'Zone', flex: 0.55 };
 const PHONE_TABLES = [CODE_ASSEMBLIES.slice(0, 3), CODE_ASSEMBLIES.slice(3)];
 const TABLET_TABLES = [[...CODE_ASSEMBLIES]];
@@ -62,8 +61,8 @@ export function ZoneTableScreen({ navigation }: ScreenProps<'ZoneTable'>): React
           onPress={() => navigation.navigate('Calculator', { calculatorKey: 'climate-zone' })}
         />
       </ListCard>
-      <SectionHeader title={`Minimum ${rName}, ${edition} IECC`} />
-      <Chips
+      <SectionHeader title={`Minimum ${rName}`} />
+      <Select
         label="Code edition"
         options={EDITION_OPTIONS}
         value={String(edition)}
@@ -93,7 +92,7 @@ export function ZoneTableScreen({ navigation }: ScreenProps<'ZoneTable'>): React
           columns={[
             ZONE_COLUMN,
             { title: 'Bare attic' },
-            { title: formatText(richText`Attic with ${toQuantity(3, 'in')} to ${toQuantity(4, 'in')}`), flex: 1.3 },
+            { title: formatText(richText`Attic with ${toQuantity(3, 'in')} to ${toQuantity(4, 'in')}`), flex: 1.8 },
             { title: 'Floor', flex: 0.7 },
           ]}
           rows={createRows(zone => [

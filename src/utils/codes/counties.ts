@@ -38,12 +38,12 @@ export function hasSingleZone(stateCode: StateCode): boolean {
   return parseCounties(stateCode).length === 1;
 }
 
-/** Returns "Kane, IL", "Illinois, any other county", or the name of a state that has a single zone. */
+/** Returns "Kane, IL", "Other county, IL", or the name of a state that has a single zone. */
 export function getCountyLabel({ stateCode, name }: County): string {
   if (name !== OTHER_COUNTIES) {
     return `${name}, ${stateCode}`;
   }
-  return hasSingleZone(stateCode) ? STATES[stateCode].name : `${STATES[stateCode].name}, any other county`;
+  return hasSingleZone(stateCode) ? STATES[stateCode].name : `Other county, ${stateCode}`;
 }
 
 /** Returns a caveat when the county's zone changed between editions, or is uncertain. */
@@ -53,7 +53,7 @@ export function getCountyNote(county: County): string | undefined {
   if (county.stateCode === 'VA' && county.name === 'Franklin') {
     return 'From 2021 the code lists one Franklin as 3A. If it means the city, this county is still 4A. Confirm with your code office.';
   }
-  return oldMapZone === newMapZone ? undefined : `Moved from zone ${oldMapZone} to ${newMapZone} in the 2021 edition.`;
+  return oldMapZone === newMapZone ? undefined : `Moved from ${oldMapZone} to ${newMapZone} in 2021`;
 }
 
 /** Matches part of the name, or the whole postal code, which sorts first. */

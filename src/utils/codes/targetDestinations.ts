@@ -10,9 +10,8 @@ export interface TargetDestination {
   field: NumberField;
 }
 
-export type CodeTarget = Pick<CodeAlternative, 'cavityR' | 'continuousR'>;
-
-const CALCULATOR_KEYS: Record<CodeAssembly, string> = {
+/** The calculator that estimates each assembly. */
+export const CALCULATOR_KEYS: Record<CodeAssembly, string> = {
   attic: 'attic-blown-in',
   wall: 'wall-batts',
   floor: 'floor-batts',
@@ -30,25 +29,18 @@ export function findDestination(calculatorKey: string, fieldKey: string): Target
   return field?.kind === 'number' ? { calculator, field } : undefined;
 }
 
-/** Returns the calculator that estimates `alternative`. A wall or floor with no cavity insulation is a board job. */
-export function findFittingDestination(
-  assembly: CodeAssembly,
-  alternative: CodeAlternative,
-): TargetDestination | undefined {
-  const isBoardOnly = alternative.cavityR === 0 && (assembly === 'wall' || assembly === 'floor');
-  return findDestination(isBoardOnly ? 'rigid-foam' : CALCULATOR_KEYS[assembly], 'targetR');
-}
-
-/**
- * Returns what `field` can take of `alternative`: the whole of it, nothing when that would be an invalid 0, or each
- * part by itself when the calculator has one target, because the sum of "13+5ci" is not an R-18 cavity.
- */
-export function listAcceptedTargets(field: NumberField, { cavityR, continuousR }: CodeAlternative): CodeTarget[] {
+/** Returns why the calculator cannot take `alternative`, in the user's words, or undefined when it can. */
+export function getRefusal(
+  { calculator, field }: TargetDestination,
+  { cavityR, continuousR }: CodeAlternative,
+): string | undefined {
   if (field.codeLookup?.continuousKey) {
-    return parseNumberField(field, cavityR).ok ? [{ cavityR, continuousR }] : [];
+    return parseNumberField(field, cavityR).ok
+      ? undefined
+      : `${calculator.title} fills a cavity. Choose a target with cavity insulation.`;
   }
-  return [
-    ...(cavityR > 0 ? [{ cavityR, continuousR: 0 }] : []),
-    ...(continuousR > 0 ? [{ cavityR: 0, continuousR }] : []),
-  ];
+  // A single target would be the sum, and 13+5ci is not an R-18 cavity.
+  return cavityR > 0 && continuousR > 0
+    ? `${calculator.title} installs one layer. Choose a target with a single R-value.`
+    : undefined;
 }

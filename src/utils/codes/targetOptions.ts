@@ -28,7 +28,7 @@ export function listTargetOptions(zone: ClimateZone, assembly: CodeAssembly, edi
     label: describeAlternative(alternative),
     description: richText`${source}: ${detail}`,
   });
-  const topUpAdvice = richText`for a bare attic. Over ${toQuantity(3, 'in')} to ${toQuantity(4, 'in')}, add ${toQuantity(getEnergyStarTopUpR(zone), 'r')}`;
+  const topUpAdvice = richText`for a bare attic. With ${toQuantity(3, 'in')} to ${toQuantity(4, 'in')} already there, add ${toQuantity(getEnergyStarTopUpR(zone), 'r')}`;
   return [
     ...getCodeAlternatives(zone, assembly, edition)
       .filter(hasRequirement)
@@ -53,7 +53,7 @@ function describePlacement({ cavityR, continuousR, slabDepthFt }: CodeAlternativ
   if (continuousR === 0) {
     return 'between the framing';
   }
-  return cavityR === 0 ? 'an unbroken layer, such as board' : 'both, between and across the framing';
+  return cavityR === 0 ? 'an unbroken layer, such as board' : 'cavity and continuous together';
 }
 
 /** Returns the code's short form: "R-13 + R-5 ci", "R-10 ci, 2 ft" or "None". */

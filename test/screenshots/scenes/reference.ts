@@ -34,7 +34,7 @@ export const scenes: Scene[] = [
     path: TOOL_PATH,
     records: { settings: { ...DEFAULT_SETTINGS, zone: '4C', codeEdition: 2018 } },
     isFullLength: true,
-    prepare: page => chooseOption(page, 'Slab edge'),
+    prepare: page => chooseOption(page, 'Slab'),
   },
   {
     name: 'zone-lookup-other-assembly',
@@ -43,6 +43,15 @@ export const scenes: Scene[] = [
     async prepare(page) {
       await pressButton(page, 'Look up my zone');
       await chooseOption(page, 'Floor');
+    },
+  },
+  {
+    name: 'zone-lookup-two-layers',
+    path: TOOL_PATH,
+    records: ZONE_5,
+    async prepare(page) {
+      await chooseOption(page, 'Crawl space');
+      await chooseOption(page, /^R-13 \+ R-5/);
     },
   },
   { name: 'zone-lookup-states', path: TOOL_PATH, prepare: page => pressButton(page, /State and county/) },
@@ -70,8 +79,8 @@ export const scenes: Scene[] = [
     path: 'converters',
     async prepare(page) {
       await typeText(page, 'Square feet', '0');
+      await getInput(page, 'Feet').click({ delay: 100 });
       await typeText(page, 'Feet', `12' 6-1/2"`);
-      await getInput(page, 'Feet').focus();
     },
   },
   { name: 'safety-guide', path: 'safety' },

@@ -4,7 +4,8 @@ import { Chips, type Option } from '../../../components/controls/Chips';
 import { SPACING } from '../../../context/theme/tokens';
 import { ASSEMBLY_NAMES, CODE_ASSEMBLIES, type CodeAssembly } from '../../../utils/data/codeMinimums';
 
-const OPTIONS: Option<CodeAssembly>[] = CODE_ASSEMBLIES.map(value => ({ value, label: ASSEMBLY_NAMES[value] }));
+const SHORT_NAMES = { ...ASSEMBLY_NAMES, basement: 'Basement', crawl: 'Crawl space', slab: 'Slab' };
+const OPTIONS: Option<CodeAssembly>[] = CODE_ASSEMBLIES.map(value => ({ value, label: SHORT_NAMES[value] }));
 
 export function AssemblyChips({
   value,

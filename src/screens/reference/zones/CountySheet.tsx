@@ -103,9 +103,7 @@ function listCountyRows(stateCode: StateCode, query: string): PickerRow[] {
   const defaultRow = {
     title: 'Any other county',
     subtitle:
-      namedRows.length > 0
-        ? 'Only the exceptions are listed by name'
-        : 'If the spelling is right, yours is one of these',
+      namedRows.length > 0 ? 'Only the exceptions are listed by name' : 'No exception matches. Check the spelling.',
     stateCode,
     county: { stateCode, name: OTHER_COUNTIES },
   };

@@ -1,17 +1,21 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/controls/Card';
 import { Text } from '../../../components/controls/Text';
 import { DiagramView } from '../../../components/diagrams/DiagramView';
+import { SPACING } from '../../../context/theme/tokens';
 import { useFormatText, useUnitSystem } from '../../../context/theme/UnitSystemContext';
 import { abbreviateAlternative } from '../../../utils/codes/targetOptions';
-import { getZoneName, type ClimateZone } from '../../../utils/data/climateZones';
+import { getZoneName, ZONE_ROWS, type ClimateZone } from '../../../utils/data/climateZones';
 import { ASSEMBLY_NAMES, getCodeAlternatives, type CodeAlternative } from '../../../utils/data/codeMinimums';
 import { drawZoneMinimums, type ZoneMinimumsGeometry } from '../../../utils/diagrams/zoneMinimums';
 
 /** The minimum of one assembly, above a chart of it in every zone. */
 export function MinimumCard({ zone, assembly, edition }: ZoneMinimumsGeometry): ReactNode {
   const unitSystem = useUnitSystem();
+  const hasContinuousR = ZONE_ROWS.some(row =>
+    getCodeAlternatives(row.zone, assembly, edition).some(({ continuousR }) => continuousR > 0),
+  );
   return (
     <Card>
       {zone === null ? (
@@ -25,7 +29,7 @@ export function MinimumCard({ zone, assembly, edition }: ZoneMinimumsGeometry): 
         <Headline zone={zone} assembly={assembly} edition={edition} />
       )}
       <DiagramView diagram={drawZoneMinimums({ zone, assembly, edition }, unitSystem)} />
-      {assembly !== 'attic' && (
+      {hasContinuousR && (
         <Text variant="caption">
           “ci” is continuous insulation, unbroken by framing. The bars show each zone’s first alternative.
         </Text>
@@ -43,8 +47,14 @@ function Headline({ zone, assembly, edition }: ZoneMinimumsGeometry & { zone: Cl
       <Text variant="hero" color="accentText" role="heading">
         {first}
       </Text>
-      {others.length > 0 && <Text variant="label">{`or ${others.join(', or ')}`}</Text>}
+      <View style={styles.alternatives}>
+        {others.map(text => (
+          <Text key={text} variant="label">{`or ${text}`}</Text>
+        ))}
+      </View>
       <Text color="secondaryText">{`${ASSEMBLY_NAMES[assembly]} minimum, ${getZoneName(zone)}, ${edition} IECC`}</Text>
     </View>
   );
 }
+
+const styles = StyleSheet.create({ alternatives: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md } });

@@ -1,62 +1,44 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
-import { ButtonRow } from '../../../components/controls/ButtonRow';
 import { Text } from '../../../components/controls/Text';
 import { SPACING } from '../../../context/theme/tokens';
 import { useFormatText } from '../../../context/theme/UnitSystemContext';
-import { describeAlternative } from '../../../utils/calculators/shared/codeCheck';
-import { listAcceptedTargets, type CodeTarget, type TargetDestination } from '../../../utils/codes/targetDestinations';
 import { abbreviateAlternative } from '../../../utils/codes/targetOptions';
 import type { CodeAlternative } from '../../../utils/data/codeMinimums';
 
 interface TargetBarProps {
   alternative: CodeAlternative;
-  destination: TargetDestination;
-  onUse(destination: TargetDestination, target: CodeTarget): void;
+  calculatorTitle: string;
+  /** Why the calculator cannot take `alternative`. Replaces the button. */
+  refusal?: string;
+  buttonLabel?: string;
+  onPress(): void;
 }
 
 /** Names the figure and the calculator that will receive it. */
-export function TargetBar({ alternative, destination, onUse }: TargetBarProps): ReactNode {
+export function TargetBar({
+  alternative,
+  calculatorTitle,
+  refusal,
+  buttonLabel = 'Use as target',
+  onPress,
+}: TargetBarProps): ReactNode {
   const formatText = useFormatText();
-  const { title } = destination.calculator;
-  const targets = listAcceptedTargets(destination.field, alternative);
-  const [target] = targets;
-
-  if (!target) {
+  if (refusal) {
     return (
-      <Text color="secondaryText">{`${title} needs insulation between the framing. Choose a target that has some.`}</Text>
-    );
-  }
-  if (targets.length > 1) {
-    return (
-      <>
-        <Text variant="caption">{`The code needs both parts. Which one is ${title} for?`}</Text>
-        <ButtonRow>
-          {targets.map(part => (
-            <Button
-              key={part.cavityR}
-              variant={part === target ? 'primary' : 'secondary'}
-              label={`${formatText(describeAlternative(part))}${part.cavityR > 0 ? ' cavity' : ''}`}
-              onPress={() => onUse(destination, part)}
-            />
-          ))}
-        </ButtonRow>
-      </>
+      <Text role="alert" color="warning">
+        {refusal}
+      </Text>
     );
   }
   return (
     <View style={styles.bar}>
       <View accessible style={styles.text}>
-        <Text variant="figure">{formatText(abbreviateAlternative(target))}</Text>
-        <Text variant="caption">{`For ${title}`}</Text>
+        <Text variant="figure">{formatText(abbreviateAlternative(alternative))}</Text>
+        <Text variant="caption">{`For ${calculatorTitle}`}</Text>
       </View>
-      <Button
-        variant="primary"
-        label="Use as target"
-        onPress={() => onUse(destination, target)}
-        style={styles.button}
-      />
+      <Button variant="primary" label={buttonLabel} onPress={onPress} style={styles.button} />
     </View>
   );
 }

@@ -18,7 +18,10 @@ const ZONE_OPTIONS: Option<ClimateZone | typeof NO_ZONE>[] = [
   { value: NO_ZONE, label: 'No zone', description: 'Results are not checked against the code' },
 ];
 
-const EDITION_OPTIONS: Option[] = CODE_EDITIONS.map(edition => ({ value: String(edition), label: `${edition} IECC` }));
+export const EDITION_OPTIONS: Option[] = CODE_EDITIONS.map(edition => ({
+  value: String(edition),
+  label: `${edition} IECC`,
+}));
 
 /** The county, climate zone and code edition that every calculator reads. */
 export function ZoneSettings(): ReactNode {
