@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pressBack } from '../support/projectActions';
 import { chooseOption, getInput, pressControl, renderApp, restartApp, typeText } from '../support/renderApp';
 
 const RECORDS = {
@@ -69,6 +70,24 @@ test('an edit shows in the list', async () => {
   await pressControl('Save material');
 
   expect(screen.getByText('30 lb bag · 1 row')).toBeOnTheScreen();
+});
+
+test('going back with changes asks first, and keeps them', async () => {
+  await openOwnMaterial();
+  typeText('Bag weight', '30');
+  await pressBack();
+  await pressControl('Keep editing');
+
+  expect(getInput('Bag weight').props.value).toBe('30');
+});
+
+test('discarding changes leaves the stored material as it was', async () => {
+  await openOwnMaterial();
+  typeText('Bag weight', '30');
+  await pressBack();
+  await pressControl('Discard changes');
+
+  expect(screen.getByText('25 lb bag · 1 row')).toBeOnTheScreen();
 });
 
 test('Undo restores a deleted material', async () => {

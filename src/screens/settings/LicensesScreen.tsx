@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Divider, ListCard } from '../../components/controls/Card';
 import { ListRow } from '../../components/controls/ListRow';
@@ -51,10 +51,12 @@ export function LicensesScreen(): ReactNode {
           />
         )}
       />
-      <Sheet {...sheet.props} title={openLicense?.name}>
-        <Text variant="caption" selectable>
-          {openLicense?.text}
-        </Text>
+      <Sheet {...sheet.props} title={openLicense?.name} isScrollable={false}>
+        <ScrollView>
+          <Text variant="caption" selectable>
+            {openLicense?.text}
+          </Text>
+        </ScrollView>
         <Button label="Close" onPress={() => sheet.close()} />
       </Sheet>
     </Screen>

@@ -52,10 +52,7 @@ export function listDepthSections(targetR: number, materials: LooseFillMaterial[
     },
     {
       title: 'Rigid board',
-      rows: Object.values(BOARDS).map(({ name, stock, rPerInch }) => ({
-        ...createStockRow(name, 'board', stock, targetR),
-        rPerInch,
-      })),
+      rows: Object.values(BOARDS).map(({ name, stock }) => createStockRow(name, 'board', stock, targetR)),
     },
     {
       title: 'Already in the attic',

@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS } from '../../../src/utils/records/settings';
-import { chooseOption, pressButton, typeText } from '../../browser/support/actions';
+import { chooseOption, getInput, pressButton, typeText } from '../../browser/support/actions';
 import type { Scene } from '../scene';
 
 const OWN_MATERIAL = {
@@ -45,6 +45,7 @@ export const scenes: Scene[] = [
       await chooseOption(page, /^Bags per/);
       await typeText(page, 'Bags', '20');
       await typeText(page, 'Settled depth', '18');
+      await getInput(page, 'Settled depth').last().blur();
       await pressButton(page, 'Save material');
     },
   },

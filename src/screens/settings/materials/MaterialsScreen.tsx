@@ -57,7 +57,8 @@ export function MaterialsScreen({ navigation }: ScreenProps<'Materials'>): React
             ) : (
               <Card>
                 <Text color="secondaryText">
-                  Copy the coverage chart from the bag you buy, once. It then appears in every blown-in calculator.
+                  Copy the coverage chart from the bag you buy, once. You can then choose it as the material for an
+                  attic.
                 </Text>
               </Card>
             )}
