@@ -12,6 +12,8 @@ export interface SprayFoamJob {
   areaSqFt: number;
   thicknessIn: number;
   yieldLossPct: number;
+  /** The label yield of the one kit or set being bought. Replaces the stock sizes. */
+  packageBoardFt?: number;
 }
 
 export const FOAM_REENTRY_NOTICE: Notice = {
@@ -73,10 +75,11 @@ export function takeOffSprayFoam({
   areaSqFt,
   thicknessIn,
   yieldLossPct,
+  packageBoardFt,
 }: SprayFoamJob): Takeoff & { boardFt: number } {
   const boardFt = areaSqFt * thicknessIn;
   const labelBoardFt = boardFt / (1 - yieldLossPct / 100);
-  const packages = choosePackages(foamType, supply, labelBoardFt).filter(({ count }) => count > 0);
+  const packages = choosePackages(foamType, supply, labelBoardFt, packageBoardFt).filter(({ count }) => count > 0);
   const unit = supply === 'kits' ? 'kit' : 'set';
   const terms = packages.map(({ count, sizeBoardFt }) => richText`${count} × ${toQuantity(sizeBoardFt, 'boardFt')}`);
   const { name } = SPRAY_FOAMS[foamType];
@@ -116,10 +119,12 @@ function choosePackages(
   foamType: FoamType,
   supply: FoamSupply,
   labelBoardFt: number,
+  packageBoardFt?: number,
 ): { sizeBoardFt: number; count: number }[] {
   const { smallKitBoardFt, largeKitBoardFt, drumSetBoardFt } = SPRAY_FOAMS[foamType];
-  if (supply === 'drums') {
-    return [{ sizeBoardFt: drumSetBoardFt, count: roundUp(labelBoardFt / drumSetBoardFt) }];
+  if (supply === 'drums' || packageBoardFt !== undefined) {
+    const sizeBoardFt = packageBoardFt ?? drumSetBoardFt;
+    return [{ sizeBoardFt, count: roundUp(labelBoardFt / sizeBoardFt) }];
   }
   const purchasedBoardFt = roundUp(labelBoardFt, smallKitBoardFt);
   const largeKitCount = roundDown(purchasedBoardFt / largeKitBoardFt);

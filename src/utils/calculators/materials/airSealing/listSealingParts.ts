@@ -1,0 +1,58 @@
+import { SHEET_AREA_SQ_FT } from '../../../data/boards';
+import { richText, toQuantity } from '../../../units/quantity';
+import { roundUp } from '../../../units/rounding';
+import type { LineItem } from '../../estimate';
+import { createHatchKitLineItem, createLightCoverLineItem } from '../../shared/ceilingAccessories';
+import { createSheetLineItem } from '../../shared/rigidBoard';
+import type { AirSealingInputs } from './inputs';
+
+/** Not verified. */
+const CHASE_CAP_SQ_FT = 4;
+const GASKETS_PER_PACK = 12;
+
+/** Returns the covers, flashing, gaskets and weatherstrip. Covers use the attic calculator's product keys. */
+export function listSealingParts(inputs: AirSealingInputs): LineItem[] {
+  const { flueCount, doorCount, outletCount } = inputs;
+  const covers: LineItem[] = [
+    { ...createLightCoverLineItem(inputs.lightCount), note: 'One per recessed light' },
+    createHatchKitLineItem(inputs.hatchCount),
+    { productKey: 'flue-dam', name: 'Sheet metal flue dam', quantity: flueCount, unit: 'each', note: 'One per flue' },
+  ];
+  const parts: LineItem[] = [
+    ...(inputs.hasCoversElsewhere ? [] : covers),
+    {
+      productKey: 'flue-flashing',
+      name: 'Sheet metal flashing, 24 × 36 in',
+      quantity: flueCount,
+      unit: 'sheet',
+      note: 'Closes the gap around each flue',
+    },
+    {
+      ...createSheetLineItem('polyiso', 1, roundUp((inputs.chaseCount * CHASE_CAP_SQ_FT) / SHEET_AREA_SQ_FT)),
+      note: richText`${toQuantity(CHASE_CAP_SQ_FT, 'sqFt')} to cap each chase`,
+    },
+    {
+      productKey: 'door-weatherstrip',
+      name: 'Door weatherstrip set',
+      quantity: doorCount,
+      unit: 'set',
+      note: 'One per door',
+    },
+    { productKey: 'door-sweep', name: 'Door sweep', quantity: doorCount, unit: 'each', note: 'One per door' },
+    {
+      productKey: 'window-weatherstrip',
+      name: 'Window weatherstrip, 17 ft',
+      quantity: inputs.windowCount,
+      unit: 'roll',
+      note: 'One per window',
+    },
+    {
+      productKey: 'outlet-gaskets',
+      name: `Outlet and switch gaskets, pack of ${GASKETS_PER_PACK}`,
+      quantity: roundUp(outletCount / GASKETS_PER_PACK),
+      unit: 'pack',
+      note: `${outletCount} needed`,
+    },
+  ];
+  return parts.filter(({ quantity }) => quantity > 0);
+}

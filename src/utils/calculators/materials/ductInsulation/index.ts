@@ -1,0 +1,118 @@
+import { drawDuctSection } from '../../../diagrams/ductSection';
+import type { Field, FieldGroup, NumberField } from '../../../forms/fields';
+import { toQuantity } from '../../../units/quantity';
+import { defineCalculator } from '../../calculator';
+import { createWasteField } from '../../shared/commonFields';
+import { createNamedOptions, createRowField } from '../common/fieldBuilders';
+import { calculateDuctInsulation } from './calculateDuctInsulation';
+import { DUCT_LOCATIONS, DUCT_WRAPS, getDuctWrap, type DuctInsulationInputs, type DuctRun } from './inputs';
+
+function createSizeField(key: keyof DuctRun, label: string, shape: DuctRun['shape']): NumberField {
+  return {
+    kind: 'number',
+    key,
+    label,
+    unit: 'in',
+    isHalfWidth: true,
+    min: 2,
+    max: 60,
+    isVisible: run => run.shape === shape,
+  };
+}
+
+const RUN_FIELDS: Field[] = [
+  {
+    kind: 'choice',
+    key: 'shape',
+    label: 'Shape',
+    defaultValue: 'round',
+    options: [
+      { value: 'round', label: 'Round' },
+      { value: 'rectangular', label: 'Rectangular' },
+    ],
+  },
+  createSizeField('diameterIn', 'Diameter', 'round'),
+  createSizeField('widthIn', 'Width', 'rectangular'),
+  createSizeField('heightIn', 'Height', 'rectangular'),
+  { kind: 'number', key: 'lengthFt', label: 'Length', unit: 'ft', isHalfWidth: true },
+];
+
+const DUCT_INSULATION_GROUPS: FieldGroup<DuctInsulationInputs>[] = [
+  {
+    fields: [
+      {
+        kind: 'list',
+        key: 'runs',
+        label: 'Duct runs',
+        hint: 'Add up the runs of one size, elbows included',
+        rowLabel: 'run',
+        defaultValue: [{}],
+        minRowCount: 1,
+        fields: RUN_FIELDS,
+      },
+    ],
+  },
+  {
+    fields: [
+      {
+        kind: 'choice',
+        key: 'location',
+        label: 'Where the ducts run',
+        defaultValue: 'attic',
+        chipCount: 0,
+        options: createNamedOptions(DUCT_LOCATIONS),
+      },
+      {
+        kind: 'choice',
+        key: 'wrapThickness',
+        label: 'Wrap, by installed R',
+        defaultValue: '3',
+        options: DUCT_WRAPS.map(({ thicknessIn, installedR }) => ({
+          value: String(thicknessIn),
+          label: toQuantity(installedR, 'r'),
+        })),
+      },
+      { kind: 'toggle', key: 'sealsJoints', label: 'Seal the joints with mastic', defaultValue: true },
+    ],
+  },
+  {
+    isAdvanced: true,
+    title: 'Rolls and tape',
+    fields: [
+      {
+        kind: 'toggle',
+        key: 'isReturnOnly',
+        label: 'Return ducts only',
+        hint: 'Lowers the attic minimum in the 2009 and 2012 codes',
+      },
+      createWasteField(10),
+      createRowField('rollLengthFt', 'Wrap roll length', 'ft', {
+        isOptional: true,
+        min: 25,
+        max: 200,
+        resetsOn: ['wrapThickness'],
+        getGuidance: ({ wrapThickness = '3' }) => ({ prefill: getDuctWrap(wrapThickness).rollLengthFt }),
+      }),
+      createRowField('tapeRollFt', 'Tape roll length', 'ft', { defaultValue: 150, min: 10, max: 500 }),
+      createRowField('masticFtPerPail', 'Joint per pail of mastic', 'ft', {
+        defaultValue: 125,
+        min: 10,
+        max: 1000,
+        isVisible: inputs => inputs.sealsJoints === true,
+      }),
+    ],
+  },
+];
+
+export const ductInsulation = defineCalculator({
+  key: 'duct-insulation',
+  category: 'materials',
+  title: 'Duct insulation',
+  description: 'Cut lengths, rolls of wrap and tape',
+  icon: 'air-vent',
+  keywords: ['hvac', 'wrap', 'fsk', 'stretch-out', 'mastic', 'trunk'],
+  inputVersion: 1,
+  groups: DUCT_INSULATION_GROUPS,
+  calculate: calculateDuctInsulation,
+  drawDiagram: drawDuctSection,
+});

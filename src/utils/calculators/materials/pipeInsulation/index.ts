@@ -1,0 +1,127 @@
+import { drawPipeSection } from '../../../diagrams/pipeSection';
+import type { ChoiceOption, Field, FieldGroup } from '../../../forms/fields';
+import { toQuantity } from '../../../units/quantity';
+import { defineCalculator } from '../../calculator';
+import { createCountField, createWasteField } from '../../shared/commonFields';
+import { createNamedOptions, createRowField } from '../common/fieldBuilders';
+import { calculatePipeInsulation } from './calculatePipeInsulation';
+import {
+  getSleeveWall,
+  PIPE_SERVICES,
+  PIPE_SIZES,
+  SLEEVE_MATERIALS,
+  SLEEVE_WALLS,
+  type PipeInsulationInputs,
+} from './inputs';
+
+function createInchOption(inches: number): ChoiceOption {
+  return { value: String(inches), label: toQuantity(inches, 'fractionIn') };
+}
+
+const RUN_FIELDS: Field[] = [
+  {
+    kind: 'choice',
+    key: 'size',
+    label: 'Nominal size',
+    defaultValue: '0.75',
+    chipCount: 3,
+    options: PIPE_SIZES.map(({ nominalIn }) => createInchOption(nominalIn)),
+  },
+  { kind: 'number', key: 'lengthFt', label: 'Length', unit: 'ft', layout: 'row' },
+  createCountField('elbowCount', 'Elbows'),
+  createCountField('teeCount', 'Tees'),
+];
+
+const PIPE_INSULATION_GROUPS: FieldGroup<PipeInsulationInputs>[] = [
+  {
+    fields: [
+      {
+        kind: 'list',
+        key: 'runs',
+        label: 'Pipe runs',
+        rowLabel: 'run',
+        defaultValue: [{}],
+        minRowCount: 1,
+        fields: RUN_FIELDS,
+      },
+    ],
+  },
+  {
+    fields: [
+      {
+        kind: 'choice',
+        key: 'pipeKind',
+        label: 'Pipe',
+        defaultValue: 'tubing',
+        options: [
+          { value: 'tubing', label: 'Copper or PEX' },
+          { value: 'iron', label: 'Iron or PVC' },
+        ],
+      },
+      {
+        kind: 'choice',
+        key: 'service',
+        label: 'Carries',
+        defaultValue: 'hot-water',
+        chipCount: 0,
+        options: createNamedOptions(PIPE_SERVICES),
+      },
+      {
+        kind: 'choice',
+        key: 'material',
+        label: 'Sleeve',
+        defaultValue: 'foam',
+        options: createNamedOptions(SLEEVE_MATERIALS),
+      },
+      {
+        kind: 'choice',
+        key: 'wallThickness',
+        label: 'Sleeve wall',
+        defaultValue: '0.5',
+        options: SLEEVE_WALLS.map(({ thicknessIn }) => createInchOption(thicknessIn)),
+      },
+      {
+        kind: 'toggle',
+        key: 'isNearFlue',
+        label: 'Passes a gas or oil flue',
+        hint: 'As at most water heaters',
+        defaultValue: true,
+      },
+    ],
+  },
+  {
+    isAdvanced: true,
+    title: 'Your sleeves',
+    fields: [
+      createRowField('rValue', 'Label R-value', 'r', {
+        isOptional: true,
+        min: 1,
+        max: 15,
+        resetsOn: ['material', 'wallThickness'],
+        getGuidance: ({ wallThickness = '0.5' }) => ({ prefill: getSleeveWall(wallThickness).rValue }),
+      }),
+      createRowField('sleeveLengthFt', 'Sleeve length', 'ft', {
+        isOptional: true,
+        min: 1,
+        max: 12,
+        resetsOn: ['material'],
+        getGuidance: ({ material = 'foam' }) => ({ prefill: SLEEVE_MATERIALS[material].lengthFt }),
+      }),
+      createWasteField(5),
+      createRowField('tapeRollFt', 'Tape roll length', 'ft', { defaultValue: 30, min: 5, max: 300 }),
+    ],
+  },
+];
+
+export const pipeInsulation = defineCalculator({
+  key: 'pipe-insulation',
+  category: 'materials',
+  title: 'Pipe insulation',
+  description: 'Sleeves, elbows, tees and tape',
+  icon: 'cylinder',
+  keywords: ['hot water', 'plumbing', 'copper', 'pex', 'freeze', 'lagging'],
+  inputVersion: 1,
+  groups: PIPE_INSULATION_GROUPS,
+  calculate: calculatePipeInsulation,
+  drawDiagram: drawPipeSection,
+});

@@ -1,0 +1,105 @@
+import { formatText } from '../../../units/format';
+import { joinRichText, richText, toQuantity } from '../../../units/quantity';
+import { roundToDecimals, roundUp } from '../../../units/rounding';
+import type { LineItem, Step } from '../../estimate';
+import { addLengthWaste } from '../common/lengthWaste';
+import { sumBy } from '../common/sumBy';
+import { PIPE_SIZES, SLEEVE_MATERIALS, type PipeInsulationInputs } from './inputs';
+
+/** Turns of tape on each butt joint. Not verified. */
+const TAPE_TURNS = 2;
+
+/** All runs of one nominal size. */
+export interface SizeGroup {
+  nominalIn: number;
+  boreIn: number;
+  runLengthsFt: number[];
+  lengthFt: number;
+  sleeveCount: number;
+  elbowCount: number;
+  teeCount: number;
+}
+
+export function getSleeveLengthFt({ sleeveLengthFt, material }: PipeInsulationInputs): number {
+  return sleeveLengthFt ?? SLEEVE_MATERIALS[material].lengthFt;
+}
+
+/** Merges runs of one size, since offcuts of one run serve the next. Ordered by size. */
+export function groupRuns(inputs: PipeInsulationInputs): SizeGroup[] {
+  return PIPE_SIZES.flatMap(({ nominalIn, tubingIn, ironIn }) => {
+    const runs = inputs.runs.filter(({ size }) => Number(size) === nominalIn);
+    const lengthFt = sumBy(runs, run => run.lengthFt);
+    const group = {
+      nominalIn,
+      boreIn: inputs.pipeKind === 'iron' ? ironIn : tubingIn,
+      runLengthsFt: runs.map(run => run.lengthFt),
+      lengthFt,
+      sleeveCount: roundUp((lengthFt * (1 + inputs.wastePct / 100)) / getSleeveLengthFt(inputs)),
+      elbowCount: sumBy(runs, run => run.elbowCount),
+      teeCount: sumBy(runs, run => run.teeCount),
+    };
+    return runs.length > 0 ? [group] : [];
+  });
+}
+
+export function listSleeveSteps(groups: SizeGroup[], inputs: PipeInsulationInputs): Step[] {
+  return groups.flatMap(({ nominalIn, runLengthsFt, lengthFt, sleeveCount }) => {
+    const size = toQuantity(nominalIn, 'fractionIn');
+    const waste = addLengthWaste(lengthFt, inputs.wastePct);
+    const runLengths = runLengthsFt.map(runFt => toQuantity(runFt, 'ft'));
+    return [
+      {
+        label: richText`${size} pipe`,
+        value: toQuantity(lengthFt, 'ft'),
+        formula: runLengths.length > 1 ? joinRichText(runLengths, ' + ') : 'As entered',
+      },
+      ...waste.steps,
+      {
+        label: richText`${size} sleeves`,
+        value: toQuantity(sleeveCount, 'piece'),
+        formula: richText`${toQuantity(waste.lengthFt, 'ft')} ÷ ${toQuantity(getSleeveLengthFt(inputs), 'ft')} per sleeve, rounded up`,
+      },
+    ];
+  });
+}
+
+/** Sleeves and fitting covers are keyed by bore, because one bore fits tubing and the iron pipe a size below. */
+export function listSleeveLineItems(groups: SizeGroup[], inputs: PipeInsulationInputs, wallIn: number): LineItem[] {
+  const { material } = inputs;
+  const lengthFt = roundToDecimals(getSleeveLengthFt(inputs), 1);
+  const formatInches = (inches: number): string => formatText(toQuantity(inches, 'fractionIn'), 'us');
+  return groups.flatMap(({ nominalIn, boreIn, sleeveCount, elbowCount, teeCount }): LineItem[] => {
+    const key = `${material}/${boreIn}/${wallIn}`;
+    const size = `${formatInches(boreIn)} bore, ${formatInches(wallIn)} wall`;
+    const { name } = SLEEVE_MATERIALS[material];
+    const note = richText`For ${toQuantity(nominalIn, 'fractionIn')} pipe`;
+    return [
+      {
+        productKey: `pipe-sleeve/${key}/${lengthFt}`,
+        name: `${name} sleeve, ${size}, ${lengthFt} ft`,
+        quantity: sleeveCount,
+        unit: 'piece',
+        note,
+      },
+      { productKey: `pipe-elbow/${key}`, name: `${name} elbow, ${size}`, quantity: elbowCount, unit: 'each', note },
+      { productKey: `pipe-tee/${key}`, name: `${name} tee, ${size}`, quantity: teeCount, unit: 'each', note },
+    ];
+  });
+}
+
+/** One joint ends each sleeve, two each elbow and three each tee. */
+export function countJoints({ sleeveCount, elbowCount, teeCount }: SizeGroup): number {
+  return sleeveCount + 2 * elbowCount + 3 * teeCount;
+}
+
+export function createPipeTapeLineItem(groups: SizeGroup[], wallIn: number, tapeRollFt: number): LineItem {
+  const tapeIn = sumBy(groups, group => countJoints(group) * TAPE_TURNS * Math.PI * (group.boreIn + 2 * wallIn));
+  const tapeFt = roundUp(tapeIn / 12);
+  return {
+    productKey: 'pipe-tape',
+    name: 'Pipe insulation tape',
+    quantity: roundUp(tapeFt / tapeRollFt),
+    unit: 'roll',
+    note: richText`${toQuantity(tapeFt, 'ft')}, at ${TAPE_TURNS} turns a joint`,
+  };
+}

@@ -1,0 +1,69 @@
+import { drawSoundWall } from '../../../diagrams/soundWall';
+import type { FieldGroup } from '../../../forms/fields';
+import { toQuantity } from '../../../units/quantity';
+import { defineCalculator } from '../../calculator';
+import { createCountField, createSpacingField, createWasteField } from '../../shared/commonFields';
+import { createOpeningsField, createWallAreaField } from '../../shared/openings';
+import { DEFAULT_SHEET_WASTE_PCT } from '../../shared/rigidBoard';
+import { createRowField } from '../common/fieldBuilders';
+import { calculateSoundproofing } from './calculateSoundproofing';
+import { formatStcRange, SOUND_ASSEMBLIES, type SoundproofingInputs } from './inputs';
+
+const SOUNDPROOFING_GROUPS: FieldGroup<SoundproofingInputs>[] = [
+  { fields: [createWallAreaField('Wall'), createOpeningsField()] },
+  {
+    fields: [
+      {
+        kind: 'choice',
+        key: 'assembly',
+        label: 'Assembly',
+        hint: 'Each has acoustic batts in wood studs',
+        defaultValue: 'channel',
+        options: Object.entries(SOUND_ASSEMBLIES).map(([value, assembly]) => ({
+          value,
+          label: assembly.name,
+          description: `STC ${formatStcRange(assembly)}`,
+        })),
+      },
+      {
+        kind: 'toggle',
+        key: 'hasFarDrywall',
+        label: 'The far side keeps its drywall',
+        isVisible: ({ assembly = 'channel' }) => SOUND_ASSEMBLIES[assembly].framing === 'single',
+      },
+      { kind: 'toggle', key: 'isBetweenDwellings', label: 'Between two homes', hint: 'Needs STC 50' },
+      createCountField('boxCount', 'Electrical boxes'),
+    ],
+  },
+  {
+    isAdvanced: true,
+    title: 'Construction',
+    fields: [
+      createSpacingField('Stud spacing', '16'),
+      {
+        kind: 'choice',
+        key: 'drywallThickness',
+        label: 'Drywall',
+        defaultValue: '0.5',
+        options: [0.5, 0.625].map(inches => ({ value: String(inches), label: toQuantity(inches, 'fractionIn') })),
+      },
+      { ...createWasteField(DEFAULT_SHEET_WASTE_PCT), label: 'Drywall waste' },
+      createRowField('channelSpacingIn', 'Channel every', 'in', { defaultValue: 24, min: 12, max: 24 }),
+      createRowField('clipSpacingIn', 'Clip every', 'in', { defaultValue: 48, min: 16, max: 48 }),
+      { ...createCountField('compoundTubesPerSheet', 'Compound tubes per sheet', 2), min: 1, max: 3 },
+    ],
+  },
+];
+
+export const soundproofing = defineCalculator({
+  key: 'soundproofing',
+  category: 'materials',
+  title: 'Soundproofing',
+  description: 'Wall assemblies by STC range',
+  icon: 'volume-x',
+  keywords: ['stc', 'acoustic', 'noise', 'resilient channel', 'clips', 'party wall'],
+  inputVersion: 1,
+  groups: SOUNDPROOFING_GROUPS,
+  calculate: calculateSoundproofing,
+  drawDiagram: drawSoundWall,
+});

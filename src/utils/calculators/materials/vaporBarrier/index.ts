@@ -1,0 +1,108 @@
+import { drawVaporSection } from '../../../diagrams/vaporSection';
+import type { FieldGroup } from '../../../forms/fields';
+import { defineCalculator } from '../../calculator';
+import { createFramingOptions, createWasteField } from '../../shared/commonFields';
+import { createLapField, createRollSizeField, DEFAULT_SHEETING_WASTE_PCT } from '../../shared/sheeting';
+import { createNamedOptions, createRowField } from '../common/fieldBuilders';
+import { createZoneField } from '../common/zoneField';
+import { calculateVaporBarrier } from './calculateVaporBarrier';
+import { RETARDERS, VAPOR_ASSEMBLIES, type VaporBarrierInputs } from './inputs';
+
+function isWall({ assembly }: Partial<VaporBarrierInputs>): boolean {
+  return assembly === 'wall';
+}
+
+function dependsOnZone({ assembly }: Partial<VaporBarrierInputs>): boolean {
+  return assembly !== 'ground';
+}
+
+const VAPOR_BARRIER_GROUPS: FieldGroup<VaporBarrierInputs>[] = [
+  {
+    fields: [
+      {
+        kind: 'choice',
+        key: 'assembly',
+        label: 'Assembly',
+        defaultValue: 'wall',
+        options: createNamedOptions(VAPOR_ASSEMBLIES),
+      },
+      { ...createZoneField(), isVisible: dependsOnZone },
+      { kind: 'area', key: 'area', label: 'Area to cover' },
+    ],
+  },
+  {
+    fields: [
+      {
+        kind: 'choice',
+        key: 'retarder',
+        label: 'Product',
+        defaultValue: 'recommended',
+        options: [{ value: 'recommended', label: 'Best for this assembly' }, ...createNamedOptions(RETARDERS)],
+        isVisible: dependsOnZone,
+      },
+      {
+        kind: 'choice',
+        key: 'studSize',
+        label: 'Studs',
+        defaultValue: '2x6',
+        options: createFramingOptions(['2x4', '2x6']),
+        isVisible: isWall,
+      },
+      createRowField('continuousR', 'Foam outside the studs', 'r', {
+        hint: 'Enough of it replaces the barrier',
+        defaultValue: 0,
+        min: 0,
+        max: 60,
+        isVisible: isWall,
+      }),
+      {
+        kind: 'toggle',
+        key: 'hasVentedCladding',
+        label: 'Vented cladding',
+        hint: 'Vinyl siding, brick veneer or a rainscreen',
+        isVisible: isWall,
+      },
+      createLapField(),
+    ],
+  },
+  {
+    isAdvanced: true,
+    title: 'Rolls and paint',
+    fields: [
+      {
+        kind: 'choice',
+        key: 'thickness',
+        label: 'Polyethylene thickness',
+        defaultValue: '6',
+        options: ['6', '10', '12', '20'].map(value => ({ value, label: `${value} mil` })),
+      },
+      { ...createRollSizeField('10x100'), label: 'Polyethylene roll' },
+      createRowField('membraneRollLengthFt', 'Smart membrane roll length', 'ft', {
+        defaultValue: 100,
+        min: 10,
+        max: 500,
+        isVisible: dependsOnZone,
+      }),
+      createRowField('paintSqFtPerGallon', 'Retarder paint per can', 'sqFt', {
+        defaultValue: 300,
+        min: 50,
+        max: 1000,
+        isVisible: dependsOnZone,
+      }),
+      createWasteField(DEFAULT_SHEETING_WASTE_PCT),
+    ],
+  },
+];
+
+export const vaporBarrier = defineCalculator({
+  key: 'vapor-barrier',
+  category: 'materials',
+  title: 'Vapor barrier',
+  description: 'Which class, which side, how many rolls',
+  icon: 'droplets',
+  keywords: ['retarder', 'polyethylene', 'plastic', 'moisture', 'perm', 'smart membrane'],
+  inputVersion: 1,
+  groups: VAPOR_BARRIER_GROUPS,
+  calculate: calculateVaporBarrier,
+  drawDiagram: drawVaporSection,
+});

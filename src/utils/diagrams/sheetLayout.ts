@@ -1,0 +1,96 @@
+import { roundDown, roundToDecimals, roundUp } from '../units/rounding';
+import type { UnitSystem } from '../units/units';
+import { createQuantityFormatter, drawWidthDimension } from './annotations';
+import { drawSolid } from './materialFills';
+import { DIAGRAM_WIDTH, type Box, type Diagram, type Shape } from './shapes';
+
+export interface SheetLayoutGeometry {
+  lengthFt: number;
+  heightFt: number;
+  boardName: string;
+  boardIn: number;
+  layerCount: number;
+  labelR: number;
+}
+
+const SHEET_WIDTH_FT = 4;
+const SHEET_HEIGHT_FT = 8;
+/** A larger surface is cropped, so that single sheets stay visible. */
+const MAX_DRAWN_LENGTH_FT = 64;
+const MAX_DRAWN_HEIGHT_FT = 32;
+const MAX_SURFACE_HEIGHT = 130;
+const EDGE_WIDTH = 120;
+const EDGE_UNITS_PER_IN = 6;
+
+/** Elevation of 4×8 sheets with the cut ones shaded, above an edge view of the layers. */
+export function drawSheetLayout(geometry: SheetLayoutGeometry, unitSystem: UnitSystem): Diagram {
+  const { lengthFt, heightFt, boardIn, layerCount } = geometry;
+  const format = createQuantityFormatter(unitSystem);
+  const drawnLengthFt = Math.min(lengthFt, MAX_DRAWN_LENGTH_FT);
+  const drawnHeightFt = Math.min(heightFt, MAX_DRAWN_HEIGHT_FT);
+  const scale = Math.min((DIAGRAM_WIDTH - 2) / drawnLengthFt, MAX_SURFACE_HEIGHT / drawnHeightFt);
+  const width = drawnLengthFt * scale;
+  const surface = { x: (DIAGRAM_WIDTH - width) / 2, y: 2, width, height: drawnHeightFt * scale };
+  const bottomY = surface.y + surface.height;
+
+  const wholeCount = roundDown(lengthFt / SHEET_WIDTH_FT) * roundDown(heightFt / SHEET_HEIGHT_FT);
+  const cutCount = roundUp(lengthFt / SHEET_WIDTH_FT) * roundUp(heightFt / SHEET_HEIGHT_FT) - wholeCount;
+  const size = `${format(roundToDecimals(lengthFt, 1), 'ft')} × ${format(roundToDecimals(heightFt, 1), 'ft')}`;
+  const isCropped = drawnLengthFt < lengthFt || drawnHeightFt < heightFt;
+  const layoutText = `${isCropped ? 'Part of ' : ''}${size}: ${format(wholeCount, 'number')} whole, ${format(cutCount, 'number')} cut`;
+  const stackText = `${format(geometry.labelR, 'r')} ${geometry.boardName}`;
+  const layersText = `${layerCount > 1 ? `${layerCount} layers of ` : ''}${format(boardIn, 'fractionIn')}${layerCount > 1 ? ', seams offset' : ' thick'}`;
+
+  const edgeHeight = boardIn * layerCount * EDGE_UNITS_PER_IN;
+  const rowHeight = Math.max(edgeHeight, 32);
+  const middleY = bottomY + 38 + rowHeight / 2;
+  return {
+    height: middleY + rowHeight / 2 + 2,
+    shapes: [
+      ...drawSheets(surface, scale, layerCount > 1),
+      ...drawWidthDimension(surface.x, surface.x + width, bottomY + 8, layoutText),
+      ...drawEdge(middleY - edgeHeight / 2, boardIn * EDGE_UNITS_PER_IN, layerCount),
+      { kind: 'text', x: EDGE_WIDTH + 12, y: middleY - 3, text: stackText, color: 'accentText', isBold: true },
+      { kind: 'text', x: EDGE_WIDTH + 12, y: middleY + 12, text: layersText, color: 'secondaryText' },
+    ],
+    description: `Sheet layout. ${layoutText}. ${stackText}, ${layersText}.`,
+  };
+}
+
+function drawSheets(surface: Box, scale: number, hasInnerLayer: boolean): Shape[] {
+  const { x, y, width, height } = surface;
+  const sheetWidth = SHEET_WIDTH_FT * scale;
+  const sheetHeight = SHEET_HEIGHT_FT * scale;
+  const wholeWidth = roundDown(width / sheetWidth) * sheetWidth;
+  const cutHeight = Math.max(0, height - roundDown(height / sheetHeight) * sheetHeight);
+  const traceSeams = (offset: number): string => {
+    let data = `M${x} ${y}`;
+    for (let seamX = offset * sheetWidth; seamX < width - 0.5; seamX += sheetWidth) {
+      data += `M${(x + seamX).toFixed(1)} ${y}v${height.toFixed(1)}`;
+    }
+    for (let seamY = offset * sheetHeight; seamY < height - 0.5; seamY += sheetHeight) {
+      data += `M${x} ${(y + height - seamY).toFixed(1)}h${width.toFixed(1)}`;
+    }
+    return data;
+  };
+  const cutPaint = { kind: 'rect', fill: 'hatch', opacity: 0.24 } as const;
+  const innerSeams: Shape = { kind: 'path', data: traceSeams(0.5), stroke: 'hatch', isDashed: true, opacity: 0.3 };
+  return [
+    ...drawSolid(surface, 'board'),
+    { ...cutPaint, x, y, width: wholeWidth, height: cutHeight },
+    { ...cutPaint, x: x + wholeWidth, y, width: Math.max(0, width - wholeWidth), height },
+    ...(hasInnerLayer ? [innerSeams] : []),
+    { kind: 'path', data: traceSeams(1), stroke: 'surface', strokeWidth: 1.5 },
+  ];
+}
+
+function drawEdge(top: number, layerHeight: number, layerCount: number): Shape[] {
+  return Array.from({ length: layerCount }, (_, index) => {
+    const y = top + index * layerHeight;
+    const seamX = (EDGE_WIDTH * (index % 2 === 0 ? 2 : 1)) / 3;
+    return [
+      ...drawSolid({ x: 1, y, width: seamX - 2, height: layerHeight }, 'board'),
+      ...drawSolid({ x: seamX, y, width: EDGE_WIDTH - seamX, height: layerHeight }, 'board'),
+    ];
+  }).flat();
+}
