@@ -1,5 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { createSampleProject, createSampleRecords, SAMPLE_PRICES } from '../../dev/samples/sampleRecords';
+import { createAreaValue } from '../../src/utils/forms/area';
 import type { Project } from '../../src/utils/records/project';
 import { addAllCalculationsToList, getItemQuantity } from '../../src/utils/projects/shoppingList';
 import type { FakeServices } from '../support/createFakeServices';
@@ -8,6 +9,7 @@ import {
   createAtticDraftRecords,
   createCalculations,
   createClearedCalculation,
+  createDraftRecords,
   createFreeLimitRecords,
   createMapleRecords,
 } from '../support/projectRecords';
@@ -202,6 +204,15 @@ describe('hazard answers', () => {
     const services = await saveClearedAttic();
     await pressAction('Add to shopping list');
     expect(readMaple(services).calculations[0]?.notices[0]?.title).toBe('Hazard cleared');
+  });
+
+  test('saving cleared existing vermiculite puts the draft’s stop back inline, with no second alert', async () => {
+    const values = { area: createAreaValue(500), existingType: 'vermiculite', existingDepths: [{ depthIn: 3 }] };
+    const services = await renderApp({ path: ATTIC_PATH, records: createDraftRecords('attic-blown-in', values) });
+    await clearVermiculite();
+    await saveWithDefaults();
+    expect(screen.getByTestId('hard-stop')).toBeOnTheScreen();
+    expect(services.haptics.play).not.toHaveBeenCalledWith('warning');
   });
 
   test('a hard stop offers no save', async () => {

@@ -3,7 +3,8 @@ import type { CalculationContext } from '../calculators/context';
 import type { Estimate } from '../calculators/estimate';
 import type { Evaluation } from '../calculators/evaluateCalculator';
 import type { FormValues } from '../forms/fields';
-import { priceLineItem } from '../pricing/priceLineItems';
+import { getItemProductKey, priceLineItem } from '../pricing/priceLineItems';
+import type { PriceBookItem } from '../records/priceBookItem';
 import type { SavedCalculation } from '../records/savedCalculation';
 
 export interface CalculationToSave {
@@ -27,7 +28,7 @@ export function createSavedCalculation({
   estimate,
   context,
 }: CalculationToSave): SavedCalculation {
-  const inputValues = Object.values(evaluation.inputs);
+  const inputValues = listLeafValues(evaluation.inputs);
   return {
     id,
     calculatorKey: calculator.key,
@@ -70,6 +71,27 @@ export function restoreContext(calculation: SavedCalculation, current: Calculati
       ...current.materials.map(material => savedMaterials.find(({ id }) => id === material.id) ?? material),
       ...savedMaterials.filter(saved => !current.materials.some(({ id }) => id === saved.id)),
     ],
-    prices: { ...current.prices, packagePrices },
+    prices: { ...current.prices, items: restoreItems(calculation, current.prices.items), packagePrices },
   };
+}
+
+/** Rebuilds the deleted price book items that `lineItems` name, so that the saved inputs still select them. */
+function restoreItems({ lineItems }: SavedCalculation, items: PriceBookItem[]): PriceBookItem[] {
+  const keyPrefix = getItemProductKey('');
+  const deletedItems = lineItems
+    .filter(({ productKey }) => productKey.startsWith(keyPrefix))
+    .map(({ productKey, name, unit, unitPriceDollars }) => ({
+      id: productKey.slice(keyPrefix.length),
+      name,
+      unit,
+      priceDollars: unitPriceDollars ?? 0,
+      links: [],
+    }))
+    .filter(({ id }) => !items.some(item => item.id === id));
+  return deletedItems.length === 0 ? items : [...items, ...deletedItems];
+}
+
+/** Includes the values inside list rows. */
+function listLeafValues(value: unknown): unknown[] {
+  return typeof value === 'object' && value !== null ? Object.values(value).flatMap(listLeafValues) : [value];
 }
