@@ -5,6 +5,7 @@ import type { DocumentContext } from '../../src/utils/documents/documentLayout';
 import type { BusinessProfile } from '../../src/utils/records/businessProfile';
 import type { Project } from '../../src/utils/records/project';
 import { DEFAULT_QUOTE_OPTIONS } from '../../src/utils/records/quoteOptions';
+import { CALCULATOR_CASES } from '../cases';
 
 export const FREE_CONTEXT: DocumentContext = { unitSystem: 'us', today: '2027-01-10', business: null };
 
@@ -60,6 +61,16 @@ export function createLongProject(lineCount: number): Project {
   return { ...project, customLines };
 }
 
+/** The three analyses of an audit, followed by the attic top-up that they recommend. */
 export function createAuditProject(): Project {
-  return createFullProject();
+  const area = [{ lengthFt: 40, widthFt: 25 }];
+  const existingLayer = { area, existingType: 'loose-fiberglass', existingDepths: [{ depthIn: 4 }, { depthIn: 6 }] };
+  return createFullProject({
+    calculations: [
+      createSampleCalculation('existing', 'existing-r', { ...existingLayer, zone: '5A' }),
+      createSampleCalculation('loss', 'heat-loss', CALCULATOR_CASES['heat-loss'].createValues(1)),
+      createSampleCalculation('savings', 'savings-payback', { area, beforeR: 12, afterR: 60, costDollars: 2350, zone: '5A' }),
+      createSampleCalculation('attic', 'attic-blown-in', { ...existingLayer, targetR: 60 }),
+    ],
+  });
 }

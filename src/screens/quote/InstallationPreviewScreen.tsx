@@ -36,7 +36,7 @@ export function InstallationPreviewScreen({ project }: ProjectScreenProps): Reac
         <EmptyState
           illustration={<DocumentDrawing />}
           title="The record is not finished"
-          message="It needs the label’s figures for each part of the house."
+          message="It needs the label’s figures for each part."
         >
           <Button variant="primary" label="Fill in the record" onPress={openForm} />
         </EmptyState>

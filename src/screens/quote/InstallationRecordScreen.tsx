@@ -46,7 +46,7 @@ export function InstallationRecordScreen({ project }: ProjectScreenProps): React
     (key, value) => setEntries(current => ({ ...current, details: { ...current.details, [key]: value } })),
     [],
   );
-  const { details, partForms, issueCount, record } = parseInstallationForm(parts, datedEntries, context);
+  const { details, partForms, record } = parseInstallationForm(parts, datedEntries, context);
 
   function openPreview(): void {
     Keyboard.dismiss();
@@ -74,10 +74,9 @@ export function InstallationRecordScreen({ project }: ProjectScreenProps): React
       </Screen>
     );
   }
-  const problem =
-    issueCount > 0
-      ? `${formatCount(issueCount, 'field needs', 'fields need')} your attention`
-      : 'Turn on at least one part';
+  const invalidPartNames = partForms.filter(({ form }) => form.issues.length > 0).map(({ part }) => part.installation.part);
+  const [invalidName] = [...invalidPartNames, ...details.issues.map(({ label }) => label)];
+  const problem = invalidName === undefined ? 'Turn on at least one part' : `Check what is marked in red: ${invalidName}`;
   const footer = (
     <>
       <FieldError message={showsEmptyIssues && !record ? problem : undefined} />
@@ -137,6 +136,13 @@ function PartCard({
           )}
         </Text>
       </View>
+      {isInstalled && (
+        <Text variant="caption" color={isFromLabel ? 'secondaryText' : 'info'}>
+          {isFromLabel
+            ? 'R-value and thickness are the product’s printed figures. Check them against the label.'
+            : 'Type R-value and thickness from the product’s label or chart. The rule does not allow calculated figures.'}
+        </Text>
+      )}
       <FieldList views={describeFields(fields, form)} onChange={changeField} />
       {isInstalled && missingBagCount > 0 && (
         <Banner
@@ -144,13 +150,6 @@ function PartCard({
           title={`${formatCount(missingBagCount, 'bag')} fewer than calculated`}
           body="Loose fill reaches its R-value only with the label’s bag count. Check the chart before you sign."
         />
-      )}
-      {isInstalled && (
-        <Text variant="caption">
-          {isFromLabel
-            ? 'R-value and thickness are the product’s printed figures. Check them against the label.'
-            : 'Type R-value and thickness from the product’s label or chart. The rule does not allow calculated figures.'}
-        </Text>
       )}
     </Card>
   );

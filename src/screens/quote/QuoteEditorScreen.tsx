@@ -23,6 +23,7 @@ import { useFormatText } from '../../context/theme/UnitSystemContext';
 import { formatDocumentDate } from '../../utils/documents/documentLayout';
 import { createQuoteGroups, getQuoteValues, parseQuoteForm } from '../../utils/documents/quoteForm';
 import { getExpiryDate } from '../../utils/documents/quoteIssue';
+import type { FormValues } from '../../utils/forms/fields';
 import { calculateProjectTotals } from '../../utils/pricing/projectTotals';
 import { formatCents } from '../../utils/units/format';
 import { useChangeProject } from '../projects/useProject';
@@ -39,24 +40,20 @@ export function QuoteEditorScreen({ project }: ProjectScreenProps): ReactNode {
   const context = useCalculationContext();
   const nextNumber = useNextQuoteNumber();
   const groups = useMemo(() => createQuoteGroups(nextNumber), [nextNumber]);
-  const [values, setValues] = useState(() => getQuoteValues(project));
-  // Sharing, on a preview above this screen, assigns the number. Without this the next save would erase it.
-  const [shownIssuedOn, setShownIssuedOn] = useState(project.quote.issuedOn);
-  if (shownIssuedOn !== project.quote.issuedOn) {
-    setShownIssuedOn(project.quote.issuedOn);
-    setValues({ ...values, number: project.quote.number });
-  }
-  const { inputs, issues, changes } = parseQuoteForm(project, groups, values, context);
-  const saveChanges = useAutosave(values, () => changeProject(project.id, () => changes));
-  const changeField: ChangeFieldHandler = useCallback(
-    (key, value) => setValues(current => ({ ...current, [key]: value })),
-    [],
-  );
+  const storedValues = useMemo(() => getQuoteValues(project), [project]);
+  const [fallbackValues, setFallbackValues] = useState(storedValues);
+  // Untouched fields follow the store, where sharing assigns the number.
+  const [edits, setEdits] = useState<FormValues>({});
+  const values = { ...storedValues, ...edits };
+  const { inputs, issues, changes } = parseQuoteForm(project, groups, values, fallbackValues, context);
+  const saveChanges = useAutosave(edits, () => changeProject(project.id, () => changes));
+  const changeField: ChangeFieldHandler = useCallback((key, value) => setEdits(current => ({ ...current, [key]: value })), []);
 
   const [issue] = issues;
+  const unsavedIssue = issues.find(({ path }) => path in edits);
   const leaveSheet = useSheet();
   const leaveAction = useRef<NavigationAction>(undefined);
-  usePreventRemove(issue !== undefined, ({ data }) => {
+  usePreventRemove(unsavedIssue !== undefined, ({ data }) => {
     leaveAction.current = data.action;
     Keyboard.dismiss();
     leaveSheet.open();
@@ -64,6 +61,8 @@ export function QuoteEditorScreen({ project }: ProjectScreenProps): ReactNode {
 
   function openPreview(): void {
     saveChanges();
+    setFallbackValues(values);
+    setEdits({});
     navigation.navigate('QuotePreview', { projectId: project.id }, { pop: true });
   }
 
@@ -105,8 +104,8 @@ export function QuoteEditorScreen({ project }: ProjectScreenProps): ReactNode {
       </ListCard>
       <ConfirmSheet
         sheet={leaveSheet}
-        title={`${issue?.label ?? 'A field'} is not saved`}
-        message={`${formatText(issue?.message ?? '')}. Your other changes are saved.`}
+        title={`${unsavedIssue?.label ?? 'A field'} is not saved`}
+        message={`${formatText(unsavedIssue?.message ?? '')}. Your other changes are saved.`}
         confirmLabel="Leave without it"
         cancelLabel="Keep editing"
         onConfirm={() => leaveAction.current && navigation.dispatch(leaveAction.current)}

@@ -18,12 +18,15 @@ import { formatDocumentDate } from '../../utils/documents/documentLayout';
 import { getExpiryDate, issueQuote } from '../../utils/documents/quoteIssue';
 import { calculateProjectTotals } from '../../utils/pricing/projectTotals';
 import type { QuoteLayout } from '../../utils/records/businessProfile';
+import type { Project } from '../../utils/records/project';
 import { formatCents, formatCount } from '../../utils/units/format';
 import { useChangeProject } from '../projects/useProject';
 import { DocumentPreview, type ShareWarning } from './DocumentPreview';
 import { useDocumentContext } from './useDocumentContext';
 import { useNextQuoteNumber } from './useNextQuoteNumber';
 import type { ProjectScreenProps } from './withProject';
+
+const MAX_LISTED_NAME_COUNT = 5;
 
 const LAYOUT_OPTIONS: Option<QuoteLayout>[] = [
   { value: 'show-markup', label: 'Show markup' },
@@ -93,10 +96,19 @@ function QuotePreview({ project, onOpenProject }: ProjectScreenProps & { onOpenP
   }
 
   function getWarning(): ShareWarning | undefined {
+    const blockedCount = project.blockedCalculations?.length ?? 0;
+    if (blockedCount > 0) {
+      return {
+        title: `${formatCount(blockedCount, 'calculation is', 'calculations are')} on hold`,
+        message: 'The quote leaves out work with a hazard until you confirm that it has been cleared.',
+        fixLabel: 'Open the project',
+        onFix: onOpenProject,
+      };
+    }
     if (unpricedLineCount > 0) {
       return {
         title: `${formatCount(unpricedLineCount, 'line has', 'lines have')} no price`,
-        message: `The quote shows “—” for ${listUnpricedNames(project)}, and the total leaves ${unpricedLineCount === 1 ? 'it' : 'them'} out.`,
+        message: ['Shown as “—” and left out of the total:', ...listUnpricedNames(project)].join('\n'),
         fixLabel: 'Add prices',
         onFix: onOpenProject,
       };
@@ -133,15 +145,14 @@ function QuotePreview({ project, onOpenProject }: ProjectScreenProps & { onOpenP
   );
 }
 
-const MAX_LISTED_NAME_COUNT = 3;
-
-function listUnpricedNames({ calculations }: ProjectScreenProps['project']): string {
+function listUnpricedNames({ calculations }: Project): string[] {
   const unpricedLines = calculations
     .flatMap(({ lineItems }) => lineItems)
     .filter(line => line.unitPriceDollars === null);
   const names = [...new Set(unpricedLines.map(({ name }) => name))];
   const remainingCount = names.length - MAX_LISTED_NAME_COUNT;
-  return names.slice(0, MAX_LISTED_NAME_COUNT).join('; ') + (remainingCount > 0 ? ` and ${remainingCount} more` : '');
+  const listedNames = [...names.slice(0, MAX_LISTED_NAME_COUNT), ...(remainingCount > 0 ? [`${remainingCount} more`] : [])];
+  return listedNames.map(name => `•  ${name}`);
 }
 
 const styles = StyleSheet.create({

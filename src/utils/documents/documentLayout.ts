@@ -128,8 +128,8 @@ export function renderSignatures(signers: string[]): Html {
 
 /** Returns the lines under the business name. */
 export function listBusinessDetails({ address, phone, email, licenseNumber }: BusinessProfile): string[] {
-  const contact = [phone.trim(), email.trim()].filter(Boolean).join(' · ');
-  return [address.trim(), contact, licenseNumber.trim() && `License ${licenseNumber}`].filter(Boolean);
+  const lines = [address, phone, email, licenseNumber.trim() && `License ${licenseNumber}`];
+  return lines.map(line => line.trim()).filter(Boolean);
 }
 
 /** Returns null for a profile with nothing to print. */

@@ -30,7 +30,6 @@ export interface InstallationRecord {
 export interface ParsedInstallationForm {
   details: FormState;
   partForms: { part: InstallationPart; form: FormState }[];
-  issueCount: number;
   /** Null while a field has an issue or no part is installed. */
   record: InstallationRecord | null;
 }
@@ -63,15 +62,14 @@ export function parseInstallationForm(
     context,
   };
   const partForms = parts.map(part => ({ part, form: parsePart(part, entries.parts[part.key] ?? NO_VALUES, context) }));
-  const issueCount = partForms.reduce((count, { form }) => count + form.issues.length, details.issues.length);
+  const hasIssues = details.issues.length > 0 || partForms.some(({ form }) => form.issues.length > 0);
   const installedParts = partForms
     .filter(({ form }) => form.inputs.isInstalled)
     .map(({ part, form }) => createInstalledPart(part, form.inputs));
-  const isComplete = issueCount === 0 && installedParts.length > 0;
+  const isComplete = !hasIssues && installedParts.length > 0;
   return {
     details,
     partForms,
-    issueCount,
     record: isComplete ? { installedOn: details.inputs.installedOn as string, parts: installedParts } : null,
   };
 }

@@ -1,5 +1,5 @@
 import type { CalculationContext } from '../calculators/context';
-import type { FieldGroup, FormValues } from '../forms/fields';
+import type { FieldGroup, FieldValue, FormValues } from '../forms/fields';
 import { parseForm, type ParsedForm } from '../forms/parseForm';
 import { MAX_NOTES_LENGTH, MAX_PRICE_DOLLARS } from '../limits';
 import { calculateProjectTotals } from '../pricing/projectTotals';
@@ -15,15 +15,13 @@ interface QuoteInputs {
   jobAddress: string;
   number: string;
   validDays: number;
-  discountDollars: number;
-  taxPct: number;
-  taxMode: QuoteOptions['taxMode'];
-  depositPct: number;
+  discountDollars?: number;
+  taxPct?: number;
+  depositPct?: number;
   hasSignatureLines: boolean;
 }
 
 export interface ParsedQuoteForm extends ParsedForm {
-  /** A field with an issue keeps the project's value. */
   changes: QuoteChanges;
 }
 
@@ -84,8 +82,8 @@ export function createQuoteGroups(nextNumber: string): FieldGroup[] {
 export function getQuoteValues({ customerName, jobAddress, quote }: Project): FormValues {
   const { number, validDays, discountCents, taxPct, taxMode, depositPct, terms, hasSignatureLines } = quote;
   // Percentages are passed as text, because a field shows a plain number with only two decimals: 8.875 as 8.88.
-  const toPercentValue = (percent: number): FormValues[string] =>
-    percent === 0 ? null : { text: formatNumber(percent, 4), unitSystem: 'us' };
+  const toPercentValue = (percent: number): FieldValue =>
+    percent === 0 ? null : { text: formatNumber(percent, 6), unitSystem: 'us' };
   return {
     customerName,
     jobAddress,
@@ -100,48 +98,47 @@ export function getQuoteValues({ customerName, jobAddress, quote }: Project): Fo
   };
 }
 
-/** Parses the fields of `groups`, and `values.terms`, which is multiline and has no field definition. */
-export function parseQuoteForm(
-  project: Project,
-  groups: FieldGroup[],
-  values: FormValues,
-  context: CalculationContext,
-): ParsedQuoteForm {
-  const { inputs, issues } = parseForm(
-    groups.flatMap(({ fields }) => fields),
-    values,
-    context,
-  );
-  const parsed = inputs as Partial<QuoteInputs>;
-  const hasIssue = (key: string): boolean => issues.some(({ path }) => path === key);
-  const terms = String(values.terms);
-  if (terms.length > MAX_NOTES_LENGTH) {
+/**
+ * Parses the fields of `groups`, and `values.terms`, which is multiline and has no field definition.
+ * In `changes`, a field with an issue takes its value from `fallbackValues`, so that typing "150" does not leave 15 stored.
+ */
+export function parseQuoteForm(project: Project, groups: FieldGroup[], values: FormValues, fallbackValues: FormValues, context: CalculationContext): ParsedQuoteForm {
+  const fields = groups.flatMap(group => group.fields);
+  const { inputs, issues } = parseForm(fields, values, context);
+  const getChanges = (): QuoteChanges => {
+    const validValues = { ...values, ...Object.fromEntries(issues.map(({ path }) => [path, fallbackValues[path] ?? null])) };
+    return createChanges(project, validValues, parseForm(fields, validValues, context).inputs as unknown as QuoteInputs);
+  };
+
+  if (String(values.terms).length > MAX_NOTES_LENGTH) {
     const message = `Use ${formatNumber(MAX_NOTES_LENGTH, 0)} characters or fewer`;
     issues.push({ path: 'terms', label: 'Terms', message, isEmpty: false });
   }
-
-  const stored = project.quote;
-  const quote: QuoteOptions = {
-    ...stored,
-    number: parsed.number ?? stored.number,
-    validDays: parsed.validDays ?? stored.validDays,
-    taxPct: hasIssue('taxPct') ? stored.taxPct : (parsed.taxPct ?? 0),
-    taxMode: values.taxMode as QuoteOptions['taxMode'],
-    depositPct: hasIssue('depositPct') ? stored.depositPct : (parsed.depositPct ?? 0),
-    terms: hasIssue('terms') ? stored.terms : terms,
-    hasSignatureLines: parsed.hasSignatureLines === true,
-  };
-  const discountCents = convertDollarsToCents(parsed.discountDollars ?? 0);
-  const { costCents, markupCents } = calculateProjectTotals({ ...project, quote });
-  if (discountCents > costCents + markupCents) {
+  const changedProject = { ...project, ...getChanges() };
+  const { costCents, markupCents } = calculateProjectTotals(changedProject);
+  if (changedProject.quote.discountCents > costCents + markupCents) {
     const message = `The discount is more than the price, ${formatCents(costCents + markupCents)}`;
     issues.push({ path: 'discountDollars', label: 'Discount', message, isEmpty: false });
   }
+  return { inputs, issues, changes: getChanges() };
+}
 
-  const changes = {
-    customerName: parsed.customerName ?? project.customerName,
-    jobAddress: parsed.jobAddress ?? project.jobAddress,
-    quote: hasIssue('discountDollars') ? quote : { ...quote, discountCents },
+function createChanges({ quote }: Project, values: FormValues, inputs: QuoteInputs): QuoteChanges {
+  const { customerName, jobAddress, number, validDays, hasSignatureLines } = inputs;
+  return {
+    customerName,
+    jobAddress,
+    quote: {
+      ...quote,
+      number,
+      validDays,
+      hasSignatureLines,
+      discountCents: convertDollarsToCents(inputs.discountDollars ?? 0),
+      taxPct: inputs.taxPct ?? 0,
+      depositPct: inputs.depositPct ?? 0,
+      // While the tax is empty this field is hidden, and would parse as its default.
+      taxMode: values.taxMode as QuoteOptions['taxMode'],
+      terms: String(values.terms),
+    },
   };
-  return { inputs, issues, changes };
 }
