@@ -25,7 +25,7 @@ describe('acceptance checks', () => {
   test('7. Offline use: creating a project, adding a calculation and exporting a PDF all succeed', async () => {
     const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
     const services = createFakeServices();
-    Object.assign(services.switches, { OFFLINE, ad: 'fails' });
+    Object.assign(services.switches, { billing: 'offline', ad: 'fails' });
     await renderApp({ services });
 
     await pressControl('New project');
