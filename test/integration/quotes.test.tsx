@@ -5,6 +5,7 @@ import { EMPTY_BUSINESS_PROFILE } from '../../src/utils/records/businessProfile'
 import type { Project } from '../../src/utils/records/project';
 import { DEFAULT_QUOTE_OPTIONS } from '../../src/utils/records/quoteOptions';
 import { createFakeServices, type FakeServices } from '../support/createFakeServices';
+import { pressAction, pressBack } from '../support/projectActions';
 import { getLastPdfText } from '../support/readDocument';
 import { advanceTime, chooseOption, getInput, pressControl, renderApp, restartApp, typeText } from '../support/renderApp';
 
@@ -35,7 +36,7 @@ describe('acceptance checks', () => {
     await pressControl(/Attic blown-in/);
     await chooseOption('Total area');
     typeText('Total area', '1000');
-    await pressControl('Save to project');
+    await pressAction('Save to project');
     await pressControl('Save');
     await pressControl('View');
     await pressControl('Export PDF');
@@ -207,6 +208,20 @@ describe('editor', () => {
     await advanceTime();
     typeText('Deposit', '150');
     expect((await readProject(services)).quote.depositPct).toBe(0);
+  });
+
+  test('going back with an invalid field asks first', async () => {
+    await openSample(EDITOR_PATH);
+    typeText('Deposit', '150');
+    await pressBack();
+    expect(screen.getByText('Deposit is not saved')).toBeOnTheScreen();
+  });
+
+  test('going back right after typing saves the text', async () => {
+    const services = await openSample(EDITOR_PATH);
+    typeText('Terms', 'Net 30');
+    await pressBack();
+    expect((await readProject(services)).quote.terms).toBe('Net 30');
   });
 
   test('a discount above the price blocks the preview', async () => {
