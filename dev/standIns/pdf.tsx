@@ -12,6 +12,7 @@ const PAGE_HEIGHT_PX = (PAGE_HEIGHT_PT * 4) / 3;
 function createPageStyle(pageIndex: number): string {
   return `<style>
     html { overflow: hidden; }
+    section { break-before: column; }
     body {
       width: ${PAGE_WIDTH_PT}pt; height: ${PAGE_HEIGHT_PT}pt; padding: ${PAGE_MARGIN_PT}pt;
       column-count: 1; column-gap: ${2 * PAGE_MARGIN_PT}pt; column-fill: auto;

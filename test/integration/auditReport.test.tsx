@@ -14,7 +14,10 @@ test('a complete audit is shared as a PDF', async () => {
   const services = await openReport(PROJECT.calculations);
   await pressControl('Share PDF');
   expect(getLastPdfText(services)).toMatch(/^Insulation audit .*Findings/);
-  expect(services.share.shareFile).toHaveBeenCalledWith('file:///cache/Insulation audit Maple Street attic.pdf', 'application/pdf');
+  expect(services.share.shareFile).toHaveBeenCalledWith(
+    'file:///cache/Insulation audit Maple Street attic.pdf',
+    'application/pdf',
+  );
 });
 
 test('names only the analyses that are missing', async () => {

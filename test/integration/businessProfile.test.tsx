@@ -18,8 +18,14 @@ describe('without Pro', () => {
   });
 
   test('a stored profile stays off the quote', async () => {
-    const services = await renderApp({ path: QUOTE_PATH, records: { ...FREE_RECORDS, businessProfile: SAMPLE_BUSINESS } });
-    expect(services.pdf.createPdf).toHaveBeenCalledWith(expect.not.stringMatching(/Northfield|<img/), expect.anything());
+    const services = await renderApp({
+      path: QUOTE_PATH,
+      records: { ...FREE_RECORDS, businessProfile: SAMPLE_BUSINESS },
+    });
+    expect(services.pdf.createPdf).toHaveBeenCalledWith(
+      expect.not.stringMatching(/Northfield|<img/),
+      expect.anything(),
+    );
   });
 });
 

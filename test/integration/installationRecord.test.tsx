@@ -9,7 +9,11 @@ const RECORD_PATH = 'project/maple/installation';
 /** Generic cellulose: its depth is R ÷ R per inch. */
 const ATTIC = createSampleProject().calculations[0];
 /** 2 slopes × 20 ft × 12 ft of R-30 batts, whose label says 8¼ in. */
-const CEILING = createSampleCalculation('ceiling', 'cathedral-ceiling', { ridgeLengthFt: 20, slopeLengthFt: 12, targetR: 30 });
+const CEILING = createSampleCalculation('ceiling', 'cathedral-ceiling', {
+  ridgeLengthFt: 20,
+  slopeLengthFt: 12,
+  targetR: 30,
+});
 
 function openRecord(...calculations: SavedCalculation[]) {
   return renderApp({ path: RECORD_PATH, records: { 'projects/maple': createSampleProject({ calculations }) } });

@@ -7,7 +7,15 @@ import { DEFAULT_QUOTE_OPTIONS } from '../../src/utils/records/quoteOptions';
 import { createFakeServices, type FakeServices } from '../support/createFakeServices';
 import { pressAction, pressBack } from '../support/projectActions';
 import { getLastPdfText } from '../support/readDocument';
-import { advanceTime, chooseOption, getInput, pressControl, renderApp, restartApp, typeText } from '../support/renderApp';
+import {
+  advanceTime,
+  chooseOption,
+  getInput,
+  pressControl,
+  renderApp,
+  restartApp,
+  typeText,
+} from '../support/renderApp';
 
 const PREVIEW_PATH = 'project/maple/quote';
 const EDITOR_PATH = 'project/maple/quote/edit';
@@ -44,7 +52,10 @@ describe('acceptance checks', () => {
     await pressControl('Share anyway');
 
     expect(getLastPdfText(services)).toContain('Cellulose, 25 lb bag 69 bags');
-    expect(services.share.shareFile).toHaveBeenCalledWith('file:///cache/Quote 1001 Maple Street.pdf', 'application/pdf');
+    expect(services.share.shareFile).toHaveBeenCalledWith(
+      'file:///cache/Quote 1001 Maple Street.pdf',
+      'application/pdf',
+    );
     expect(fetchSpy).not.toHaveBeenCalled();
   });
 });
@@ -117,7 +128,10 @@ describe('sharing', () => {
   test('stores the number and date, and moves a draft to quoted', async () => {
     const services = await openSample(PREVIEW_PATH);
     await pressControl('Share PDF');
-    expect(await readProject(services)).toMatchObject({ status: 'quoted', quote: { number: '1001', issuedOn: '2027-01-10' } });
+    expect(await readProject(services)).toMatchObject({
+      status: 'quoted',
+      quote: { number: '1001', issuedOn: '2027-01-10' },
+    });
   });
 
   test('continues from the last number issued', async () => {
@@ -163,13 +177,18 @@ describe('sharing', () => {
 
   test('a calculation on hold is pointed out first', async () => {
     const [attic] = createSampleProject().calculations;
-    await openSample(PREVIEW_PATH, { calculations: [], blockedCalculations: [{ ...attic, hazardAnswers: { vermiculite: 'yes' } }] });
+    await openSample(PREVIEW_PATH, {
+      calculations: [],
+      blockedCalculations: [{ ...attic, hazardAnswers: { vermiculite: 'yes' } }],
+    });
     await pressControl('Share PDF');
     expect(screen.getByText('1 calculation is on hold')).toBeOnTheScreen();
   });
 
   test('an expired quote can be dated today', async () => {
-    const services = await openSample(PREVIEW_PATH, { quote: { ...DEFAULT_QUOTE_OPTIONS, number: '7', issuedOn: '2026-11-01' } });
+    const services = await openSample(PREVIEW_PATH, {
+      quote: { ...DEFAULT_QUOTE_OPTIONS, number: '7', issuedOn: '2026-11-01' },
+    });
     await pressControl('Share PDF');
     await pressControl('Change the date');
     await pressControl('Date it today');
@@ -193,7 +212,16 @@ describe('editor', () => {
 
     expect(await readProject(services)).toMatchObject({
       jobAddress: '9 Elm Road',
-      quote: { discountCents: 4813, taxPct: 8.875, taxMode: 'material-cost', depositPct: 30, number: 'A-17', validDays: 14, terms: 'Net 30', hasSignatureLines: false },
+      quote: {
+        discountCents: 4813,
+        taxPct: 8.875,
+        taxMode: 'material-cost',
+        depositPct: 30,
+        number: 'A-17',
+        validDays: 14,
+        terms: 'Net 30',
+        hasSignatureLines: false,
+      },
     });
   });
 

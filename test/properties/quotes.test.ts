@@ -10,7 +10,8 @@ import { getTableRows } from '../support/readDocument';
 const OPTIONS = { seed: 20270110, numRuns: 300 };
 const ATTIC = createSampleProject().calculations[0];
 
-const generateDecimal = (max: number, scale: number) => fc.integer({ min: 0, max: max * scale }).map(value => value / scale);
+const generateDecimal = (max: number, scale: number) =>
+  fc.integer({ min: 0, max: max * scale }).map(value => value / scale);
 const priceDollars = fc.oneof(generateDecimal(1, 10_000), generateDecimal(500, 100), generateDecimal(1_000_000, 100));
 
 const lineItem = fc
@@ -20,7 +21,10 @@ const lineItem = fc
 const projects = fc
   .record({
     markupPct: generateDecimal(300, 1000),
-    calculations: fc.array(fc.array(lineItem).map(lineItems => ({ ...ATTIC, lineItems, installations: [] })), { maxLength: 5 }),
+    calculations: fc.array(
+      fc.array(lineItem).map(lineItems => ({ ...ATTIC, lineItems, installations: [] })),
+      { maxLength: 5 },
+    ),
     laborLines: fc.array(
       fc.record({
         id: fc.constant('labor'),
@@ -33,11 +37,21 @@ const projects = fc
       { maxLength: 4 },
     ),
     customLines: fc.array(
-      fc.record({ id: fc.constant('custom'), name: fc.constant('Permit'), unit: fc.constant('each'), quantity: generateDecimal(20, 10), unitPriceDollars: priceDollars }),
+      fc.record({
+        id: fc.constant('custom'),
+        name: fc.constant('Permit'),
+        unit: fc.constant('each'),
+        quantity: generateDecimal(20, 10),
+        unitPriceDollars: priceDollars,
+      }),
       { maxLength: 4 },
     ),
     quote: fc
-      .record({ discountCents: fc.nat(500_000), taxPct: generateDecimal(15, 1000), taxMode: fc.constantFrom('customer', 'material-cost') })
+      .record({
+        discountCents: fc.nat(500_000),
+        taxPct: generateDecimal(15, 1000),
+        taxMode: fc.constantFrom('customer', 'material-cost'),
+      })
       .map(options => ({ ...DEFAULT_QUOTE_OPTIONS, ...options })),
   })
   .map(changes => createSampleProject(changes));
@@ -51,22 +65,25 @@ function sumLastCells(rows: string[][]) {
   return rows.reduce((sum, cells) => sum + parseCents(cells.at(-1)), 0);
 }
 
-test.each(['show-markup', 'prices-only'] as const)('%s: the printed lines sum to the subtotal and to the project’s total', layout => {
-  fc.assert(
-    fc.property(projects, project => {
-      const rows = getTableRows(buildQuoteHtml(project, layout, FREE_CONTEXT));
-      const lineCents = sumLastCells(rows.filter(cells => cells.length > 2));
-      const [subtotalRow, ...adjustmentRows] = rows.filter(cells => cells.length === 2);
-      const totalRow = adjustmentRows.pop();
-      const { totalCents } = calculateProjectTotals(project);
+test.each(['show-markup', 'prices-only'] as const)(
+  '%s: the printed lines sum to the subtotal and to the project’s total',
+  layout => {
+    fc.assert(
+      fc.property(projects, project => {
+        const rows = getTableRows(buildQuoteHtml(project, layout, FREE_CONTEXT));
+        const lineCents = sumLastCells(rows.filter(cells => cells.length > 2));
+        const [subtotalRow, ...adjustmentRows] = rows.filter(cells => cells.length === 2);
+        const totalRow = adjustmentRows.pop();
+        const { totalCents } = calculateProjectTotals(project);
 
-      expect(parseCents(subtotalRow[1])).toBe(lineCents);
-      expect(lineCents + sumLastCells(adjustmentRows)).toBe(totalCents);
-      expect(parseCents(totalRow?.[1])).toBe(totalCents);
-    }),
-    OPTIONS,
-  );
-});
+        expect(parseCents(subtotalRow[1])).toBe(lineCents);
+        expect(lineCents + sumLastCells(adjustmentRows)).toBe(totalCents);
+        expect(parseCents(totalRow?.[1])).toBe(totalCents);
+      }),
+      OPTIONS,
+    );
+  },
+);
 
 test('prices-only: no line is priced below its cost, and an unpriced line stays unpriced', () => {
   fc.assert(

@@ -5,7 +5,13 @@ import { buildQuoteHtml } from '../../src/utils/documents/buildQuoteHtml';
 import type { DocumentContext } from '../../src/utils/documents/documentLayout';
 import { launchChromium } from '../browser/support/preview';
 import { createContext } from '../support/calculate';
-import { createAuditProject, createFullProject, createLongProject, FREE_CONTEXT, SAMPLE_BUSINESS } from '../support/documentSamples';
+import {
+  createAuditProject,
+  createFullProject,
+  createLongProject,
+  FREE_CONTEXT,
+  SAMPLE_BUSINESS,
+} from '../support/documentSamples';
 
 const OUTPUT_DIRECTORY = 'screenshots/documents';
 
@@ -18,8 +24,14 @@ const CONTEXTS: Record<string, DocumentContext> = {
 /** Returns each document's HTML by file name. */
 function buildDocuments(context: DocumentContext) {
   const project = createFullProject();
-  const quotedProjects = { 1: createSampleProject({ calculations: [] }), 20: createLongProject(20), 100: createLongProject(100) };
-  const parts = project.calculations.flatMap(({ label, installations }) => installations.map(installation => ({ ...installation, calculationLabel: label })));
+  const quotedProjects = {
+    1: createSampleProject({ calculations: [] }),
+    20: createLongProject(20),
+    100: createLongProject(100),
+  };
+  const parts = project.calculations.flatMap(({ label, installations }) =>
+    installations.map(installation => ({ ...installation, calculationLabel: label })),
+  );
   const documents: Record<string, string> = {
     installation: buildInstallationHtml(project, { installedOn: context.today, parts }, context),
     audit: buildAuditHtml(createAuditProject(), createContext(), context),

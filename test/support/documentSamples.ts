@@ -50,7 +50,11 @@ export function createFullProject(changes: Partial<Project> = {}): Project {
 export function createLongProject(lineCount: number): Project {
   const project = createFullProject();
   const existingCount = project.calculations.flatMap(({ lineItems }) => lineItems).length + project.laborLines.length;
-  const names = ['Seal top plates', 'Box in and seal the dropped soffit over the kitchen cabinets, with rigid board', 'Duct boot'];
+  const names = [
+    'Seal top plates',
+    'Box in and seal the dropped soffit over the kitchen cabinets, with rigid board',
+    'Duct boot',
+  ];
   const customLines = Array.from({ length: lineCount - existingCount }, (_, index) => ({
     id: `line-${index}`,
     name: `${names[index % names.length]}, unit ${index + 1}`,
@@ -69,7 +73,13 @@ export function createAuditProject(): Project {
     calculations: [
       createSampleCalculation('existing', 'existing-r', { ...existingLayer, zone: '5A' }),
       createSampleCalculation('loss', 'heat-loss', CALCULATOR_CASES['heat-loss'].createValues(1)),
-      createSampleCalculation('savings', 'savings-payback', { area, beforeR: 12, afterR: 60, costDollars: 2350, zone: '5A' }),
+      createSampleCalculation('savings', 'savings-payback', {
+        area,
+        beforeR: 12,
+        afterR: 60,
+        costDollars: 2350,
+        zone: '5A',
+      }),
       createSampleCalculation('attic', 'attic-blown-in', { ...existingLayer, targetR: 60 }),
     ],
   });

@@ -2,7 +2,11 @@ import type { FakeServices } from './createFakeServices';
 
 /** Returns the text of a document's body, with entities left escaped and whitespace collapsed. */
 export function getDocumentText(html: string) {
-  return html.slice(html.indexOf('<body')).replace(/<[^>]*>/g, ' ').replace(/\s+/g, ' ').trim();
+  return html
+    .slice(html.indexOf('<body'))
+    .replace(/<[^>]*>/g, ' ')
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 /** Returns the cell texts of each row that has `td` cells. */

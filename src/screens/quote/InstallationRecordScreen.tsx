@@ -74,9 +74,12 @@ export function InstallationRecordScreen({ project }: ProjectScreenProps): React
       </Screen>
     );
   }
-  const invalidPartNames = partForms.filter(({ form }) => form.issues.length > 0).map(({ part }) => part.installation.part);
+  const invalidPartNames = partForms
+    .filter(({ form }) => form.issues.length > 0)
+    .map(({ part }) => part.installation.part);
   const [invalidName] = [...invalidPartNames, ...details.issues.map(({ label }) => label)];
-  const problem = invalidName === undefined ? 'Turn on at least one part' : `Check what is marked in red: ${invalidName}`;
+  const problem =
+    invalidName === undefined ? 'Turn on at least one part' : `Check what is marked in red: ${invalidName}`;
   const footer = (
     <>
       <FieldError message={showsEmptyIssues && !record ? problem : undefined} />

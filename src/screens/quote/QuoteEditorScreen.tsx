@@ -47,7 +47,10 @@ export function QuoteEditorScreen({ project }: ProjectScreenProps): ReactNode {
   const values = { ...storedValues, ...edits };
   const { inputs, issues, changes } = parseQuoteForm(project, groups, values, fallbackValues, context);
   const saveChanges = useAutosave(edits, () => changeProject(project.id, () => changes));
-  const changeField: ChangeFieldHandler = useCallback((key, value) => setEdits(current => ({ ...current, [key]: value })), []);
+  const changeField: ChangeFieldHandler = useCallback(
+    (key, value) => setEdits(current => ({ ...current, [key]: value })),
+    [],
+  );
 
   const [issue] = issues;
   const unsavedIssue = issues.find(({ path }) => path in edits);

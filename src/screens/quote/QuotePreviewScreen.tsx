@@ -151,7 +151,10 @@ function listUnpricedNames({ calculations }: Project): string[] {
     .filter(line => line.unitPriceDollars === null);
   const names = [...new Set(unpricedLines.map(({ name }) => name))];
   const remainingCount = names.length - MAX_LISTED_NAME_COUNT;
-  const listedNames = [...names.slice(0, MAX_LISTED_NAME_COUNT), ...(remainingCount > 0 ? [`${remainingCount} more`] : [])];
+  const listedNames = [
+    ...names.slice(0, MAX_LISTED_NAME_COUNT),
+    ...(remainingCount > 0 ? [`${remainingCount} more`] : []),
+  ];
   return listedNames.map(name => `•  ${name}`);
 }
 

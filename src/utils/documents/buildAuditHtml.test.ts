@@ -21,7 +21,9 @@ function countDiagrams(html: string) {
 }
 
 test('orders the analyses, then the work, whatever order they were saved in', () => {
-  expect(getDocumentText(buildReport([...CALCULATIONS].reverse()))).toMatch(/Findings.*1\. Existing R.*2\. Heat loss.*3\. Savings.*4\. Recommended: Attic blown-in/);
+  expect(getDocumentText(buildReport([...CALCULATIONS].reverse()))).toMatch(
+    /Findings.*1\. Existing R.*2\. Heat loss.*3\. Savings.*4\. Recommended: Attic blown-in/,
+  );
 });
 
 test('draws one diagram per calculation', () => {
@@ -29,7 +31,9 @@ test('draws one diagram per calculation', () => {
 });
 
 test('prints every step of every chain', () => {
-  const expectedRows = CALCULATIONS.flatMap(({ steps }) => steps).map(({ label, formula, value }) => [label, formula, value].map(text => formatUs(text)));
+  const expectedRows = CALCULATIONS.flatMap(({ steps }) => steps).map(({ label, formula, value }) =>
+    [label, formula, value].map(text => formatUs(text)),
+  );
   expect(getTableRows(buildReport(CALCULATIONS))).toEqual(expect.arrayContaining(expectedRows));
 });
 
@@ -45,7 +49,9 @@ test('prints the notices', () => {
 
 test('carries the savings statement of 16 CFR 460.19 and the disclaimer', () => {
   const html = buildReport(CALCULATIONS);
-  expect(html).toContain("Savings vary. Find out why in the seller's fact sheet on R-values. Higher R-values mean greater insulating power.");
+  expect(html).toContain(
+    "Savings vary. Find out why in the seller's fact sheet on R-values. Higher R-values mean greater insulating power.",
+  );
   expect(html).toContain(DISCLAIMER);
 });
 
@@ -62,7 +68,9 @@ test('an answer that no longer reproduces keeps its chain and loses its diagram'
 });
 
 test('metric mode leaves no US area or heat flow', () => {
-  expect(getDocumentText(buildReport(CALCULATIONS, { ...FREE_CONTEXT, unitSystem: 'metric' }))).not.toMatch(/sq ft|BTU\/h|°F/);
+  expect(getDocumentText(buildReport(CALCULATIONS, { ...FREE_CONTEXT, unitSystem: 'metric' }))).not.toMatch(
+    /sq ft|BTU\/h|°F/,
+  );
 });
 
 test('HTML in a label stays text', () => {
@@ -70,6 +78,8 @@ test('HTML in a label stays text', () => {
 });
 
 test('no calculator’s recommended work shows a dollar amount', () => {
-  const calculations = Object.entries(CALCULATOR_CASES).map(([key, { createValues }]) => createSampleCalculation(key, key, createValues(1)));
+  const calculations = Object.entries(CALCULATOR_CASES).map(([key, { createValues }]) =>
+    createSampleCalculation(key, key, createValues(1)),
+  );
   expect(getDocumentText(buildReport(listRecommendedWork(calculations))).match(/.{0,60}\$.{0,20}/g)).toBeNull();
 });

@@ -30,7 +30,7 @@ const CHAIN_COLUMNS: Column[] = [
   { heading: 'Result', isNumeric: true, widthPt: 116 },
 ];
 
-/** Returns the audit report as a complete HTML document: the findings, then one section per calculation. */
+/** Returns the audit report as a complete HTML document: a page of findings, then a page per calculation. */
 export function buildAuditHtml(
   project: Project,
   calculationContext: CalculationContext,
@@ -39,24 +39,32 @@ export function buildAuditHtml(
   const { unitSystem } = context;
   const analyses = listAuditAnalyses(project.calculations);
   const work = listRecommendedWork(project.calculations);
-  const sections = [...analyses, ...work].map((calculation, index) => {
+  const entries = [
+    ...analyses.map(calculation => ({ title: calculation.label, calculation, isWork: false })),
+    ...work.map(calculation => ({ title: `Recommended: ${calculation.label}`, calculation, isWork: true })),
+  ];
+  const sections = entries.map(({ title, calculation, isWork }, index) => {
     const details = recomputeDetails(calculation, calculationContext, unitSystem);
-    const isRecommendation = index >= analyses.length;
-    const title = `${index + 1}. ${isRecommendation ? 'Recommended: ' : ''}${calculation.label}`;
-    return renderSection(title, calculation, details && isRecommendation ? removeCosts(details) : details, unitSystem);
+    const printedDetails = details && isWork ? removeCosts(details) : details;
+    return html`<section>${renderSection(`${index + 1}. ${title}`, calculation, printedDetails, unitSystem)}</section>`;
   });
   return renderDocument(project, context, {
     title: 'Insulation audit',
     facts: renderFact('Date', formatDocumentDate(context.today)),
     body: html`<h2>Findings</h2>
       ${renderFindings(analyses, unitSystem)}
-      <p class="spaced"><b>${SAVINGS_STATEMENT}</b></p>
+      <p class="spaced">${SAVINGS_STATEMENT}</p>
       ${
         work.length > 0 &&
         html`<h2>Recommended work</h2>
           ${renderScopeOfWork(work, unitSystem)}`
       }
-      ${sections}`,
+      <h2>In this report</h2>
+      <p class="muted">Each section shows its measurements, its assumptions and every step of the math.</p>
+      <ol class="contents spaced">
+        ${entries.map(({ title }) => html`<li>${title}</li>`)}
+      </ol>`,
+    appendix: sections,
   });
 }
 

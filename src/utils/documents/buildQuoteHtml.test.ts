@@ -20,7 +20,7 @@ function buildWithOptions(options: Partial<QuoteOptions>, layout?: QuoteLayout) 
 
 describe('"Show markup"', () => {
   test('lists costs, then subtotal $1,878.50 + 25% = $2,348.13', () => {
-    expect(getTableRows(buildSample()).slice(1)).toEqual([
+    expect(getTableRows(buildSample()).slice(2)).toEqual([
       ['Attic blown-in'],
       ['Cellulose, 25 lb bag', '69 bags', '$18.50', '$1,276.50'],
       ['Depth marker', '4 each', '$0.50', '$2.00'],
@@ -43,13 +43,15 @@ describe('"Show markup"', () => {
   });
 
   test('lists 10% tax on $1,278.50 of materials as a line of cost', () => {
-    expect(getDocumentText(buildWithOptions({ taxPct: 10, taxMode: 'material-cost' }))).toContain('Sales tax on materials (10%) $127.85 Subtotal $2,006.35');
+    expect(getDocumentText(buildWithOptions({ taxPct: 10, taxMode: 'material-cost' }))).toContain(
+      'Sales tax on materials (10%) $127.85 Subtotal $2,006.35',
+    );
   });
 });
 
 describe('"Prices only"', () => {
   test('adds 25% to each line: $1,595.63 + $2.50 + $750.00 = $2,348.13', () => {
-    expect(getTableRows(buildSample({}, 'prices-only')).slice(1)).toEqual([
+    expect(getTableRows(buildSample({}, 'prices-only')).slice(2)).toEqual([
       ['Attic blown-in'],
       ['Cellulose, 25 lb bag', '69 bags', '$1,595.63'],
       ['Depth marker', '4 each', '$2.50'],
@@ -72,19 +74,29 @@ describe('"Prices only"', () => {
   });
 
   test('omits a synopsis that holds a cost', () => {
-    const calculation = { ...ATTIC, installations: [], synopsis: ['2 items · ', { value: 1278.5, unit: 'dollars' as const }] };
+    const calculation = {
+      ...ATTIC,
+      installations: [],
+      synopsis: ['2 items · ', { value: 1278.5, unit: 'dollars' as const }],
+    };
     expect(buildSample({ calculations: [calculation] }, 'prices-only')).not.toContain('1,278.50');
   });
 });
 
 describe('scope of work', () => {
   test('gives product, area, R-value, depth and bags', () => {
-    expect(getTableRows(buildSample())[0]).toEqual(['Attic blown-in Cellulose', '1,000 sq ft', 'R-49', '16.0 in 14.0 in settled', '69']);
+    expect(getTableRows(buildSample())[1]).toEqual([
+      'Attic: Cellulose',
+      '1,000 sq ft',
+      'R-49',
+      '16.0 in 14.0 in settled',
+      '69',
+    ]);
   });
 
   test('converts to metric: 1,000 sq ft = 92.9 m², R-49 = RSI 8.63, 16 in = 406 mm', () => {
     const html = buildSample({}, 'show-markup', { ...FREE_CONTEXT, unitSystem: 'metric' });
-    expect(getTableRows(html)[0].slice(1, 4)).toEqual(['92.9 m²', 'RSI 8.63', '406 mm 356 mm settled']);
+    expect(getTableRows(html)[1].slice(1, 4)).toEqual(['92.9 m²', 'RSI 8.63', '406 mm 356 mm settled']);
   });
 
   test('uses the synopsis of work that installs no insulation', () => {
@@ -99,7 +111,9 @@ describe('scope of work', () => {
 });
 
 test('30 days from Feb 1, 2028, a leap year, is Mar 2', () => {
-  expect(getDocumentText(buildWithOptions({ issuedOn: '2028-02-01' }))).toContain('Feb 1, 2028 Valid until Mar 2, 2028');
+  expect(getDocumentText(buildWithOptions({ issuedOn: '2028-02-01' }))).toContain(
+    'Feb 1, 2028 Valid until Mar 2, 2028',
+  );
 });
 
 test('an unpriced line shows a dash and a note', () => {
@@ -152,7 +166,10 @@ test('HTML in any user text stays text', () => {
       quote: { ...DEFAULT_QUOTE_OPTIONS, number: text, terms: text },
     },
     'show-markup',
-    { ...FREE_CONTEXT, business: { ...SAMPLE_BUSINESS, name: text, phone: text, email: text, address: text, licenseNumber: text } },
+    {
+      ...FREE_CONTEXT,
+      business: { ...SAMPLE_BUSINESS, name: text, phone: text, email: text, address: text, licenseNumber: text },
+    },
   );
   expect(html).not.toContain('<script');
   expect(html).toContain('&quot;&gt;&lt;/title&gt;&lt;script&gt;alert(1)&lt;/script&gt;&amp;');

@@ -98,7 +98,9 @@ function renderLineItems(project: Project, layout: QuoteLayout, unitSystem: Unit
     renderRow(columns, [
       name,
       formatText(quantity, unitSystem),
-      ...(showsRates ? [html`${formatText(rate, unitSystem)}${rateNote && html`<p class="small muted">${rateNote}</p>`}`] : []),
+      ...(showsRates
+        ? [html`${formatText(rate, unitSystem)}${rateNote && html`<p class="small muted">${rateNote}</p>`}`]
+        : []),
       amountCents === null ? '—' : formatCents(amountCents),
     ]);
   const rows = listQuoteGroups(project, layout).map(

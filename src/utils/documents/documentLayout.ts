@@ -26,6 +26,8 @@ interface DocumentParts {
   body: HtmlValue;
   /** Follows the hazard statements, and stays on one page with the disclaimer. */
   closing?: HtmlValue;
+  /** Pages that follow the disclaimer. */
+  appendix?: HtmlValue;
 }
 
 export interface Column {
@@ -67,8 +69,12 @@ export function renderDocument(project: Project, { business }: DocumentContext, 
         ${parts.body} ${renderClearances(project)}
         <div class="unsplit">
           ${parts.closing}
-          <footer><p>${DISCLAIMER}</p>${!brand && html`<p>Prepared with Depthmark</p>`}</footer>
+          <footer>
+            <p>${DISCLAIMER}</p>
+            ${!brand && html`<p>Prepared with Depthmark</p>`}
+          </footer>
         </div>
+        ${parts.appendix}
       </body>
     </html>`.source;
 }
@@ -89,7 +95,7 @@ export function renderFact(label: string, value: string, detail = ''): Html {
 export function renderNotice(tone: Tone, title: string, body: string): Html {
   return html`<div class="notice ${tone}">
     <b>${title}</b>
-    <p>${body}</p>
+    <p>${renderMultiline(body)}</p>
   </div>`;
 }
 

@@ -10,7 +10,7 @@ export function listAssumptions(views: FieldView[]): Figure[] {
     const { field, rows = [] } = view;
     if (field.kind === 'list') {
       return rows.map((row, rowIndex) => ({
-        label: rows.length > 1 ? `${field.label}, ${rowIndex + 1}` : field.label,
+        label: `${field.rowLabel.charAt(0).toUpperCase()}${field.rowLabel.slice(1)} ${rowIndex + 1}`,
         value: describeRow(listAssumptions(row)),
       }));
     }

@@ -102,12 +102,25 @@ export function getQuoteValues({ customerName, jobAddress, quote }: Project): Fo
  * Parses the fields of `groups`, and `values.terms`, which is multiline and has no field definition.
  * In `changes`, a field with an issue takes its value from `fallbackValues`, so that typing "150" does not leave 15 stored.
  */
-export function parseQuoteForm(project: Project, groups: FieldGroup[], values: FormValues, fallbackValues: FormValues, context: CalculationContext): ParsedQuoteForm {
+export function parseQuoteForm(
+  project: Project,
+  groups: FieldGroup[],
+  values: FormValues,
+  fallbackValues: FormValues,
+  context: CalculationContext,
+): ParsedQuoteForm {
   const fields = groups.flatMap(group => group.fields);
   const { inputs, issues } = parseForm(fields, values, context);
   const getChanges = (): QuoteChanges => {
-    const validValues = { ...values, ...Object.fromEntries(issues.map(({ path }) => [path, fallbackValues[path] ?? null])) };
-    return createChanges(project, validValues, parseForm(fields, validValues, context).inputs as unknown as QuoteInputs);
+    const validValues = {
+      ...values,
+      ...Object.fromEntries(issues.map(({ path }) => [path, fallbackValues[path] ?? null])),
+    };
+    return createChanges(
+      project,
+      validValues,
+      parseForm(fields, validValues, context).inputs as unknown as QuoteInputs,
+    );
   };
 
   if (String(values.terms).length > MAX_NOTES_LENGTH) {

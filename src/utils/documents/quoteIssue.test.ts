@@ -15,5 +15,8 @@ test.each([
 
 test('issuing a won quote again changes neither its number, its date nor its status', () => {
   const quote = { ...DEFAULT_QUOTE_OPTIONS, number: '7', issuedOn: '2026-12-01' };
-  expect(issueQuote(createSampleProject({ quote, status: 'won' }), '8', '2027-01-10')).toEqual({ quote, status: 'won' });
+  expect(issueQuote(createSampleProject({ quote, status: 'won' }), '8', '2027-01-10')).toEqual({
+    quote,
+    status: 'won',
+  });
 });

@@ -66,7 +66,7 @@ function createLaborLine(line: LaborLine): QuoteLine {
     name: line.label || 'Labor',
     quantity: toQuantity(line.quantity, line.basis === 'sqft' ? 'sqFt' : line.basis),
     rate: toQuantity(line.rateDollars, line.basis === 'sqft' ? 'dollarsPerSqFt' : 'unitDollars'),
- rateNote: line.accessFactor === 1 ? undefined : `× ${formatNumber(line.accessFactor, 3)} for access`,
+    rateNote: line.accessFactor === 1 ? undefined : `× ${formatNumber(line.accessFactor, 3)} for access`,
     amountCents: getLaborCents(line),
   };
 }

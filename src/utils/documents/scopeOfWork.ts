@@ -9,7 +9,7 @@ import { html, type Html } from './html';
 const COLUMNS: Column[] = [
   { heading: 'Work' },
   { heading: 'Area', isNumeric: true, widthPt: 82 },
-  { heading: 'R-value', isNumeric: true, widthPt: 62 },
+  { heading: 'R-value', isNumeric: true, widthPt: 66 },
   { heading: 'Depth', isNumeric: true, widthPt: 82 },
   { heading: 'Bags', isNumeric: true, widthPt: 46 },
 ];
@@ -24,30 +24,26 @@ export function hasDollarAmount(text: RichText): boolean {
   return formatText(text, 'us').includes('$');
 }
 
-/** One row per installed layer, and the synopsis of a calculation that installs no insulation. */
+/** A heading with the synopsis per calculation, followed by one row per installed layer. */
 export function renderScopeOfWork(calculations: SavedCalculation[], unitSystem: UnitSystem): Html {
-  const hasInstallations = calculations.some(({ installations }) => installations.length > 0);
-  const rows = calculations.map(({ label, synopsis, installations }) => {
-    if (installations.length > 0) {
-      return installations.map(installation => renderInstallation(label, installation, unitSystem));
-    }
-    return html`<tr>
-      <td colspan="${hasInstallations ? COLUMNS.length : 1}">
+  const columns = calculations.some(({ installations }) => installations.length > 0) ? COLUMNS : COLUMNS.slice(0, 1);
+  const rows = calculations.map(({ label, synopsis, installations }) => [
+    html`<tr class="${installations.length > 0 && 'group'}">
+      <td colspan="${columns.length}">
         <b>${label}</b>
-        <p class="muted">${!hasDollarAmount(synopsis) && formatText(synopsis, unitSystem)}</p>
+        <span class="synopsis muted">${!hasDollarAmount(synopsis) && formatText(synopsis, unitSystem)}</span>
       </td>
-    </tr>`;
-  });
-  return renderTable(hasInstallations ? COLUMNS : COLUMNS.slice(0, 1), rows);
+    </tr>`,
+    installations.map(installation => renderInstallation(installation, unitSystem)),
+  ]);
+  return renderTable(columns, rows);
 }
 
-function renderInstallation(label: string, installation: Installation, unitSystem: UnitSystem): Html {
+function renderInstallation(installation: Installation, unitSystem: UnitSystem): Html {
   const { part, product, areaSqFt, rValue, thicknessIn, settledThicknessIn = thicknessIn, bagCount } = installation;
   const formatDepth = (depthIn: number): string => formatText(toQuantity(depthIn, 'depthIn'), unitSystem);
-  const isPartInLabel = label.toLowerCase().includes(part.toLowerCase());
   return renderRow(COLUMNS, [
-    html`<b>${label}</b>
-      <p class="muted">${isPartInLabel ? product : `${part}: ${product}`}</p>`,
+    `${part}: ${product}`,
     formatText(toQuantity(areaSqFt, 'sqFt'), unitSystem),
     formatText(toQuantity(rValue, 'r'), unitSystem),
     html`${formatDepth(thicknessIn)}

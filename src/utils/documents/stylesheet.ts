@@ -51,6 +51,7 @@ th { border-bottom: 1pt solid ${text}; vertical-align: bottom; }
 td { border-bottom: 0.5pt solid ${border}; }
 .numeric { text-align: right; }
 .group td { padding: 7pt 0 0; border: 0; font-weight: 700; }
+.synopsis { margin-left: 6pt; font-size: 9pt; font-weight: 400; }
 .totals { flex: none; width: 230pt; }
 .totals td { border: 0; padding-top: 2.5pt; padding-bottom: 2.5pt; }
 .totals .total td { border-top: 1.5pt solid ${text}; padding-top: 5pt; font-size: 13pt; font-weight: 700; }
@@ -65,9 +66,11 @@ td { border-bottom: 0.5pt solid ${border}; }
 .success { color: ${success}; } .warning { color: ${warning}; } .danger { color: ${danger}; } .info { color: ${info}; }
 footer { margin-top: 14pt; padding-top: 6pt; border-top: 0.5pt solid ${border}; font-size: 8pt; color: ${secondaryText}; }
 
-.section-title { margin: 22pt 0 10pt; padding-bottom: 4pt; border-bottom: 2pt solid ${accent}; font-size: 14pt; }
+section { break-before: page; page-break-before: always; }
+.section-title { margin: 0 0 10pt; padding-bottom: 4pt; border-bottom: 2pt solid ${accent}; font-size: 14pt; }
 .diagram { display: block; width: 260pt; overflow: visible; }
 .findings { gap: 8pt; margin-top: 8pt; }
-.pairs td { padding-top: 2.5pt; padding-bottom: 2.5pt; font-size: 9pt; }
+.contents { padding-left: 16pt; }
+.pairs td, section td { padding-top: 2pt; padding-bottom: 2pt; font-size: 9pt; }
 `,
 };

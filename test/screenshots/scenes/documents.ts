@@ -8,7 +8,12 @@ import type { Scene } from '../scene';
 const PRO_RECORDS = { entitlement: { noAds: true, pro: true }, businessProfile: SAMPLE_BUSINESS };
 
 function createScene(name: string, route: string, project: Project, options: Partial<Scene> = {}): Scene {
-  return { name, path: `project/maple/${route}`, ...options, records: { 'projects/maple': project, ...options.records } };
+  return {
+    name,
+    path: `project/maple/${route}`,
+    ...options,
+    records: { 'projects/maple': project, ...options.records },
+  };
 }
 
 const pressShare = (page: Page) => pressButton(page, 'Share PDF');
@@ -42,13 +47,22 @@ export const scenes: Scene[] = [
   createScene('quote-preview-unpriced', 'quote', full, { prepare: pressShare }),
   createScene('quote-preview-shared', 'quote', sample, { prepare: pressShare }),
   createScene('quote-editor', 'quote/edit', sample, { isFullLength: true }),
-  createScene('quote-editor-filled', 'quote/edit', { ...full, quote: { ...full.quote, issuedOn: '2026-12-01' } }, { records: PRO_RECORDS, isFullLength: true }),
+  createScene(
+    'quote-editor-filled',
+    'quote/edit',
+    { ...full, quote: { ...full.quote, issuedOn: '2026-12-01' } },
+    { records: PRO_RECORDS, isFullLength: true },
+  ),
   createScene('quote-editor-invalid', 'quote', sample, { prepare: leaveInvalidDeposit }),
   createScene('installation-record', 'installation', full, { isFullLength: true }),
-  createScene('installation-record-incomplete', 'installation', full, { prepare: page => pressButton(page, 'Preview') }),
+  createScene('installation-record-incomplete', 'installation', full, {
+    prepare: page => pressButton(page, 'Preview'),
+  }),
   createScene('installation-record-filled', 'installation', full, { prepare: fillInstallationRecord }),
   createScene('installation-record-empty', 'installation', empty),
-  createScene('installation-preview', 'installation', full, { prepare: page => fillInstallationRecord(page).then(() => pressButton(page, 'Preview')) }),
+  createScene('installation-preview', 'installation', full, {
+    prepare: page => fillInstallationRecord(page).then(() => pressButton(page, 'Preview')),
+  }),
   createScene('installation-preview-incomplete', 'installation/preview', full),
   createScene('audit-report', 'audit', audit, { records: PRO_RECORDS }),
   createScene('audit-report-partial', 'audit', { ...audit, calculations: audit.calculations.slice(0, 1) }),

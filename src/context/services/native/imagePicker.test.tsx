@@ -10,7 +10,9 @@ function pickLogo(response: ImagePickerResponse) {
 
 test('asks for an image of 600 px at most', async () => {
   await pickLogo({ didCancel: true });
-  expect(launchImageLibrary).toHaveBeenLastCalledWith(expect.objectContaining({ maxWidth: 600, maxHeight: 600, includeBase64: true }));
+  expect(launchImageLibrary).toHaveBeenLastCalledWith(
+    expect.objectContaining({ maxWidth: 600, maxHeight: 600, includeBase64: true }),
+  );
 });
 
 test.each([
@@ -30,5 +32,7 @@ test('rejects on an error code', async () => {
 });
 
 test('rejects a GIF, which iOS does not downscale', async () => {
-  await expect(pickLogo({ assets: [{ type: 'image/gif', base64: 'R0lGODlhAQABAA==' }] })).rejects.toThrow('neither PNG nor JPEG');
+  await expect(pickLogo({ assets: [{ type: 'image/gif', base64: 'R0lGODlhAQABAA==' }] })).rejects.toThrow(
+    'neither PNG nor JPEG',
+  );
 });

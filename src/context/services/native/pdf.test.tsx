@@ -15,7 +15,14 @@ beforeEach(() => {
 
 test('converts to US Letter on white, with no directory option', async () => {
   await nativePdf.createPdf('<p>Quote</p>', 'Quote');
-  expect(generatePdfMock).toHaveBeenCalledWith({ html: '<p>Quote</p>', width: 612, height: 792, padding: 45, bgColor: '#FFFFFF', shouldPrintBackgrounds: true });
+  expect(generatePdfMock).toHaveBeenCalledWith({
+    html: '<p>Quote</p>',
+    width: 612,
+    height: 792,
+    padding: 45,
+    bgColor: '#FFFFFF',
+    shouldPrintBackgrounds: true,
+  });
 });
 
 test('moves the file into the cache directory and resolves with its URI', async () => {
@@ -33,7 +40,9 @@ test.each([
 });
 
 test('starts a conversion only after the previous one has finished', async () => {
-  generatePdfMock.mockReturnValueOnce(new Promise(resolve => setTimeout(resolve, 1000, { filePath: '/cache/first.pdf' })));
+  generatePdfMock.mockReturnValueOnce(
+    new Promise(resolve => setTimeout(resolve, 1000, { filePath: '/cache/first.pdf' })),
+  );
   void nativePdf.createPdf('first', 'First');
   void nativePdf.createPdf('second', 'Second');
 

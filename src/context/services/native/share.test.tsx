@@ -9,7 +9,11 @@ const openMock = jest.mocked(Share.open);
 test('shares a file with its type', async () => {
   openMock.mockResolvedValue({ success: true, message: 'OK' });
   expect(await nativeShare.shareFile('file:///cache/Quote.pdf', 'application/pdf')).toBe('shared');
-  expect(openMock).toHaveBeenLastCalledWith({ url: 'file:///cache/Quote.pdf', type: 'application/pdf', failOnCancel: false });
+  expect(openMock).toHaveBeenLastCalledWith({
+    url: 'file:///cache/Quote.pdf',
+    type: 'application/pdf',
+    failOnCancel: false,
+  });
 });
 
 test('shares text', async () => {
