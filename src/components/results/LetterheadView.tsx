@@ -11,6 +11,8 @@ import { Text } from '../controls/Text';
 
 const LOGO_SIZE = 64;
 const TICK_COUNT = 33;
+/** The same text is in the fields below at full size. */
+const MAX_TEXT_SCALE = 1.2;
 
 /** The top of a branded PDF, on white in both themes. Placeholders stand for what the profile lacks. */
 export function LetterheadView({ profile }: { profile: BusinessProfile }): ReactNode {
@@ -32,11 +34,11 @@ export function LetterheadView({ profile }: { profile: BusinessProfile }): React
             />
           )}
           <View style={styles.text}>
-            <Text variant="heading" numberOfLines={2}>
+            <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
               {profile.name.trim() || 'Your business'}
             </Text>
             {(details.length > 0 ? details : ['Address, phone and license']).map((detail, index) => (
-              <Text key={index} variant="caption" numberOfLines={2}>
+              <Text key={index} variant="caption" numberOfLines={2} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
                 {detail}
               </Text>
             ))}

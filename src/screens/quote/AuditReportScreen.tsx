@@ -58,7 +58,14 @@ export function AuditReportScreen({ project }: ProjectScreenProps): ReactNode {
         <Banner tone="info" title="Not in this report yet">
           <View style={styles.links}>
             {missingCalculators.map(({ key, title }) => (
-              <Button key={key} variant="link" icon={Plus} label={title} onPress={() => openCalculator(key)} />
+              <Button
+                key={key}
+                variant="link"
+                icon={Plus}
+                label={title}
+                onPress={() => openCalculator(key)}
+                style={styles.link}
+              />
             ))}
           </View>
         </Banner>
@@ -69,5 +76,6 @@ export function AuditReportScreen({ project }: ProjectScreenProps): ReactNode {
 
 const styles = StyleSheet.create({
   calculators: { marginHorizontal: -SPACING.lg },
+  link: { maxWidth: '100%' },
   links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, marginBottom: -SPACING.md },
 });

@@ -100,10 +100,13 @@ function renderHeadline({ value, caption = '', detail, badge }: Summary, unitSys
 
 function renderSection(
   title: string,
-  { summary, steps, notices }: SavedCalculation,
+  { label, summary, steps, notices }: SavedCalculation,
   details: RecomputedDetails | null,
   unitSystem: UnitSystem,
 ): Html {
+  const noticeBlocks = notices.map(notice =>
+    renderNotice(notice.tone, formatText(notice.title, unitSystem), formatText(notice.body, unitSystem)),
+  );
   const totals = details?.totals.map(
     figure =>
       html`<tr>
@@ -125,7 +128,13 @@ function renderSection(
     <h3>The math</h3>
     ${renderChain(steps, unitSystem)} ${details?.tables.map(table => renderComparison(table, unitSystem))}
     ${details && renderAssumptions(details.assumptions, unitSystem)}
-    ${notices.map(({ tone, title, body }) => renderNotice(tone, formatText(title, unitSystem), formatText(body, unitSystem)))}`;
+    ${
+      notices.length > 0 &&
+      html`<div class="unsplit">
+        <h3>Notes: ${label}</h3>
+        ${noticeBlocks}
+      </div>`
+    }`;
 }
 
 function renderChain(steps: Step[], unitSystem: UnitSystem): Html {

@@ -24,7 +24,7 @@ html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-tex
 body { font: 10pt/1.35 ${FONT_FAMILY}; color: ${text}; background: #FFF; overflow-wrap: break-word; font-variant-numeric: tabular-nums; }
 h1 { font-size: 24pt; line-height: 1.1; letter-spacing: -0.5pt; }
 h2 { font-size: 12pt; margin: 14pt 0 3pt; }
-h3 { font-size: 10pt; margin: 12pt 0 2pt; }
+h3 { font-size: 10pt; margin: 10pt 0 1pt; }
 h2, h3, .group { break-after: avoid; page-break-after: avoid; }
 tr, .unsplit, .notice { break-inside: avoid; page-break-inside: avoid; }
 .muted { color: ${secondaryText}; }
@@ -60,7 +60,7 @@ td { border-bottom: 0.5pt solid ${border}; }
 .signatures > * { flex: 2.5; padding-top: 3pt; border-top: 0.75pt solid ${text}; }
 .signatures > .date { flex: 1; }
 
-.notice { margin-top: 6pt; padding: 1pt 0 1pt 8pt; border-left: 2.5pt solid; font-size: 9pt; }
+.notice { margin-top: 4pt; padding: 1pt 0 1pt 8pt; border-left: 2.5pt solid; font-size: 9pt; }
 .notice > * { color: ${text}; }
 .badge { display: inline-block; margin-top: 4pt; padding: 1pt 7pt; border: 0.75pt solid; border-radius: 9pt; font-size: 8.5pt; font-weight: 700; }
 .success { color: ${success}; } .warning { color: ${warning}; } .danger { color: ${danger}; } .info { color: ${info}; }
