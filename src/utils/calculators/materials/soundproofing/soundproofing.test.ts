@@ -1,0 +1,63 @@
+import {
+  calculateEstimate,
+  calculateIssue,
+  formatUs,
+  getQuantities,
+  getStepValues,
+} from '../../../../../test/support/calculate';
+import { soundproofing } from '.';
+
+function calculate(values = {}) {
+  return calculateEstimate(soundproofing, { area: [{ lengthFt: 16, widthFt: 8 }], ...values });
+}
+
+test('a 16 × 8 ft wall on clips', () => {
+  expect(getQuantities(calculate({ assembly: 'clips', boxCount: 2 }))).toEqual({
+    // 128 ÷ 59.7
+    'batt/mineral-wool-acoustic/15.25': 3,
+    // 5 rows × 16 ft ÷ 12
+    'hat-channel': 7,
+    // 5 rows × (16 ÷ 4 + 1)
+    'isolation-clip': 25,
+    // 256 × 1.1 ÷ 32
+    'drywall/0.5': 9,
+    // 2 faces × 48 ft ÷ 85
+    'acoustic-sealant': 2,
+    'putty-pad': 2,
+  });
+});
+
+test('the rating is the assembly’s range', () => {
+  expect(formatUs(calculate({ assembly: 'clips' }).summary.value)).toBe('STC 53–60');
+});
+
+test('damping takes 2 sides × 4 sheets × 2 = 16 tubes', () => {
+  expect(getQuantities(calculate({ assembly: 'damped' }))['damping-compound']).toBe(16);
+});
+
+test('keeping the far drywall leaves 128 × 1.1 ÷ 32, or 5 sheets', () => {
+  expect(getQuantities(calculate({ hasFarDrywall: true }))['drywall/0.5']).toBe(5);
+});
+
+test('double studs take batts in both rows: 256 ÷ 59.7 is 5 bags', () => {
+  expect(getQuantities(calculate({ assembly: 'double-stud' }))['batt/mineral-wool-acoustic/15.25']).toBe(5);
+});
+
+test.each([
+  [8, '5'],
+  [8.1, '6'],
+])('a wall %d ft high takes %s rows of channel', (widthFt, rowCount) => {
+  expect(getStepValues(calculate({ area: [{ lengthFt: 16, widthFt }] }))['Channel rows']).toBe(rowCount);
+});
+
+test.each([
+  ['channel', 'warning'],
+  ['damped', 'success'],
+])('between homes, the low end of the %s range decides the badge: %s', (assembly, tone) => {
+  expect(calculate({ assembly, isBetweenDwellings: true }).summary.badge?.tone).toBe(tone);
+});
+
+test('a door taller than the wall is an error', () => {
+  const values = { area: [{ lengthFt: 16, widthFt: 8 }], openings: [{ widthFt: 3, heightFt: 9 }] };
+  expect(calculateIssue(soundproofing, values).path).toBe('openings.0.heightFt');
+});
