@@ -54,3 +54,9 @@ test('both platforms include stored data in the device backup', () => {
   assert.match(readText('android/app/src/main/AndroidManifest.xml'), /android:allowBackup="true"/);
   assert.match(readText('ios/Depthmark/Info.plist'), /RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/);
 });
+
+test('the widget library’s world-readable image provider is replaced', () => {
+  const manifest = readText('android/app/src/main/AndroidManifest.xml');
+  assert.match(manifest, /RNWidgetImageProvider" tools:node="remove"/);
+  assert.match(manifest, /LauncherImageProvider" android:authorities="\$\{applicationId\}\.rnwidget\.imageprovider"/);
+});

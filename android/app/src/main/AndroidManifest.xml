@@ -10,6 +10,10 @@
       <category android:name="android.intent.category.BROWSABLE"/>
       <data android:scheme="https"/>
     </intent>
+    <intent>
+      <action android:name="android.intent.action.MAIN"/>
+      <category android:name="android.intent.category.HOME"/>
+    </intent>
   </queries>
   <application android:name=".MainApplication" android:label="@string/app_name" android:icon="@mipmap/ic_launcher" android:roundIcon="@mipmap/ic_launcher_round" android:allowBackup="true" android:theme="@style/AppTheme" android:supportsRtl="true" android:enableOnBackInvokedCallback="false">
     <meta-data android:name="expo.modules.updates.ENABLED" android:value="false"/>
@@ -43,5 +47,7 @@
       </intent-filter>
       <meta-data android:name="android.appwidget.provider" android:resource="@xml/widgetprovider_shortcuts"/>
     </receiver>
+    <provider android:name="com.reactnativeandroidwidget.RNWidgetImageProvider" tools:node="remove"/>
+    <provider android:name="com.depthmark.widgets.LauncherImageProvider" android:authorities="${applicationId}.rnwidget.imageprovider" android:exported="true"/>
   </application>
 </manifest>
