@@ -1,5 +1,6 @@
 import type { CalculationContext } from '../calculators/context';
 import type { ComparisonTable, Figure, Step, Summary } from '../calculators/estimate';
+import { SAVINGS_STATEMENT } from '../calculators/performance/savingsPayback/calculateSavingsPayback';
 import type { Project } from '../records/project';
 import type { SavedCalculation } from '../records/savedCalculation';
 import { formatText } from '../units/format';
@@ -18,10 +19,6 @@ import {
 import { html, type Html } from './html';
 import { renderDiagramSvg } from './renderDiagramSvg';
 import { hasDollarAmount, renderScopeOfWork } from './scopeOfWork';
-
-/** Prescribed word for word by 16 CFR 460.19. */
-const SAVINGS_STATEMENT =
-  "Savings vary. Find out why in the seller's fact sheet on R-values. Higher R-values mean greater insulating power.";
 
 const FINDINGS_PER_ROW = 3;
 const CHAIN_COLUMNS: Column[] = [
