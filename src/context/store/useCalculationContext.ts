@@ -4,10 +4,8 @@ import { useMemo } from 'react';
 import type { CalculationContext } from '../../utils/calculators/context';
 import { BUNDLED_MATERIALS } from '../../utils/data/looseFillMaterials';
 import { createPriceIndex } from '../../utils/pricing/priceLineItems';
-import { listBagCounts } from '../../utils/projects/jobMeasurements';
 import { useServices } from '../services/ServicesContext';
 import { useAppSelector } from './hooks';
-import { selectCurrentProject } from './projectSelectors';
 import type { RootState } from './rootReducer';
 
 export const selectMaterials = createSelector([(state: RootState) => state.materials], userMaterials => [
@@ -24,12 +22,9 @@ export function useCalculationContext(): CalculationContext {
   const prices = useAppSelector(selectPriceIndex);
   const zone = useAppSelector(state => state.settings.zone);
   const codeEdition = useAppSelector(state => state.settings.codeEdition);
-  const jobBagCount = useAppSelector(
-    state => listBagCounts(selectCurrentProject(state)?.calculations ?? [])[0]?.bagCount,
-  );
   const today = formatISO(useServices().clock.getNow(), { representation: 'date' });
   return useMemo(
-    () => ({ materials, prices, zone, codeEdition, today, jobBagCount }),
-    [materials, prices, zone, codeEdition, today, jobBagCount],
+    () => ({ materials, prices, zone, codeEdition, today }),
+    [materials, prices, zone, codeEdition, today],
   );
 }

@@ -1,5 +1,5 @@
 import { useCallback, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
 import { Screen } from '../../components/controls/Screen';
 import { useFocusedInput } from '../../components/fields/KeyboardToolbarContext';
 import { ResultBar } from '../../components/results/ResultBar';
@@ -28,6 +28,8 @@ export function CalculatorLayout({ ref, result, inputs, output, actions }: Calcu
   const scrollRef = useRef<ScrollView>(null);
   const outputY = useRef(0);
   const [isOutputInView, setIsOutputInView] = useState(false);
+
+  const { height: windowHeight } = useWindowDimensions();
 
   const scrollToResult = useCallback(() => {
     Keyboard.dismiss();
@@ -76,7 +78,8 @@ export function CalculatorLayout({ ref, result, inputs, output, actions }: Calcu
     <Screen footer={footer} scrollRef={scrollRef} scrollProps={{ onScroll: trackScroll, scrollEventThrottle: 32 }}>
       {inputs}
       <View
-        style={styles.output}
+        // However short a result is, the screen must scroll far enough for the actions to appear.
+        style={[styles.output, result.kind === 'estimate' && { minHeight: windowHeight * 0.75 }]}
         onLayout={event => {
           outputY.current = event.nativeEvent.layout.y;
         }}

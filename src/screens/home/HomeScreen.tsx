@@ -84,7 +84,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
 const CalculatorColumns = memo(function CalculatorColumns(): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.columns}>
+    <View testID="all-calculators" style={styles.columns}>
       {[0, 1].map(columnIndex => (
         <View key={columnIndex} style={styles.column}>
           {CATEGORIES.filter((_, index) => index % 2 === columnIndex).map(({ key, title }) => (

@@ -5,26 +5,12 @@ import { Text } from '../../components/controls/Text';
 import { NumberInput } from '../../components/fields/NumberInput';
 import { SPACING } from '../../context/theme/tokens';
 import type { ColorName } from '../../utils/colors';
-import type { NumberField } from '../../utils/forms/fields';
-import { MAX_PRICE_DOLLARS } from '../../utils/limits';
 import { describeVariance } from '../../utils/pricing/costComparison';
 import { calculateCostVariance, type CostVariance, type ProjectTotals } from '../../utils/pricing/projectTotals';
 import type { Project } from '../../utils/records/project';
 import { formatCents, formatText } from '../../utils/units/format';
 import { toQuantity } from '../../utils/units/quantity';
-import { convertDollarsToCents } from '../../utils/units/rounding';
-import { useStoredNumber } from './useStoredNumber';
-
-const ACTUAL_COST_FIELD: NumberField = {
-  kind: 'number',
-  key: 'actualCost',
-  label: 'Actual cost',
-  unit: 'dollars',
-  layout: 'row',
-  isOptional: true,
-  min: 0,
-  max: MAX_PRICE_DOLLARS,
-};
+import { useActualCostInput } from './useActualCostInput';
 
 interface VarianceCardProps {
   project: Project;
@@ -34,11 +20,7 @@ interface VarianceCardProps {
 
 /** The actual cost, and how it compares with the estimate. */
 export function VarianceCard({ project: { actualCostCents }, totals, onChange }: VarianceCardProps): ReactNode {
-  const input = useStoredNumber(ACTUAL_COST_FIELD, convertToDollars(actualCostCents), dollars => {
-    const cents = dollars === null ? null : convertDollarsToCents(dollars);
-    onChange(cents);
-    return convertToDollars(cents);
-  });
+  const input = useActualCostInput(actualCostCents, onChange);
   return (
     <Card testID="project-variance">
       <NumberInput {...input} hint={`Estimated ${formatCents(totals.costCents)}`} />
@@ -75,10 +57,6 @@ function LabeledFigure({ label, value, color }: { label: string; value: string; 
       </Text>
     </View>
   );
-}
-
-function convertToDollars(cents: number | null): number | null {
-  return cents === null ? null : cents / 100;
 }
 
 function formatMargin(marginPct: number | null): string {

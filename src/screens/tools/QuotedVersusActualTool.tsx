@@ -1,5 +1,5 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/controls/Card';
 import { Text } from '../../components/controls/Text';
@@ -12,8 +12,6 @@ import { SPACING } from '../../context/theme/tokens';
 import { useFormatText } from '../../context/theme/UnitSystemContext';
 import { DISCLAIMER } from '../../utils/data/disclaimer';
 import { drawCostBars } from '../../utils/diagrams/costBars';
-import type { FieldValue, NumberField } from '../../utils/forms/fields';
-import { parseNumberField } from '../../utils/forms/parseNumberField';
 import {
   compareCosts,
   describeMargins,
@@ -22,19 +20,9 @@ import {
 } from '../../utils/pricing/costComparison';
 import type { Project } from '../../utils/records/project';
 import { formatCount } from '../../utils/units/format';
-import { convertDollarsToCents } from '../../utils/units/rounding';
+import { useActualCostInput } from '../projects/useActualCostInput';
 import { useChangeProject } from '../projects/useProject';
 import { ProjectCardList } from './ProjectCardList';
-
-const ACTUAL_COST_FIELD: NumberField = {
-  kind: 'number',
-  key: 'actualCost',
-  label: 'Actual cost',
-  unit: 'dollars',
-  layout: 'row',
-  isOptional: true,
-  min: 0,
-};
 
 export function QuotedVersusActualTool(): ReactNode {
   return (
@@ -74,33 +62,16 @@ function AllJobsSummary(): ReactNode {
 const JobCard = memo(function JobCard({ project }: { project: Project }): ReactNode {
   const formatText = useFormatText();
   const changeProject = useChangeProject();
-  const [value, setValue] = useState<FieldValue>(
-    project.actualCostCents === null ? null : project.actualCostCents / 100,
+  const input = useActualCostInput(project.actualCostCents, actualCostCents =>
+    changeProject(project.id, () => ({ actualCostCents })),
   );
-  const parsed = parseNumberField(ACTUAL_COST_FIELD, value);
   const comparison = compareCosts([project]);
-
-  function changeActualCost(nextValue: FieldValue): void {
-    setValue(nextValue);
-    const next = parseNumberField(ACTUAL_COST_FIELD, nextValue);
-    if (next.ok) {
-      changeProject(project.id, () => ({
-        actualCostCents: next.value === undefined ? null : convertDollarsToCents(next.value),
-      }));
-    }
-  }
-
   return (
     <Card>
       <Text variant="heading" role="heading">
         {project.name}
       </Text>
-      <NumberInput
-        field={ACTUAL_COST_FIELD}
-        value={value}
-        onChange={changeActualCost}
-        error={parsed.ok ? undefined : formatText(parsed.message)}
-      />
+      <NumberInput {...input} />
       {comparison && (
         <>
           <DiagramView diagram={drawCostBars(comparison)} />

@@ -12,6 +12,6 @@ export interface CalculationContext {
   codeEdition: CodeEdition;
   /** The local calendar date, as "yyyy-MM-dd". */
   today: string;
-  /** The bags that the current job's calculations buy, when there are any. */
+  /** The bags that the job's calculations buy, when there are any. */
   jobBagCount?: number;
 }

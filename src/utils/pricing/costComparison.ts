@@ -2,7 +2,7 @@ import type { Step } from '../calculators/estimate';
 import type { Project } from '../records/project';
 import { formatCents } from '../units/format';
 import { richText, toDollars, toQuantity, type RichText } from '../units/quantity';
-import { calculateCostVariance, calculateProjectTotals, type CostVariance, type ProjectTotals } from './projectTotals';
+import { calculateCostVariance, calculateProjectTotals, type CostVariance } from './projectTotals';
 
 export interface CostComparison extends CostVariance {
   jobCount: number;
@@ -23,9 +23,7 @@ export function compareCosts(projects: Project[]): CostComparison | undefined {
       sums.actualCostCents += project.actualCostCents;
     }
   }
-  return sums.jobCount > 0
-    ? { ...sums, ...calculateCostVariance(sums as unknown as ProjectTotals, sums.actualCostCents) }
-    : undefined;
+  return sums.jobCount > 0 ? { ...sums, ...calculateCostVariance(sums, sums.actualCostCents) } : undefined;
 }
 
 export function describeVariance({ varianceCents }: CostVariance): string {

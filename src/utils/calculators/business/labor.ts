@@ -14,7 +14,7 @@ interface LaborInputs {
   basis: LaborEstimate['basis'];
   area: Area;
   hours: number;
-  /** Undefined takes the current job's bags. */
+  /** Undefined takes the job's bags. */
   bagCount?: number;
   sqFtRateDollars: number;
   hourRateDollars: number;
@@ -79,8 +79,7 @@ const GROUPS: FieldGroup<LaborInputs>[] = [
         isInteger: true,
         max: 100_000,
         isVisible: inputs => inputs.basis === 'bag',
-        getGuidance: (_inputs, { jobBagCount }) =>
-          jobBagCount ? { prefill: jobBagCount, hint: 'From the current job' } : {},
+        getGuidance: (_inputs, { jobBagCount }) => (jobBagCount ? { prefill: jobBagCount, hint: 'From the job' } : {}),
       },
     ],
   },
@@ -181,7 +180,7 @@ function measureWork(
   const step = {
     label: 'Bags',
     value: quantity,
-    formula: inputs.bagCount === undefined ? 'From the current job' : 'As entered',
+    formula: inputs.bagCount === undefined ? 'From the job' : 'As entered',
   };
   return quantity.value > 0 ? { quantity, rate: toQuantity(inputs.bagRateDollars, 'unitDollars'), step } : undefined;
 }
