@@ -52,9 +52,11 @@ export const PERFORMANCE_CASES: CalculatorCases = {
     }),
     extremes: {
       house: CAPE_HOUSE,
+      tower: { ...CAPE_HOUSE, stories: '3', widthFt: 14, foundation: 'slab' },
+      ranch: { ...CAPE_HOUSE, stories: '1', widthFt: 60, foundation: 'crawl' },
       many: {
         zone: '8',
-        surfaces: Array.from({ length: 12 }, (_, index) => ({
+        surfaces: Array.from({ length: 14 }, (_, index) => ({
           name: 'The long north wall of the addition behind the garage',
           area: createAreaValue(999_999 / 3 ** index),
           rValue: 0.5,
@@ -70,6 +72,7 @@ export const PERFORMANCE_CASES: CalculatorCases = {
         maxDepthIn: 9,
         priceRows: [...PRICE_ROWS, { materialId: 'closed-cell', priceDollars: 899 }],
       },
+      unpriced: { area: createAreaValue(1000), maxDepthIn: 9 },
       single: { area: createAreaValue(4), priceRows: PRICE_ROWS.slice(0, 1) },
     },
   },

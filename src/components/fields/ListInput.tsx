@@ -56,9 +56,12 @@ export function ListInput({ field, view, hint, error, onChange, Fields }: ListIn
       rowField => rowField.kind === 'number' && rowField.defaultValue === undefined && !(rowField.key in values),
     );
     const hasAreaFirst = field.fields.find(({ kind }) => kind === 'area' || kind === 'number')?.kind === 'area';
-    setAutoFocusPath(hasAreaFirst ? '' : `${path}.${rows.length}.${firstEmptyField?.key}`);
-    setExpandedIndex(rows.length);
-    onChange(path, [...rows, values]);
+    // A preset takes the place of an untouched first row, which would otherwise block the result.
+    const replacesBlankRow = unfinishedIndex === 0 && rows === field.defaultValue && Object.keys(values).length > 0;
+    const keptRows = replacesBlankRow ? [] : rows;
+    setAutoFocusPath(hasAreaFirst ? '' : `${path}.${keptRows.length}.${firstEmptyField?.key}`);
+    setExpandedIndex(keptRows.length);
+    onChange(path, [...keptRows, values]);
   }
 
   const renderFields = (views: FieldView[]): ReactNode => (

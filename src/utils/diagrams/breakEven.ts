@@ -39,25 +39,30 @@ export function drawBreakEven({ savingDollars, netCostDollars }: BreakEvenGeomet
       opacity: 0.12,
     },
     { kind: 'line', x1: PLOT_LEFT, y1: PLOT_BOTTOM, x2: PLOT_RIGHT, y2: finalY, stroke: 'success', strokeWidth: 2.5 },
-    { kind: 'text', x: PLOT_RIGHT, y: 14, text: savedText, color: 'success', isBold: true, anchor: 'end' },
+    {
+      kind: 'text',
+      x: PLOT_RIGHT,
+      y: 14,
+      text: savedText,
+      color: savingDollars > 0 ? 'success' : 'secondaryText',
+      isBold: true,
+      anchor: 'end',
+    },
   ];
   if (netCostDollars !== undefined) {
     const costY = getY(netCostDollars);
     const costText = `Cost ${formatDollars(netCostDollars)}`;
     descriptions.push(costText);
-    shapes.push(
-      {
-        kind: 'line',
-        x1: PLOT_LEFT,
-        y1: costY,
-        x2: PLOT_RIGHT,
-        y2: costY,
-        stroke: 'text',
-        strokeWidth: 1.5,
-        isDashed: true,
-      },
-      drawCostLabel(costText, costY),
-    );
+    shapes.push({
+      kind: 'line',
+      x1: PLOT_LEFT,
+      y1: costY,
+      x2: PLOT_RIGHT,
+      y2: costY,
+      stroke: 'text',
+      strokeWidth: 1.5,
+      isDashed: true,
+    });
     if (paybackYears !== undefined && paybackYears <= horizonYears) {
       const x = getX(paybackYears);
       const text = `Breaks even in ${formatText(toQuantity(paybackYears, 'year'), 'us')}`;
@@ -78,6 +83,7 @@ export function drawBreakEven({ savingDollars, netCostDollars }: BreakEvenGeomet
         },
       );
     }
+    shapes.push(drawCostLabel(costText, costY));
   }
   return { height: HEIGHT, shapes, description: `Cumulative saving. ${descriptions.join('. ')}.` };
 }

@@ -12,20 +12,27 @@ export interface RankedBar {
   color: ColorName;
 }
 
-export interface RankedBarsGeometry {
+export interface Ranking {
   title: RichText;
   /** In rank order. The first is emphasized. */
   bars: RankedBar[];
 }
 
-const MAX_BAR_COUNT = 10;
+const MAX_BAR_COUNT = 12;
+const SECTION_GAP = 14;
 const TITLE_HEIGHT = 22;
 const ROW_HEIGHT = 38;
 const BAR_HEIGHT = 10;
 const LABEL_GAP = 8;
 
-/** One horizontal bar per item, to a common scale, each under its name and figure. */
-export function drawRankedBars({ title, bars }: RankedBarsGeometry, unitSystem: UnitSystem): Diagram {
+export function drawRankings(rankings: Ranking[], unitSystem: UnitSystem): Diagram {
+  const emptyDiagram: Diagram = { height: 0, shapes: [], description: '' };
+  return rankings.reduce((diagram, ranking) => appendRankedBars(diagram, ranking, unitSystem), emptyDiagram);
+}
+
+/** Adds one horizontal bar per item below `diagram`, to a common scale, each under its name and figure. */
+export function appendRankedBars(diagram: Diagram, { title, bars }: Ranking, unitSystem: UnitSystem): Diagram {
+  const top = diagram.height > 0 ? diagram.height + SECTION_GAP : 0;
   const shownBars = bars
     .slice(0, MAX_BAR_COUNT)
     .map(bar => ({ ...bar, valueText: formatText(bar.valueText, unitSystem) }));
@@ -33,7 +40,7 @@ export function drawRankedBars({ title, bars }: RankedBarsGeometry, unitSystem: 
   const titleText = `${formatText(title, unitSystem)}${bars.length > MAX_BAR_COUNT ? `, first ${MAX_BAR_COUNT} of ${bars.length}` : ''}`;
 
   const barShapes = shownBars.flatMap(({ label, value, valueText, color }, index): Shape[] => {
-    const y = TITLE_HEIGHT + index * ROW_HEIGHT + 14;
+    const y = top + TITLE_HEIGHT + index * ROW_HEIGHT + 14;
     const isFirst = index === 0;
     const track = { kind: 'rect', x: 0, y: y + 7, height: BAR_HEIGHT, radius: 3 } as const;
     const labelText = truncateText(label, DIAGRAM_WIDTH - estimateTextWidth(valueText) - LABEL_GAP);
@@ -53,9 +60,14 @@ export function drawRankedBars({ title, bars }: RankedBarsGeometry, unitSystem: 
     ];
   });
   return {
-    height: TITLE_HEIGHT + shownBars.length * ROW_HEIGHT - 4,
-    shapes: [{ kind: 'text', x: 0, y: 13, text: titleText, color: 'secondaryText' }, ...barShapes],
-    description: `${titleText}. ${shownBars.map(({ label, valueText }) => `${label}, ${valueText}`).join('. ')}.`,
+    height: top + TITLE_HEIGHT + shownBars.length * ROW_HEIGHT - 4,
+    shapes: [
+      ...diagram.shapes,
+      { kind: 'text', x: 0, y: top + 13, text: titleText, color: 'secondaryText' },
+      ...barShapes,
+    ],
+    description:
+      `${diagram.description} ${titleText}. ${shownBars.map(({ label, valueText }) => `${label}, ${valueText}`).join('. ')}.`.trim(),
   };
 }
 

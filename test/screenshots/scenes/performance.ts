@@ -60,12 +60,6 @@ export const scenes: Scene[] = [
     isFullLength: true,
   },
   {
-    name: 'cost-per-r-no-prices',
-    path: 'calculator/cost-per-r',
-    records: createDraftRecord('cost-per-r', { area: createAreaValue(1000) }),
-    isFullLength: true,
-  },
-  {
     name: 'cost-per-r-new-price',
     path: 'calculator/cost-per-r',
     records: createDraftRecord('cost-per-r', {

@@ -1,4 +1,4 @@
-import type { RankedBarsGeometry } from '../../../diagrams/rankedBars';
+import type { Ranking } from '../../../diagrams/rankedBars';
 import { formatCount } from '../../../units/format';
 import { joinRichText, richText, toDollars, toQuantity, type RichText } from '../../../units/quantity';
 import type { CalculationContext } from '../../context';
@@ -11,8 +11,9 @@ import {
   type Step,
 } from '../../estimate';
 import { createAreaStep } from '../../shared/packages';
+import { compareDepths } from './compareDepths';
 import type { CostPerRInputs } from './inputs';
-import { rankMaterials, type PricedPlan, type Ranking } from './rankMaterials';
+import { rankMaterials, type MaterialComparison, type PricedPlan } from './rankMaterials';
 
 const MATERIALS_ONLY_NOTICE: Notice = {
   tone: 'info',
@@ -27,7 +28,7 @@ const MATERIALS_ONLY_NOTICE: Notice = {
 export function calculateCostPerR(
   inputs: CostPerRInputs,
   context: CalculationContext,
-): Estimate<RankedBarsGeometry> | InputError {
+): Estimate<Ranking[]> | InputError {
   const { area, priceRows } = inputs;
   const duplicateIndex = priceRows.findIndex(
     (row, index) =>
@@ -39,10 +40,14 @@ export function calculateCostPerR(
       'This product is already listed. Remove one of the two.',
     );
   }
-  const ranking = rankMaterials(inputs, context);
-  const [cheapest, runnerUp] = ranking.plans;
+  const comparison = rankMaterials(inputs, context);
+  const [cheapest, runnerUp] = comparison.plans;
+  if (!cheapest && comparison.ruledOut.length === 0) {
+    return compareDepths(comparison.unpriced, inputs);
+  }
   if (!cheapest) {
-    return describeNoRanking(ranking, inputs);
+    const message = richText`No priced material fits. ${describeRuledOut(comparison.ruledOut)}.`;
+    return createInputError(inputs.maxDepthIn === undefined ? 'targetR' : 'maxDepthIn', message);
   }
   const target = toQuantity(inputs.targetR, 'r');
   const cost = toDollars(cheapest.costCents);
@@ -57,11 +62,11 @@ export function calculateCostPerR(
     synopsis: richText`${target} · ${toQuantity(area.areaSqFt, 'sqFt')} · ${cheapest.material.name}, ${cost}`,
     steps: [
       createAreaStep('Area', area),
-      ...ranking.plans.flatMap(listPlanSteps),
+      ...comparison.plans.flatMap(listPlanSteps),
       {
         label: 'Lowest cost',
         value: cost,
-        formula: richText`${cheapest.material.name}, of ${formatCount(ranking.plans.length, 'material')} compared`,
+        formula: richText`${cheapest.material.name}, of ${formatCount(comparison.plans.length, 'material')} compared`,
       },
     ],
     totals: [
@@ -71,29 +76,13 @@ export function calculateCostPerR(
         : { label: 'Reaches', value: toQuantity(cheapest.reachedR, 'r') },
     ],
     lineItems: [],
-    notices: [...listExclusionNotices(ranking), MATERIALS_ONLY_NOTICE],
-    tables: [rankByCostPerR(ranking.plans), compareDepths(ranking.plans)],
-    geometry: {
-      title: richText`Cost to reach ${target}, lowest first`,
-      bars: ranking.plans.map(plan => ({
-        label: plan.material.name,
-        value: plan.costCents,
-        valueText: toDollars(plan.costCents),
-        color: plan.material.color,
-      })),
-    },
+    notices: [...listExclusionNotices(comparison), MATERIALS_ONLY_NOTICE],
+    tables: [tabulatePlans(comparison.plans)],
+    geometry: [rankByCost(comparison.plans, inputs.targetR), rankByCostPerR(comparison.plans)],
   };
 }
 
-function describeNoRanking({ ruledOut }: Ranking, { maxDepthIn }: CostPerRInputs): InputError {
-  if (ruledOut.length === 0) {
-    return createInputError('priceRows', 'Add a price for each material that you want to compare');
-  }
-  const message = richText`No priced material fits. ${describeRuledOut(ruledOut)}.`;
-  return createInputError(maxDepthIn === undefined ? 'targetR' : 'maxDepthIn', message);
-}
-
-function describeRuledOut(ruledOut: Ranking['ruledOut']): RichText {
+function describeRuledOut(ruledOut: MaterialComparison['ruledOut']): RichText {
   return joinRichText(
     ruledOut.map(({ material, reason }) => richText`${material.name}: ${reason}`),
     '. ',
@@ -118,7 +107,7 @@ function listPlanSteps(plan: PricedPlan): Step[] {
   ];
 }
 
-function listExclusionNotices({ ruledOut, unpriced }: Ranking): Notice[] {
+function listExclusionNotices({ ruledOut, unpriced }: MaterialComparison): Notice[] {
   const notices: Notice[] = [];
   if (ruledOut.length > 0) {
     notices.push({ tone: 'warning', title: 'Ruled out', body: richText`${describeRuledOut(ruledOut)}.` });
@@ -133,22 +122,33 @@ function listExclusionNotices({ ruledOut, unpriced }: Ranking): Notice[] {
   return notices;
 }
 
-function rankByCostPerR(plans: PricedPlan[]): ComparisonTable {
+function rankByCost(plans: PricedPlan[], targetR: number): Ranking {
   return {
-    title: 'Cost per R, lowest first',
-    columns: ['Cost'],
-    rows: [...plans]
+    title: richText`Cost to reach ${toQuantity(targetR, 'r')}, lowest first`,
+    bars: plans.map(({ material, costCents }) => ({
+      label: material.name,
+      color: material.color,
+      value: costCents,
+      valueText: toDollars(costCents),
+    })),
+  };
+}
+
+function rankByCostPerR(plans: PricedPlan[]): Ranking {
+  return {
+    title: 'Cost per R, before waste and whole packages',
+    bars: [...plans]
       .sort((first, second) => first.dollarsPerSqFtPerR - second.dollarsPerSqFtPerR)
       .map(({ material, dollarsPerSqFtPerR }) => ({
         label: material.name,
         color: material.color,
-        cells: [toQuantity(dollarsPerSqFtPerR, 'dollarsPerSqFtPerR')],
+        value: dollarsPerSqFtPerR,
+        valueText: toQuantity(dollarsPerSqFtPerR, 'dollarsPerSqFtPerR'),
       })),
-    footnote: 'Before waste and whole packages, so the order can differ.',
   };
 }
 
-function compareDepths(plans: PricedPlan[]): ComparisonTable {
+function tabulatePlans(plans: PricedPlan[]): ComparisonTable {
   return {
     title: 'Side by side',
     columns: ['Reaches', 'Depth', 'Buy', 'Cost'],

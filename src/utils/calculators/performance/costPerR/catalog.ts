@@ -45,6 +45,7 @@ export interface CatalogMaterial {
   id: string;
   name: string;
   color: MaterialColor;
+  isBranded?: boolean;
   products: Product[];
 }
 
@@ -72,6 +73,7 @@ function listLooseFill(material: LooseFillMaterial): CatalogMaterial {
     id: material.id,
     name: material.source === 'generic' ? `Blown ${material.name.toLowerCase()}` : material.name,
     color: FIBER_COLORS[material.fiber],
+    isBranded: material.source === 'branded',
     products: [{ kind: 'loose-fill', productKey, unit, size, material }],
   };
 }

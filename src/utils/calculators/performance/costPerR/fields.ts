@@ -1,7 +1,8 @@
+import { BUNDLED_MATERIALS } from '../../../data/looseFillMaterials';
 import { DEFAULT_YIELD_LOSS_PCT } from '../../../data/sprayFoams';
 import type { Field, FieldGroup, NumberField, RowSummary } from '../../../forms/fields';
 import { MAX_PRICE_DOLLARS } from '../../../limits';
-import { toQuantity } from '../../../units/quantity';
+import { richText, toQuantity } from '../../../units/quantity';
 import type { CalculationContext } from '../../context';
 import { createTargetField } from '../../shared/commonFields';
 import { DEFAULT_SHEET_WASTE_PCT } from '../../shared/rigidBoard';
@@ -14,6 +15,12 @@ function listProducts({ materialId }: Partial<PriceRow>, context: CalculationCon
 
 function findProduct(row: Partial<PriceRow>, context: CalculationContext): Product | undefined {
   return listProducts(row, context).find(({ productKey }) => productKey === row.productKey);
+}
+
+/** Batts, boards and foam come in several sizes, and are the same for every user. Loose fill has one bag. */
+function listSizedProducts({ materialId }: Partial<PriceRow>): Product[] {
+  const products = getCatalog(BUNDLED_MATERIALS).find(({ id }) => id === materialId)?.products ?? [];
+  return products.filter(({ kind }) => kind !== 'loose-fill');
 }
 
 const PRICE_ROW_FIELDS: Field<PriceRow>[] = [
@@ -34,6 +41,7 @@ const PRICE_ROW_FIELDS: Field<PriceRow>[] = [
     resetsOn: ['materialId'],
     getOptions: (row, context) =>
       listProducts(row, context).map(({ productKey, size }) => ({ value: productKey, label: size })),
+    isVisible: row => listSizedProducts(row).length > 0,
   },
   {
     kind: 'number',
@@ -46,8 +54,9 @@ const PRICE_ROW_FIELDS: Field<PriceRow>[] = [
     resetsOn: ['materialId', 'productKey'],
     getGuidance: (row, context) => {
       const prefill = context.prices.packagePrices.get(row.productKey ?? '');
-      const source = prefill === undefined ? '' : '. Your price book’s, or type one';
-      return { hint: `Per ${findProduct(row, context)?.unit ?? 'package'}${source}`, prefill };
+      const product = findProduct(row, context);
+      const packageName = product?.kind === 'loose-fill' ? product.size : (product?.unit ?? 'package');
+      return { hint: richText`Per ${packageName}${prefill === undefined ? '' : ', or type another'}`, prefill };
     },
   },
   {
@@ -69,10 +78,11 @@ const PRICE_ROW_FIELDS: Field<PriceRow>[] = [
   },
 ];
 
-function summarizePrice({ priceDollars }: Partial<PriceRow>): RowSummary | undefined {
-  return priceDollars === undefined
+function summarizePrice(row: Partial<PriceRow>): RowSummary | undefined {
+  const size = listSizedProducts(row).find(({ productKey }) => productKey === row.productKey)?.size;
+  return row.priceDollars === undefined
     ? undefined
-    : { detail: 'Typed here', value: toQuantity(priceDollars, 'unitDollars') };
+    : { detail: size ?? 'Per bag', value: toQuantity(row.priceDollars, 'unitDollars') };
 }
 
 function createLossField(key: string, label: string, defaultValue: number): NumberField<CostPerRInputs> {

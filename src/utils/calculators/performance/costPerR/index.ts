@@ -1,4 +1,4 @@
-import { drawRankedBars } from '../../../diagrams/rankedBars';
+import { drawRankings } from '../../../diagrams/rankedBars';
 import { defineCalculator } from '../../calculator';
 import { calculateCostPerR } from './calculateCostPerR';
 import { COST_PER_R_GROUPS } from './fields';
@@ -13,5 +13,5 @@ export const costPerR = defineCalculator({
   inputVersion: 1,
   groups: COST_PER_R_GROUPS,
   calculate: calculateCostPerR,
-  drawDiagram: drawRankedBars,
+  drawDiagram: drawRankings,
 });

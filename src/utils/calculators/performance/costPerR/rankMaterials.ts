@@ -15,15 +15,15 @@ export interface PricedPlan extends ProductPlan {
   dollarsPerSqFtPerR: number;
 }
 
-export interface Ranking {
+export interface MaterialComparison {
   /** The cheapest product of each material that reaches the target within the depth limit, cheapest first. */
   plans: PricedPlan[];
   ruledOut: { material: CatalogMaterial; reason: RichText }[];
   unpriced: CatalogMaterial[];
 }
 
-export function rankMaterials(inputs: CostPerRInputs, context: CalculationContext): Ranking {
-  const ranking: Ranking = { plans: [], ruledOut: [], unpriced: [] };
+export function rankMaterials(inputs: CostPerRInputs, context: CalculationContext): MaterialComparison {
+  const comparison: MaterialComparison = { plans: [], ruledOut: [], unpriced: [] };
   // Reversed, so that the first row of a product wins.
   const typedRows = new Map([...inputs.priceRows].reverse().map(row => [row.productKey, row]));
   for (const material of getCatalog(context.materials)) {
@@ -54,15 +54,15 @@ export function rankMaterials(inputs: CostPerRInputs, context: CalculationContex
       .filter(({ depthIn }) => isAtLeast(inputs.maxDepthIn ?? depthIn, depthIn))
       .sort(compareCosts)[0];
     if (cheapestPlan) {
-      ranking.plans.push(cheapestPlan);
+      comparison.plans.push(cheapestPlan);
     } else if (hasPrice) {
-      ranking.ruledOut.push({ material, reason: describeMisfit(plans) });
+      comparison.ruledOut.push({ material, reason: describeMisfit(plans) });
     } else {
-      ranking.unpriced.push(material);
+      comparison.unpriced.push(material);
     }
   }
-  ranking.plans.sort(compareCosts);
-  return ranking;
+  comparison.plans.sort(compareCosts);
+  return comparison;
 }
 
 function compareCosts(first: PricedPlan, second: PricedPlan): number {

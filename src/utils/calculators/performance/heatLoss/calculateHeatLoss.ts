@@ -1,4 +1,4 @@
-import type { RankedBarsGeometry } from '../../../diagrams/rankedBars';
+import type { HeatLossGeometry } from '../../../diagrams/heatLossChart';
 import { createAreaValue } from '../../../forms/area';
 import { formatCount } from '../../../units/format';
 import { joinRichText, richText, toQuantity, type Quantity } from '../../../units/quantity';
@@ -32,7 +32,7 @@ const SLAB_NOTICE: Notice = {
 export function calculateHeatLoss(
   inputs: HeatLossInputs,
   context: CalculationContext,
-): Estimate<RankedBarsGeometry> | InputError {
+): Estimate<HeatLossGeometry> | InputError {
   const isHouse = inputs.mode === 'house';
   const envelope: HouseEnvelope | InputError = isHouse ? measureHouse(inputs) : measureRows(inputs.surfaces);
   if ('kind' in envelope) {
@@ -58,12 +58,14 @@ export function calculateHeatLoss(
       return { surface, difference: toQuantity(differenceF, 'deltaF'), loss };
     })
     .sort((first, second) => second.loss.value - first.loss.value);
+  // The total adds the whole numbers that the chain shows; the shares use the exact ones.
   const total = toQuantity(
-    losses.reduce((sum, { loss }) => sum + loss.value, 0),
+    losses.reduce((sum, { loss }) => sum + roundToDecimals(loss.value, 0), 0),
     'btuPerHour',
   );
+  const exactTotal = losses.reduce((sum, { loss }) => sum + loss.value, 0);
   const getShare = (loss: Quantity): Quantity =>
-    toQuantity(roundToDecimals((100 * loss.value) / total.value, 0), 'percent');
+    toQuantity(roundToDecimals((100 * loss.value) / exactTotal, 0), 'percent');
   const worst = losses[0] as SurfaceLoss;
   const rankedSurfaces = losses.map(({ surface }) => surface);
   const design = toQuantity(designF, 'degF');
@@ -111,13 +113,21 @@ export function calculateHeatLoss(
       ...(envelope.halfStory?.slopeSqFt ? [createCathedralStep(envelope.halfStory, inputs)] : []),
     ],
     geometry: {
-      title: 'Heat loss, highest first',
-      bars: losses.map(({ surface, loss }, index) => ({
-        label: surface.name,
-        value: loss.value,
-        valueText: richText`${loss} · ${getShare(loss)}`,
-        color: index === 0 ? 'accent' : 'secondaryText',
-      })),
+      house: envelope.outline && {
+        ...envelope.outline,
+        parts: rankedSurfaces.flatMap(surface =>
+          surface.part ? [{ part: surface.part, name: surface.name, rValue: getSurfaceR(surface) }] : [],
+        ),
+      },
+      ranking: {
+        title: 'Heat loss, highest first',
+        bars: losses.map(({ surface, loss }, index) => ({
+          label: surface.name,
+          value: loss.value,
+          valueText: richText`${loss} · ${getShare(loss)}`,
+          color: index === 0 ? 'accent' : 'secondaryText',
+        })),
+      },
     },
   };
 }

@@ -7,6 +7,8 @@ import type { HouseInputs } from './inputs';
 /** The rooms under a gable roof that starts at the upstairs floor. */
 export interface HalfStory {
   kind: 'half-story';
+  /** The upstairs ceiling, or the ridge when that is lower. */
+  ceilingHeightFt: number;
   slopeLengthFt: number;
   slopeSqFt: number;
   kneeWallSqFt: number;
@@ -56,6 +58,7 @@ export function measureHalfStory(house: HouseInputs): HalfStory | InputError {
   });
   return {
     kind: 'half-story',
+    ceilingHeightFt: ceilingHeight.value,
     slopeLengthFt: slopeLength.value,
     slopeSqFt,
     kneeWallSqFt,

@@ -1,4 +1,4 @@
-import { drawRankedBars } from '../../../diagrams/rankedBars';
+import { drawHeatLoss } from '../../../diagrams/heatLossChart';
 import { defineCalculator } from '../../calculator';
 import { calculateHeatLoss } from './calculateHeatLoss';
 import { HEAT_LOSS_GROUPS } from './fields';
@@ -22,5 +22,5 @@ export const heatLoss = defineCalculator({
   inputVersion: 1,
   groups: HEAT_LOSS_GROUPS,
   calculate: calculateHeatLoss,
-  drawDiagram: drawRankedBars,
+  drawDiagram: drawHeatLoss,
 });

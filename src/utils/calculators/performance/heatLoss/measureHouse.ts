@@ -1,3 +1,4 @@
+import type { HouseOutline } from '../../../diagrams/heatLossChart';
 import { richText, toQuantity } from '../../../units/quantity';
 import { createInputError, type InputError, type Step } from '../../estimate';
 import { measureHalfStory, type HalfStory } from './halfStory';
@@ -6,10 +7,13 @@ import type { Envelope, Surface } from './surfaces';
 
 export interface HouseEnvelope extends Envelope {
   halfStory?: HalfStory;
+  outline?: HouseOutline;
 }
 
 /** Not verified. */
 export const DEFAULT_WINDOW_PCT = 15;
+/** Only drawn: the roof over an unheated attic loses no heat. */
+const ATTIC_ROOF_SLOPE = 0.5;
 
 /** Derives every surface of a rectangular house from its footprint, wall height and roof. */
 export function measureHouse(house: HouseInputs): HouseEnvelope | InputError {
@@ -50,23 +54,38 @@ export function measureHouse(house: HouseInputs): HouseEnvelope | InputError {
     { label: 'Net wall area', value: netWall, formula: richText`${grossWall} − ${windows}` },
   ];
   const surfaces: Surface[] = [
-    { name: 'Walls', surfaceType: house.wallType, areaSqFt: netWall.value, insulationR: house.wallR },
-    { name: 'Windows and doors', surfaceType: house.windowType, areaSqFt: windows.value, insulationR: 0 },
+    { name: 'Walls', part: 'walls', surfaceType: house.wallType, areaSqFt: netWall.value, insulationR: house.wallR },
+    {
+      name: 'Windows and doors',
+      part: 'windows',
+      surfaceType: house.windowType,
+      areaSqFt: windows.value,
+      insulationR: 0,
+    },
     {
       name: 'Attic floor',
+      part: 'attic',
       surfaceType: 'attic',
       areaSqFt: halfStory?.atticSqFt ?? footprint.value,
       insulationR: house.atticR,
     },
-    { name: 'Slopes', surfaceType: 'roof', areaSqFt: halfStory?.slopeSqFt ?? 0, insulationR: house.slopeR },
+    {
+      name: 'Slopes',
+      part: 'slopes',
+      surfaceType: 'roof',
+      areaSqFt: halfStory?.slopeSqFt ?? 0,
+      insulationR: house.slopeR,
+    },
     {
       name: 'Knee walls',
+      part: 'kneeWalls',
       surfaceType: 'knee-wall',
       areaSqFt: halfStory?.kneeWallSqFt ?? 0,
       insulationR: house.kneeWallR,
     },
     {
       name: 'Floor',
+      part: 'floor',
       surfaceType: 'floor',
       areaSqFt: house.foundation === 'slab' ? 0 : footprint.value,
       insulationR: house.floorR,
@@ -74,5 +93,12 @@ export function measureHouse(house: HouseInputs): HouseEnvelope | InputError {
       outsidePath: 'basementF',
     },
   ];
-  return { halfStory, steps, surfaces: surfaces.filter(({ areaSqFt }) => areaSqFt > 0) };
+  const outline: HouseOutline = {
+    widthFt: house.widthFt,
+    eaveHeightFt: house.wallHeightFt * fullStoryCount,
+    roofSlope: halfStory ? house.pitch / 12 : ATTIC_ROOF_SLOPE,
+    kneeWallHeightFt: halfStory ? house.kneeWallHeightFt : 0,
+    ceilingHeightFt: halfStory?.ceilingHeightFt ?? 0,
+  };
+  return { halfStory, outline, steps, surfaces: surfaces.filter(({ areaSqFt }) => areaSqFt > 0) };
 }

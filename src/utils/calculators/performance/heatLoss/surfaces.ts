@@ -1,4 +1,5 @@
 import { ASSEMBLIES, OPENINGS, type AssemblyType } from '../../../data/assemblies';
+import type { HousePart } from '../../../diagrams/heatLossChart';
 import { richText, toQuantity, type RichText } from '../../../units/quantity';
 import type { Step } from '../../estimate';
 import { createAreaStep } from '../../shared/packages';
@@ -7,6 +8,8 @@ import type { SurfaceRow, SurfaceType } from './inputs';
 
 export interface Surface extends Omit<SurfaceRow, 'area'> {
   areaSqFt: number;
+  /** Set for a surface derived from a house. */
+  part?: HousePart;
   /** The field to mark when `outsideF` is impossible. */
   outsidePath?: string;
 }

@@ -8,7 +8,7 @@ import { rateLayer, type RatedLayer } from './rateLayer';
 
 /** A typed layer with no thickness is drawn as if it were common insulation. */
 const DRAWING_R_PER_INCH = 4;
-const MAX_LABELED_LAYER_COUNT = 12;
+const MAX_LABELED_LAYER_COUNT = 16;
 
 const NO_CAVITY_NOTICE: Notice = {
   tone: 'warning',
@@ -88,22 +88,22 @@ function listTotals(layers: RatedLayer[], framed?: FramedR): Figure[] {
   return framed ? [...totals, { label: 'With framing and films', value: toQuantity(1 / framed.rValue, 'u') }] : totals;
 }
 
-/** Layers run from top to bottom, as in the list. */
-function createSection(layers: RatedLayer[], { spacing }: StackInputs, framed?: FramedR): LayeredSection {
+/** Draws a wall unless the stack is used as an attic, a roof or a floor. */
+function createSection(layers: RatedLayer[], { spacing, use }: StackInputs, framed?: FramedR): LayeredSection {
   const hasLabels = layers.length <= MAX_LABELED_LAYER_COUNT;
   const cavityDepthIn = sumThicknessIn(layers.filter(({ isInCavity }) => isInCavity));
   const framing = { spacingIn: Number(spacing) };
   return {
     title: `Stack of ${formatCount(layers.length, 'layer')}`,
-    orientation: 'floor',
+    orientation: use === 'wall' ? 'wall' : 'floor',
     sideLabels: ['Outside', 'Inside'],
     layers: layers.flatMap((layer, index): SectionLayer[] => {
-      const drawnLayer = createSectionLayer(layer, index);
+      const drawnLayer = createSectionLayer(layer);
       const labeledLayer = hasLabels ? { ...drawnLayer, ...createCallout(layer, index) } : drawnLayer;
       if (!framed || !layer.isInCavity) {
         return [labeledLayer];
       }
-      // Fill that is deeper than the framing is drawn in two parts, with the framing in the lower one.
+      // Fill that is deeper than the framing is drawn in two parts, with the framing in the inner one.
       const framedDepthIn = drawnLayer.thicknessIn * (framed.framingDepthIn / cavityDepthIn);
       return framedDepthIn < drawnLayer.thicknessIn
         ? [
@@ -115,11 +115,10 @@ function createSection(layers: RatedLayer[], { spacing }: StackInputs, framed?: 
   };
 }
 
-/** Typed layers alternate between two colors, so that neighbors stay distinct. */
-function createSectionLayer({ material, rValue, thicknessIn }: RatedLayer, index: number): SectionLayer {
+function createSectionLayer({ material, rValue, thicknessIn }: RatedLayer): SectionLayer {
   return {
     thicknessIn: thicknessIn ?? rValue / DRAWING_R_PER_INCH,
-    color: material.kind === 'typed' && index % 2 === 1 ? 'metal' : material.color,
+    color: material.color,
     texture: material.texture,
   };
 }

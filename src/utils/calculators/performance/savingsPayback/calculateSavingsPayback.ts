@@ -28,6 +28,7 @@ interface Payback {
 export const SAVINGS_STATEMENT =
   "Savings vary. Find out why in the seller's fact sheet on R-values. Higher R-values mean greater insulating power.";
 const LONG_TERM_YEARS = 20;
+const MAX_STATED_YEARS = 100;
 
 const NOTICES: Notice[] = [
   { tone: 'info', title: 'About savings claims', body: SAVINGS_STATEMENT },
@@ -137,9 +138,10 @@ function describePayback(savingDollars: number, netCostDollars?: number): Paybac
     };
   }
   const period = toQuantity(netCostDollars / savingDollars, 'year');
+  const statedPeriod = period.value > MAX_STATED_YEARS ? `${MAX_STATED_YEARS}+ years` : period;
   return {
-    summary: { value: period, caption: 'to pay back', detail: richText`Saves ${saving} a year` },
-    synopsis: richText`saves ${saving} a year · pays back in ${period}`,
+    summary: { value: statedPeriod, caption: 'to pay back', detail: richText`Saves ${saving} a year` },
+    synopsis: richText`saves ${saving} a year · pays back in ${statedPeriod}`,
     steps: [
       {
         label: 'Payback',
