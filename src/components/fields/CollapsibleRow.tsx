@@ -52,18 +52,25 @@ export function CollapsibleRow({
   const formatText = useFormatText();
   const choice = views.find(({ field }) => field.kind === 'choice');
   const option = choice?.options?.find(({ value }) => value === choice.value);
+  const title = summary?.title ?? formatText(option?.label ?? rowName);
   const detail = summary && formatText(summary.detail);
   const problem = hasRowError(views) ? 'Needs a correction' : 'Needs a value';
+  const spokenParts = [title, detail, summary ? formatText(summary.value) : problem, rowName].filter(Boolean);
   return (
     <>
       <Divider />
       <View style={styles.header}>
         {handle}
-        <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.summary}>
+        <Touchable
+          aria-label={spokenParts.join(', ')}
+          aria-expanded={isExpanded}
+          onPress={onToggle}
+          style={styles.summary}
+        >
           {option?.color && <Swatch color={option.color} />}
           <View style={styles.growing}>
             <Text variant="label" numberOfLines={2}>
-              {summary?.title ?? formatText(option?.label ?? rowName)}
+              {title}
             </Text>
             {detail ? <Text variant="caption">{detail}</Text> : null}
             {!summary && !isExpanded && (

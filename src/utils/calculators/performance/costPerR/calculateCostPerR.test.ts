@@ -1,6 +1,8 @@
 import { calculateEstimate, calculateIssue, formatUs, getStepValues } from '../../../../../test/support/calculate';
+import { createLink, createPrice } from '../../../../../test/support/createPrice';
 import { createAreaValue } from '../../../forms/area';
 import type { FormValues } from '../../../forms/fields';
+import { createPriceIndex } from '../../../pricing/priceLineItems';
 import type { Estimate } from '../../estimate';
 import { costPerR } from '.';
 
@@ -9,7 +11,11 @@ const CELLULOSE = { 'loose-fill/cellulose/25': 15 };
 const XPS = { 'board/xps/2': 48 };
 
 const createPrices = (packagePrices: Record<string, number>) => ({
-  prices: { items: [], packagePrices: new Map(Object.entries(packagePrices)) },
+  prices: createPriceIndex(
+    Object.entries(packagePrices).map(([productKey, priceDollars]) =>
+      createPrice(productKey, { priceDollars, links: [createLink(productKey)] }),
+    ),
+  ),
 });
 const estimateWithPrices = (packagePrices: Record<string, number>, values: FormValues = {}) =>
   calculateEstimate(costPerR, { ...JOB, ...values }, createPrices(packagePrices));
@@ -27,6 +33,13 @@ test('2 in XPS: 4 layers × 1,100 sq ft ÷ 32 is 138 sheets × $48 = $6,624', ()
 
 test('2 in XPS: $48 ÷ (32 × R-10) = $0.150 per sq ft per R', () => {
   expect(getStepValues(estimateWithPrices(XPS))['XPS board, R-10, 2 in, 4×8']).toBe('$0.150 per sq ft per R');
+});
+
+test('a price per sq ft converts to the package: $1.50 × 32 sq ft × 138 sheets = $6,624', () => {
+  const prices = createPriceIndex([
+    createPrice('xps', { unit: 'sq ft', priceDollars: 1.5, links: [createLink('board/xps/2', null)] }),
+  ]);
+  expect(getAnswer(calculateEstimate(costPerR, JOB, { prices }))).toBe('$6,624.00');
 });
 
 test('closed-cell foam: 1,000 × 6 in ÷ (600 × 0.8) is 13 kits × $900 = $11,700', () => {

@@ -4,17 +4,14 @@ import { BOARD_TYPES, BOARDS, SHEET_AREA_SQ_FT, type BoardType } from '../../../
 import { FIBER_COLORS, type LooseFillMaterial } from '../../../data/looseFillMaterials';
 import { SPRAY_FOAMS, type FoamSupply, type FoamType } from '../../../data/sprayFoams';
 import { richText, toQuantity, type RichText } from '../../../units/quantity';
-import type { PackageUnit } from '../../../units/units';
 import type { LineItem } from '../../estimate';
 import { getBattPackage, takeOffBatts } from '../../shared/battFit';
 import { createBagLineItem } from '../../shared/looseFill';
 import { createSheetLineItem } from '../../shared/rigidBoard';
 import { takeOffSprayFoam } from '../../shared/sprayFoamTakeoff';
 
-interface BaseProduct {
-  /** The key that the other calculators give this product, so that one price serves all. */
-  productKey: string;
-  unit: PackageUnit;
+/** One package, as the line item that the other calculators create, so that one price serves all. */
+interface BaseProduct extends LineItem {
   /** Tells it from the other products of its material. */
   size: RichText;
 }
@@ -67,25 +64,25 @@ export function getCatalog(looseFills: LooseFillMaterial[]): CatalogMaterial[] {
 }
 
 function listLooseFill(material: LooseFillMaterial): CatalogMaterial {
-  const { productKey, unit } = createBagLineItem(material, 1);
+  const lineItem = createBagLineItem(material, 1);
   const size = richText`${toQuantity(material.bagWeightLb, 'lb')} bag`;
   return {
     id: material.id,
     name: material.source === 'generic' ? `Blown ${material.name.toLowerCase()}` : material.name,
     color: FIBER_COLORS[material.fiber],
     isBranded: material.source === 'branded',
-    products: [{ kind: 'loose-fill', productKey, unit, size, material }],
+    products: [{ ...lineItem, kind: 'loose-fill', size, material }],
   };
 }
 
 function listBatts(material: BattMaterial, name: string): CatalogMaterial {
   const products = BATTS.filter(batt => batt.material === material).flatMap(batt =>
     [16, 24].map((spacingIn): LayerProduct => {
-      const { productKey, unit } = takeOffBatts(batt, spacingIn, 1, 0).lineItems[0] as LineItem;
+      const lineItem = takeOffBatts(batt, spacingIn, 1, 0).lineItems[0] as LineItem;
       const { widthIn, areaSqFt } = getBattPackage(batt, spacingIn);
       const { rValue, thicknessIn } = batt;
       const size = richText`${toQuantity(rValue, 'r')}, ${toQuantity(thicknessIn, 'fractionIn')} × ${toQuantity(widthIn, 'fractionIn')}`;
-      return { kind: 'layer', productKey, unit, size, rValue, thicknessIn, packageAreaSqFt: areaSqFt };
+      return { ...lineItem, kind: 'layer', size, rValue, thicknessIn, packageAreaSqFt: areaSqFt };
     }),
   );
   return { id: `${material}-batts`, name, color: FIBER_COLORS[material], products };
@@ -93,9 +90,9 @@ function listBatts(material: BattMaterial, name: string): CatalogMaterial {
 
 function listBoards(boardType: BoardType): CatalogMaterial {
   const products = BOARDS[boardType].stock.map(({ thicknessIn, rValue }): LayerProduct => {
-    const { productKey, unit } = createSheetLineItem(boardType, thicknessIn, 1);
+    const lineItem = createSheetLineItem(boardType, thicknessIn, 1);
     const size = richText`${toQuantity(rValue, 'r')}, ${toQuantity(thicknessIn, 'fractionIn')}, 4×8`;
-    return { kind: 'layer', productKey, unit, size, rValue, thicknessIn, packageAreaSqFt: SHEET_AREA_SQ_FT };
+    return { ...lineItem, kind: 'layer', size, rValue, thicknessIn, packageAreaSqFt: SHEET_AREA_SQ_FT };
   });
   return { id: boardType, name: `${BOARDS[boardType].name} board`, color: 'board', products };
 }
@@ -104,9 +101,9 @@ function listFoam(foamType: FoamType): CatalogMaterial {
   const { name, rPerInch, smallKitBoardFt, largeKitBoardFt, drumSetBoardFt } = SPRAY_FOAMS[foamType];
   const createProduct = (supply: FoamSupply, boardFt: number): FoamProduct => {
     const job = { foamType, supply, areaSqFt: boardFt, thicknessIn: 1, yieldLossPct: 0 };
-    const { productKey, unit } = takeOffSprayFoam(job).lineItems[0] as LineItem;
+    const lineItem = takeOffSprayFoam(job).lineItems[0] as LineItem;
     const size = richText`${toQuantity(boardFt, 'boardFt')} ${supply === 'kits' ? 'kit' : 'drum set'}`;
-    return { kind: 'foam', productKey, unit, size, supply, rPerInch, boardFt };
+    return { ...lineItem, kind: 'foam', size, supply, rPerInch, boardFt };
   };
   return {
     id: foamType,

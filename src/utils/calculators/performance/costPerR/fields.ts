@@ -2,6 +2,7 @@ import { BUNDLED_MATERIALS } from '../../../data/looseFillMaterials';
 import { DEFAULT_YIELD_LOSS_PCT } from '../../../data/sprayFoams';
 import type { Field, FieldGroup, NumberField, RowSummary } from '../../../forms/fields';
 import { MAX_PRICE_DOLLARS } from '../../../limits';
+import { getPackagePrice } from '../../../pricing/priceLineItems';
 import { richText, toQuantity } from '../../../units/quantity';
 import type { CalculationContext } from '../../context';
 import { createTargetField } from '../../shared/commonFields';
@@ -53,8 +54,8 @@ const PRICE_ROW_FIELDS: Field<PriceRow>[] = [
     max: MAX_PRICE_DOLLARS,
     resetsOn: ['materialId', 'productKey'],
     getGuidance: (row, context) => {
-      const prefill = context.prices.packagePrices.get(row.productKey ?? '');
       const product = findProduct(row, context);
+      const prefill = (product && getPackagePrice(product, context.prices)) ?? undefined;
       const packageName = product?.kind === 'loose-fill' ? product.size : (product?.unit ?? 'package');
       return { hint: richText`Per ${packageName}${prefill === undefined ? '' : ', or type another'}`, prefill };
     },

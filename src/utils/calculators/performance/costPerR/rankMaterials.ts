@@ -1,4 +1,4 @@
-import { getLineTotalCents } from '../../../pricing/priceLineItems';
+import { getLineTotalCents, getPackagePrice } from '../../../pricing/priceLineItems';
 import { richText, toQuantity, type RichText } from '../../../units/quantity';
 import { isAtLeast } from '../../../units/rounding';
 import type { CalculationContext } from '../../context';
@@ -31,12 +31,12 @@ export function rankMaterials(inputs: CostPerRInputs, context: CalculationContex
     const plans: PricedPlan[] = [];
     for (const stockProduct of material.products) {
       const row = typedRows.get(stockProduct.productKey);
-      const priceDollars = row?.priceDollars ?? context.prices.packagePrices.get(stockProduct.productKey);
-      if (priceDollars === undefined) {
+      const product = row?.packageAreaSqFt ? { ...stockProduct, packageAreaSqFt: row.packageAreaSqFt } : stockProduct;
+      const priceDollars = row?.priceDollars ?? getPackagePrice(product, context.prices);
+      if (priceDollars === null) {
         continue;
       }
       hasPrice = true;
-      const product = row?.packageAreaSqFt ? { ...stockProduct, packageAreaSqFt: row.packageAreaSqFt } : stockProduct;
       const plan = planProduct(product, inputs);
       if (plan) {
         plans.push({

@@ -1,11 +1,17 @@
 import { calculateEstimate } from '../../../../../test/support/calculate';
+import { createLink, createPrice } from '../../../../../test/support/createPrice';
 import { createAreaValue } from '../../../forms/area';
+import { createPriceIndex } from '../../../pricing/priceLineItems';
 import { atticBlownIn } from '../../envelope/atticBlownIn';
 
 const TOP_UP = { area: createAreaValue(1200), existingType: 'loose-fiberglass', existingDepths: [{ depthIn: 8 }] };
 
 function getCarriedValues(packagePrices: [string, number][]) {
-  const prices = { items: [], packagePrices: new Map(packagePrices) };
+  const prices = createPriceIndex(
+    packagePrices.map(([productKey, priceDollars]) =>
+      createPrice(productKey, { priceDollars, links: [createLink(productKey)] }),
+    ),
+  );
   return calculateEstimate(atticBlownIn, TOP_UP, { prices }).nextSteps![0].values;
 }
 
