@@ -39,6 +39,7 @@ export function PriceFields({ target, values, errors, onChange }: PriceFieldsPro
   const [isOtherUnit, setIsOtherUnit] = useState(() => !unitChoices.includes(normalizeUnit(values.unit)));
   const factorField = getFactorField(values, target);
   const packageNames = getPackageNames(target.lineItem?.unit ?? 'each');
+  const sizeLabel = `One “${normalizeUnit(values.unit)}” is`;
   // A factor belongs to one unit, so a change of unit asks for it again.
   const changeUnit = (unit: string): void => onChange({ unit, factor: null, isBulkUnit: isUsuallyBulk(unit) });
   const selectedUnit = isOtherUnit ? OTHER_UNIT : normalizeUnit(values.unit);
@@ -106,15 +107,18 @@ export function PriceFields({ target, values, errors, onChange }: PriceFieldsPro
       )}
       {factorField && (
         <>
-          <Chips
-            label="Size of the unit"
-            options={[
-              { value: 'part', label: `One ${packageNames.singular} or less` },
-              { value: 'bulk', label: `Several ${packageNames.plural}` },
-            ]}
-            value={values.isBulkUnit ? 'bulk' : 'part'}
-            onChange={size => onChange({ isBulkUnit: size === 'bulk' })}
-          />
+          <View style={styles.field}>
+            <Text variant="caption">{sizeLabel}</Text>
+            <Chips
+              label={sizeLabel}
+              options={[
+                { value: 'part', label: `One ${packageNames.singular} or less` },
+                { value: 'bulk', label: `Several ${packageNames.plural}` },
+              ]}
+              value={values.isBulkUnit ? 'bulk' : 'part'}
+              onChange={size => onChange({ isBulkUnit: size === 'bulk' })}
+            />
+          </View>
           <NumberInput
             field={factorField}
             value={values.factor}

@@ -29,6 +29,13 @@ function describePreferences({ settings, businessProfile }: RestorePlan['conflic
   return [settings && 'settings', businessProfile && 'business profile'].filter(Boolean).join(' and ');
 }
 
+function describeKeptRecords(keptCount: number, addedCount: number): string | undefined {
+  if (keptCount > 0) {
+    return `${formatNumber(keptCount, 0)} already here, kept as is`;
+  }
+  return addedCount === 0 ? 'None in this backup' : undefined;
+}
+
 export function RestorePreview({ restore, onApply, onCancel }: RestorePreviewProps): ReactNode {
   const store = useAppStore();
   const [plan] = useState(() => planRestore(restore.data, store.getState()));
@@ -66,14 +73,8 @@ export function RestorePreview({ restore, onApply, onCancel }: RestorePreviewPro
               key={name}
               leading={<Icon glyph={icon} color="secondaryText" />}
               title={title}
-              subtitle={keptCount > 0 ? `${formatNumber(keptCount, 0)} already here, kept as is` : undefined}
-              trailing={
-                addedCount > 0 ? (
-                  <Badge label={`${formatNumber(addedCount, 0)} to add`} color="success" />
-                ) : (
-                  <Text variant="caption">None to add</Text>
-                )
-              }
+              subtitle={describeKeptRecords(keptCount, addedCount)}
+              trailing={addedCount > 0 && <Badge label={`${formatNumber(addedCount, 0)} to add`} color="success" />}
             />
           );
         })}

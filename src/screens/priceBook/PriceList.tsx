@@ -18,7 +18,7 @@ export function PriceList({ items, onEdit }: { items: PriceBookItem[]; onEdit(it
   const matchPrefix = matches.length < items.length ? `${formatNumber(matches.length, 0)} of ` : '';
   return (
     <>
-      <SearchInput label="Search by name or SKU" query={query} onChange={setQuery} />
+      <SearchInput label="Search prices" query={query} onChange={setQuery} />
       <CardList
         items={matches}
         getKey={item => item.id}

@@ -2,7 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { ButtonRow } from '../../components/controls/ButtonRow';
 import { Sheet } from '../../components/controls/Sheet';
@@ -15,6 +15,7 @@ import { PricePicker } from '../../components/prices/PricePicker';
 import { useAppDispatch, useAppSelector } from '../../context/store/hooks';
 import { deletePrice, savePrice } from '../../context/store/pricesSlice';
 import { selectPriceIndex } from '../../context/store/useCalculationContext';
+import { SPACING } from '../../context/theme/tokens';
 import type { PriceBookItem } from '../../utils/records/priceBookItem';
 import {
   createPriceFormValues,
@@ -108,14 +109,17 @@ export function PriceSheet({ initialTarget, onHidden }: PriceSheetProps): ReactN
       title={titles[view]}
       onClose={requestClose}
       onHidden={onHidden}
-      isScrollable={view !== 'picker'}
+      isScrollable={view === 'discard'}
     >
       {view === 'form' && (
         // Keeps these inputs out of the keyboard toolbar of the screen behind the sheet.
         <KeyboardToolbarProvider>
-          {canPickItem && <Button label="Choose from price book" icon={BookOpen} onPress={() => setView('picker')} />}
-          <PriceFields target={target} values={values} errors={errors} onChange={changeValues} />
-          <PriceEffects target={target} unit={values.unit} revisedItem={parsed.item} />
+          {/* The buttons are outside the scroll view, so that they stay above the keyboard. */}
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+            {canPickItem && <Button label="Choose from price book" icon={BookOpen} onPress={() => setView('picker')} />}
+            <PriceFields target={target} values={values} errors={errors} onChange={changeValues} />
+            <PriceEffects target={target} unit={values.unit} revisedItem={parsed.item} />
+          </ScrollView>
           <ButtonRow>
             {deletableItem && <Button label="Delete" variant="danger" onPress={() => deleteItem(deletableItem)} />}
             <Button label="Cancel" onPress={close} />
@@ -136,3 +140,5 @@ export function PriceSheet({ initialTarget, onHidden }: PriceSheetProps): ReactN
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ fields: { gap: SPACING.md } });

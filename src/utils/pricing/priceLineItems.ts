@@ -7,7 +7,7 @@ export const UNIT_PRICE_DECIMALS = 4;
 
 export interface PriceIndex {
   items: PriceBookItem[];
-  /** The price of one package, by product key. It takes precedence over `sqFtPrices`. */
+  /** The price of one package, by product key. Read it through `getPackagePrice`, which adds `sqFtPrices`. */
   packagePrices: Map<string, number>;
   /** The price of one square foot, by product key. Each line converts it with its own package area. */
   sqFtPrices: Map<string, number>;
@@ -48,7 +48,10 @@ export function getLineTotalCents(quantity: number, unitPriceDollars: number): n
 }
 
 /** Returns the price of one package, or null for an unpriced line. */
-export function getPackagePrice({ productKey, packageAreaSqFt }: LineItem, prices: PriceIndex): number | null {
+export function getPackagePrice(
+  { productKey, packageAreaSqFt }: Pick<LineItem, 'productKey' | 'packageAreaSqFt'>,
+  prices: PriceIndex,
+): number | null {
   const packagePrice = prices.packagePrices.get(productKey);
   if (packagePrice !== undefined) {
     return packagePrice;

@@ -78,7 +78,7 @@ const priceBook = { path: 'price-book', records: { ...RECORDS, ...PRO } };
 export const scenes: Scene[] = [
   { name: 'price-book-empty', path: 'price-book' },
   { name: 'price-book-list', ...priceBook },
-  { name: 'price-book-no-match', ...priceBook, prepare: page => typeText(page, 'Search by name or SKU', 'hemp') },
+  { name: 'price-book-no-match', ...priceBook, prepare: page => typeText(page, 'Search prices', 'hemp') },
   { name: 'price-book-menu', path: 'price-book', records: RECORDS, prepare: page => pressButton(page, 'More') },
   {
     name: 'price-book-add-invalid',
@@ -122,7 +122,7 @@ export const scenes: Scene[] = [
     name: 'price-lines',
     path: ATTIC.path,
     records: { ...ATTIC_DRAFT, 'prices/cellulose': SAMPLE_PRICES[0] },
-    prepare: page => page.getByText('Subtotal').evaluate(element => element.scrollIntoView({ block: 'center' })),
+    isFullLength: true,
   },
   {
     name: 'price-line-add',
