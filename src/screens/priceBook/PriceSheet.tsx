@@ -1,7 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { ButtonRow } from '../../components/controls/ButtonRow';
@@ -45,6 +45,7 @@ export function PriceSheet({ initialTarget, onHidden }: PriceSheetProps): ReactN
   const [values, setValues] = useState(() => createPriceFormValues(initialTarget));
   const [errors, setErrors] = useState<PriceFormErrors>({});
   const [isEdited, setIsEdited] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
   const { lineItem } = initialTarget;
   const parsed = parsePriceForm(values, target, newId);
   const close = (): void => setIsVisible(false);
@@ -72,6 +73,11 @@ export function PriceSheet({ initialTarget, onHidden }: PriceSheetProps): ReactN
       // A number input shows its error only once it has lost focus.
       Keyboard.dismiss();
       setErrors(saveErrors);
+      if (saveErrors.name ?? saveErrors.price ?? saveErrors.sku) {
+        scrollRef.current?.scrollTo({ y: 0 });
+      } else {
+        scrollRef.current?.scrollToEnd();
+      }
     } else if (parsed.item) {
       dispatch(savePrice(parsed.item));
       showToast({ message: `Saved “${parsed.item.name}” to your price book` });
@@ -115,7 +121,7 @@ export function PriceSheet({ initialTarget, onHidden }: PriceSheetProps): ReactN
         // Keeps these inputs out of the keyboard toolbar of the screen behind the sheet.
         <KeyboardToolbarProvider>
           {/* The buttons are outside the scroll view, so that they stay above the keyboard. */}
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+          <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
             {canPickItem && <Button label="Choose from price book" icon={BookOpen} onPress={() => setView('picker')} />}
             <PriceFields target={target} values={values} errors={errors} onChange={changeValues} />
             <PriceEffects target={target} unit={values.unit} revisedItem={parsed.item} />
