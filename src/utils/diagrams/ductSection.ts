@@ -74,11 +74,11 @@ export function drawDuctSection(geometry: DuctSectionGeometry, unitSystem: UnitS
   return {
     height: STRIP_Y + STRIP_HEIGHT + 28,
     shapes: [
-      drawOutline(wrap, { fill: 'fiberglass', stroke: 'metal', strokeWidth: 2.5 }),
+      drawOutline(wrap, { fill: 'fiberglass', stroke: 'metal', strokeWidth: Math.min(2.5, wrap / 3) }),
       ...[1, 2].map(ring =>
         drawOutline((wrap * ring) / 3, { stroke: 'hatch', strokeWidth: 1, isDashed: true, opacity: 0.25 }),
       ),
-      drawOutline(0, { fill: 'control', stroke: 'metal', strokeWidth: 3 }),
+      drawOutline(0, { fill: 'control', stroke: 'metal', strokeWidth: Math.min(3, wrap / 3) }),
       ...drawCallouts(callouts, LABEL_X, SECTION_HEIGHT),
       ...drawBatt(strip, 'fiberglass'),
       {

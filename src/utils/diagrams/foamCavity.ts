@@ -1,4 +1,5 @@
 import type { FramingMember } from '../data/framing';
+import { formatCount } from '../units/format';
 import { richText, toQuantity } from '../units/quantity';
 import { roundToDecimals } from '../units/rounding';
 import type { UnitSystem } from '../units/units';
@@ -35,7 +36,7 @@ export function drawFoamCavity(geometry: FoamCavityGeometry, unitSystem: UnitSys
     color: 'sprayFoam',
     texture: 'speckled',
     label: richText`${toQuantity(geometry.rValue, 'r')}, ${toQuantity(thicknessIn, 'fractionIn')}`,
-    detail: `${geometry.isClosedCell ? 'Closed' : 'Open'} cell, ${liftCount} ${liftCount === 1 ? 'lift' : 'lifts'}`,
+    detail: `${geometry.isClosedCell ? 'Closed' : 'Open'}, ${formatCount(liftCount, 'lift')}`,
     labelColor: 'accentText',
     framing: member && { spacingIn: geometry.spacingIn, depthIn: member.depthIn },
   };

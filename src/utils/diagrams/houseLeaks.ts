@@ -35,7 +35,7 @@ export interface HouseLeaksGeometry {
 const MARKER_RADIUS = 8;
 const LEGEND_Y = GROUND_Y + 20;
 const LEGEND_ROW_HEIGHT = 21;
-const LEGEND_COLUMN_WIDTH = DIAGRAM_WIDTH / 2;
+const LEGEND_COLUMN_WIDTH = 172;
 
 /** Section through a typical house, with a numbered marker and a legend entry for each leak of the job. */
 export function drawHouseLeaks({ leaks }: HouseLeaksGeometry, unitSystem: UnitSystem): Diagram {

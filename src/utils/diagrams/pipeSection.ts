@@ -48,7 +48,7 @@ export function drawPipeSection(geometry: PipeSectionGeometry, unitSystem: UnitS
   });
 
   const sleeveText = `${format(geometry.rValue, 'r')} sleeve, ${format(wallIn, 'fractionIn')} wall`;
-  const clearanceText = flueClearanceIn === undefined ? undefined : `${format(flueClearanceIn, 'in')} fiberglass`;
+  const clearanceText = flueClearanceIn === undefined ? undefined : `${format(flueClearanceIn, 'in')} clear`;
   const sideTop = diameter + 68;
   const sideHeight = (largest.boreIn + 2 * wallIn) * SIDE_UNITS_PER_IN;
   return {
@@ -58,7 +58,7 @@ export function drawPipeSection(geometry: PipeSectionGeometry, unitSystem: UnitS
       { kind: 'text', x: 0, y: sideTop - 8, text: sleeveText, color: 'accentText', isBold: true },
       ...drawSideView(geometry, sideTop, sideHeight, clearanceText),
     ],
-    description: `Pipe sections: ${pipes.map(({ nominalIn }) => format(nominalIn, 'fractionIn')).join(', ')}. ${sleeveText}.${clearanceText ? ` ${clearanceText} beside the flue.` : ''}`,
+    description: `Pipe sections: ${pipes.map(({ nominalIn }) => format(nominalIn, 'fractionIn')).join(', ')}. ${sleeveText}.${clearanceText ? ` The sleeve stays ${clearanceText} of the flue.` : ''}`,
   };
 }
 
@@ -92,7 +92,7 @@ function drawSideView(
   return [
     ...shapes,
     ...drawBatt({ x: sleeveEndX, y, width: flueX - sleeveEndX, height }, 'fiberglass'),
-    ...drawSolid({ x: flueX, y: y - 22, width: flueWidth, height: height + 48 }, 'metal'),
+    ...drawSolid({ x: flueX, y: y - 22, width: flueWidth, height: height + 30 }, 'metal'),
     {
       kind: 'text',
       x: flueX + flueWidth / 2,

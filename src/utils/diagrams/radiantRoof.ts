@@ -1,3 +1,4 @@
+import { formatCount } from '../units/format';
 import { roundToDecimals } from '../units/rounding';
 import type { UnitSystem } from '../units/units';
 import {
@@ -62,19 +63,19 @@ export function drawRadiantRoof(geometry: RadiantRoofGeometry, unitSystem: UnitS
       x: pitchX,
       y: pitchY,
       text: `${format(pitch, 'pitch')} pitch`,
-      detail: `${format(roundToDecimals((spanFt * pitch) / 24, 1), 'ft')} rise`,
+      detail: `${format(roundToDecimals((spanFt * pitch) / 24, 2), 'ft')} rise`,
     },
     {
       x: foilX,
       y: foilY,
       text: 'Foil on rafters',
-      detail: `${courseCount} ${courseCount === 1 ? 'row' : 'rows'} a slope`,
+      detail: `${formatCount(courseCount, 'row')} a slope`,
       color: 'accentText',
     },
-    { x: roof.right - 14, y: roof.floorY + 4, text: 'Never on the floor' },
+    { x: roof.right - 14, y: roof.floorY + 4, text: 'No foil here' },
   ];
   const gable: Shape = { kind: 'path', data: traceAttic(roof), fill: 'accent', opacity: 0.14 };
-  const gableText = gableCount > 0 ? `, foil on ${gableCount} ${gableCount === 1 ? 'gable' : 'gables'}` : '';
+  const gableText = gableCount > 0 ? `, foil on ${formatCount(gableCount, 'gable')}` : '';
   return {
     height,
     shapes: [

@@ -1,3 +1,4 @@
+import { formatCount } from '../units/format';
 import { roundDown, roundToDecimals, roundUp } from '../units/rounding';
 import type { UnitSystem } from '../units/units';
 import { createQuantityFormatter, drawWidthDimension } from './annotations';
@@ -37,7 +38,7 @@ export function drawSheetLayout(geometry: SheetLayoutGeometry, unitSystem: UnitS
   const cutCount = roundUp(lengthFt / SHEET_WIDTH_FT) * roundUp(heightFt / SHEET_HEIGHT_FT) - wholeCount;
   const size = `${format(roundToDecimals(lengthFt, 1), 'ft')} × ${format(roundToDecimals(heightFt, 1), 'ft')}`;
   const isCropped = drawnLengthFt < lengthFt || drawnHeightFt < heightFt;
-  const layoutText = `${isCropped ? 'Part of ' : ''}${size}: ${format(wholeCount, 'number')} whole, ${format(cutCount, 'number')} cut`;
+  const layoutText = `${isCropped ? 'Part of ' : ''}${size}: ${format(wholeCount, 'number')} whole, ${formatCount(cutCount, 'cut piece')}`;
   const stackText = `${format(geometry.labelR, 'r')} ${geometry.boardName}`;
   const layersText = `${layerCount > 1 ? `${layerCount} layers of ` : ''}${format(boardIn, 'fractionIn')}${layerCount > 1 ? ', seams offset' : ' thick'}`;
 

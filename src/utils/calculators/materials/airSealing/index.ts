@@ -5,7 +5,7 @@ import { createCountField, createWasteField } from '../../shared/commonFields';
 import { SEALANTS } from '../../shared/sealants';
 import { createRowField } from '../common/fieldBuilders';
 import { calculateAirSealing } from './calculateAirSealing';
-import type { AirSealingInputs } from './inputs';
+import { GAP_LENGTHS, type AirSealingInputs, type GapLengthKey } from './inputs';
 import { estimateHoleCount, estimateTopPlateFt } from './leaks';
 
 /** Shows `fields` only while a toggle is on. */
@@ -91,6 +91,13 @@ const AIR_SEALING_GROUPS: FieldGroup<AirSealingInputs>[] = [
       }),
       createWasteField(0),
     ],
+  },
+  {
+    isAdvanced: true,
+    title: 'Length of gap',
+    fields: Object.entries(GAP_LENGTHS).map(([key, { label, defaultFt }]) =>
+      createRowField(key as GapLengthKey, label, 'ft', { defaultValue: defaultFt, min: 0.1, max: 100 }),
+    ),
   },
 ];
 

@@ -1,6 +1,20 @@
 import type { Area } from '../../../forms/area';
 
-export interface AirSealingInputs {
+/** The feet of gap around one leak of each counted kind, by field key. Not verified. */
+export const GAP_LENGTHS = {
+  holeGapFt: { label: 'Each hole', defaultFt: 1 },
+  lightGapFt: { label: 'Each light', defaultFt: 4 },
+  ventGapFt: { label: 'Each fan or register', defaultFt: 3 },
+  chaseGapFt: { label: 'Each chase', defaultFt: 8 },
+  flueGapFt: { label: 'Each flue', defaultFt: 10 },
+  hatchGapFt: { label: 'Each hatch', defaultFt: 10 },
+  windowGapFt: { label: 'Each window', defaultFt: 14 },
+  doorGapFt: { label: 'Each door', defaultFt: 17 },
+};
+
+export type GapLengthKey = keyof typeof GAP_LENGTHS;
+
+export interface AirSealingInputs extends Record<GapLengthKey, number> {
   sealsAttic: boolean;
   /** Undefined while the attic is left out. */
   area?: Area;

@@ -28,21 +28,21 @@ export function estimateHoleCount({ area }: Partial<AirSealingInputs>): number |
   return area && roundUp(area.areaSqFt / SQ_FT_PER_HOLE);
 }
 
-/** Returns the leaks that the job has. Each `gapFt` is the perimeter of a typical one, and is not verified. */
+/** Returns the leaks that the job has. */
 export function listLeaks(inputs: AirSealingInputs): Leak[] {
   const topPlateFt = inputs.topPlateFt ?? estimateTopPlateFt(inputs) ?? 0;
   const holeCount = inputs.holeCount ?? estimateHoleCount(inputs) ?? 0;
   const leaks: Leak[] = [
     { site: 'top-plates', name: 'Top plates', sealant: 'foam', quantity: topPlateFt, isLength: true, gapFt: 1 },
-    { site: 'holes', name: 'Wire and pipe holes', sealant: 'foam', quantity: holeCount, gapFt: 1 },
-    { site: 'lights', name: 'Recessed lights', sealant: 'foam', quantity: inputs.lightCount, gapFt: 4 },
-    { site: 'vents', name: 'Fans and registers', sealant: 'foam', quantity: inputs.ventCount, gapFt: 3 },
-    { site: 'chases', name: 'Open chases', sealant: 'foam', quantity: inputs.chaseCount, gapFt: 8 },
+    { site: 'holes', name: 'Wire and pipe holes', sealant: 'foam', quantity: holeCount, gapFt: inputs.holeGapFt },
+    { site: 'lights', name: 'Recessed lights', sealant: 'foam', quantity: inputs.lightCount, gapFt: inputs.lightGapFt },
+    { site: 'vents', name: 'Fans and registers', sealant: 'foam', quantity: inputs.ventCount, gapFt: inputs.ventGapFt },
+    { site: 'chases', name: 'Open chases', sealant: 'foam', quantity: inputs.chaseCount, gapFt: inputs.chaseGapFt },
     // The sill and the top and bottom of the joist are three seams.
     { site: 'rim-joist', name: 'Rim joist', sealant: 'foam', quantity: inputs.rimJoistFt, isLength: true, gapFt: 3 },
-    { site: 'hatches', name: 'Attic hatches', sealant: 'caulk', quantity: inputs.hatchCount, gapFt: 10 },
-    { site: 'windows', name: 'Windows', sealant: 'caulk', quantity: inputs.windowCount, gapFt: 14 },
-    { site: 'doors', name: 'Doors', sealant: 'caulk', quantity: inputs.doorCount, gapFt: 17 },
+    { site: 'hatches', name: 'Attic hatches', sealant: 'caulk', quantity: inputs.hatchCount, gapFt: inputs.hatchGapFt },
+    { site: 'windows', name: 'Windows', sealant: 'caulk', quantity: inputs.windowCount, gapFt: inputs.windowGapFt },
+    { site: 'doors', name: 'Doors', sealant: 'caulk', quantity: inputs.doorCount, gapFt: inputs.doorGapFt },
     {
       site: 'baseboards',
       name: 'Baseboards',
@@ -51,7 +51,7 @@ export function listLeaks(inputs: AirSealingInputs): Leak[] {
       isLength: true,
       gapFt: 1,
     },
-    { site: 'flues', name: 'Flues', sealant: 'fire', quantity: inputs.flueCount, gapFt: 10 },
+    { site: 'flues', name: 'Flues', sealant: 'fire', quantity: inputs.flueCount, gapFt: inputs.flueGapFt },
   ];
   return leaks.filter(({ quantity }) => quantity > 0);
 }

@@ -43,7 +43,7 @@ export function calculateAtticVentilation(
     kind: 'estimate',
     summary: {
       value: total,
-      caption: 'of net free area',
+      caption: 'net free area',
       detail: hasNewVents ? richText`${half} high, ${half} low` : 'The existing vents are enough',
       badge: { tone: 'info', text: `1/${ratio} rule` },
     },

@@ -20,7 +20,6 @@ import { describeDuctSize, takeOffWrap, type WrapTakeoff } from './takeOffWrap';
 
 const INSTALLED_THICKNESS_RATIO = 0.75;
 /** Not verified. */
-const JOINT_SPACING_FT = 5;
 const STAPLES_PER_PIECE = 8;
 const STAPLES_PER_BOX = 1000;
 
@@ -102,7 +101,10 @@ export function calculateDuctInsulation(
 
 function listAccessories(inputs: DuctInsulationInputs, { cuts, wrapFt }: WrapTakeoff, pieceCount: number): LineItem[] {
   const seamFt = roundUp(wrapFt + pieceCount * WRAP_WIDTH_FT);
-  const jointIn = sumBy(cuts, ({ run, perimeterIn }) => (roundUp(run.lengthFt / JOINT_SPACING_FT) + 1) * perimeterIn);
+  const jointIn = sumBy(
+    cuts,
+    ({ run, perimeterIn }) => (roundUp(run.lengthFt / inputs.jointSpacingFt) + 1) * perimeterIn,
+  );
   const jointFt = roundUp(jointIn / 12);
   return [
     {
@@ -124,7 +126,7 @@ function listAccessories(inputs: DuctInsulationInputs, { cuts, wrapFt }: WrapTak
       name: 'Duct mastic, 1 gal',
       quantity: inputs.sealsJoints ? roundUp(jointFt / inputs.masticFtPerPail) : 0,
       unit: 'pail',
-      note: richText`${toQuantity(jointFt, 'ft')} of joints, one every ${toQuantity(JOINT_SPACING_FT, 'ft')}`,
+      note: richText`${toQuantity(jointFt, 'ft')} of joints, one every ${toQuantity(inputs.jointSpacingFt, 'ft')}`,
     },
   ];
 }

@@ -94,6 +94,12 @@ const DUCT_INSULATION_GROUPS: FieldGroup<DuctInsulationInputs>[] = [
         getGuidance: ({ wrapThickness = '3' }) => ({ prefill: getDuctWrap(wrapThickness).rollLengthFt }),
       }),
       createRowField('tapeRollFt', 'Tape roll length', 'ft', { defaultValue: 150, min: 10, max: 500 }),
+      createRowField('jointSpacingFt', 'A joint every', 'ft', {
+        defaultValue: 5,
+        min: 1,
+        max: 25,
+        isVisible: inputs => inputs.sealsJoints === true,
+      }),
       createRowField('masticFtPerPail', 'Joint per pail of mastic', 'ft', {
         defaultValue: 125,
         min: 10,

@@ -3,6 +3,7 @@ import { FRAMING_MEMBERS } from '../../../data/framing';
 import { joinRichText, richText, toQuantity, type RichText } from '../../../units/quantity';
 import { roundDown } from '../../../units/rounding';
 import { ACOUSTIC_BATT_THICKNESS_IN } from '../common/acousticBatts';
+import { sumBy } from '../common/sumBy';
 import type { MineralWoolInputs } from './inputs';
 
 /** One or two layers of batts in a cavity. */
@@ -30,7 +31,7 @@ function listThermalStacks(cavityDepthIn: number): BattStack[] {
   const singles = THERMAL_BATTS.map(batt => [batt]);
   const pairs = THERMAL_BATTS.flatMap((batt, index) => THERMAL_BATTS.slice(0, index + 1).map(other => [batt, other]));
   return [...singles, ...pairs]
-    .filter(batts => sumOf(batts, 'thicknessIn') <= cavityDepthIn)
+    .filter(batts => sumBy(batts, batt => batt.thicknessIn) <= cavityDepthIn)
     .map(batts => ({
       id: batts.map(({ id }) => id).join('+'),
       name: joinRichText(
@@ -38,8 +39,8 @@ function listThermalStacks(cavityDepthIn: number): BattStack[] {
         ' + ',
       ),
       layers: batts.map(batt => ({ thicknessIn: batt.thicknessIn, batt })),
-      thicknessIn: sumOf(batts, 'thicknessIn'),
-      rValue: sumOf(batts, 'rValue'),
+      thicknessIn: sumBy(batts, batt => batt.thicknessIn),
+      rValue: sumBy(batts, batt => batt.rValue),
     }))
     .sort((first, second) => second.rValue - first.rValue || first.layers.length - second.layers.length);
 }
@@ -56,8 +57,4 @@ function listAcousticStacks(cavityDepthIn: number): BattStack[] {
       rValue: 0,
     };
   });
-}
-
-function sumOf(batts: Batt[], property: 'thicknessIn' | 'rValue'): number {
-  return batts.reduce((sum, batt) => sum + batt[property], 0);
 }

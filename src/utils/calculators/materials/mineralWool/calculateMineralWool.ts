@@ -163,6 +163,13 @@ function listWoolNotices({ location, framingSize }: MineralWoolInputs, stack: Ba
       body: 'Keep the batts tight to the heated side, so that cold air cannot pass behind them.',
     });
   }
+  if (location === 'attic' && stack.rValue > 0) {
+    notices.push({
+      tone: 'warning',
+      title: 'Not for bays under a roof deck',
+      body: 'This leaves no vent gap. Use the cathedral ceiling calculator for rafters.',
+    });
+  }
   if (framingSize.startsWith('i-')) {
     notices.push({
       tone: 'info',

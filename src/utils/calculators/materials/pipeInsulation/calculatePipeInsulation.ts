@@ -1,3 +1,4 @@
+import { FLUES } from '../../../data/flues';
 import type { PipeSectionGeometry } from '../../../diagrams/pipeSection';
 import { richText, toQuantity } from '../../../units/quantity';
 import { roundUp } from '../../../units/rounding';
@@ -166,8 +167,8 @@ function listPipeNotices({ service, material }: PipeInsulationInputs, minimum: P
   const notices: Notice[] = [
     {
       tone: 'warning',
-      title: richText`Keep foam ${toQuantity(FLUE_CLEARANCE_IN, 'in')} from a flue`,
-      body: 'Foam and rubber melt and burn. Beside a gas water heater’s flue use unfaced fiberglass, and never cover the draft hood or relief valve.',
+      title: richText`Keep foam ${toQuantity(FLUE_CLEARANCE_IN, 'in')} from a gas flue`,
+      body: richText`Foam and rubber burn, so use unfaced fiberglass there. Stay ${toQuantity(FLUES.unknown.clearanceIn, 'in')} from an oil or wood flue, and never cover a draft hood or relief valve.`,
     },
   ];
   if (service === 'heating' && material === 'foam') {

@@ -83,8 +83,8 @@ const PIPE_INSULATION_GROUPS: FieldGroup<PipeInsulationInputs>[] = [
       {
         kind: 'toggle',
         key: 'isNearFlue',
-        label: 'Passes a gas or oil flue',
-        hint: 'As at most water heaters',
+        label: 'Passes a gas flue',
+        hint: 'As above a gas water heater',
         defaultValue: true,
       },
     ],

@@ -76,7 +76,7 @@ export function listSleeveLineItems(groups: SizeGroup[], inputs: PipeInsulationI
     return [
       {
         productKey: `pipe-sleeve/${key}/${lengthFt}`,
-        name: `${name} sleeve, ${size}, ${lengthFt} ft`,
+        name: `${name} ${lengthFt} ft sleeve, ${size}`,
         quantity: sleeveCount,
         unit: 'piece',
         note,

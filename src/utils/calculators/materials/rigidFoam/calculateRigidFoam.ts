@@ -158,9 +158,7 @@ function listBoardNotices({ location, cavityR }: RigidFoamInputs, stack: BoardSt
 
 /** Returns the first added rectangle, or else a wall one sheet high with the same area. */
 function getDrawnSurface({ areaSqFt, sections }: Area): { lengthFt: number; heightFt: number } {
-  const rectangle = sections.find(
-    ({ operation, shape, pitch }) => operation === 'add' && shape === 'rectangle' && !pitch,
-  );
+  const rectangle = sections.find(({ operation, shape }) => operation === 'add' && shape === 'rectangle');
   const heightFt = Math.min(8, Math.sqrt(areaSqFt));
   return rectangle
     ? { lengthFt: rectangle.lengthFt, heightFt: rectangle.widthFt }

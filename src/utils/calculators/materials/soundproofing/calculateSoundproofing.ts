@@ -37,7 +37,7 @@ export function calculateSoundproofing(
       {
         label: assembly.name,
         value: rating,
-        formula: `${assembly.isVerified ? 'Published' : 'Typical'} range for the whole wall. An empty one is 33`,
+        formula: `${assembly.isVerified ? 'Published' : 'Typical'} range. An empty wall is STC 33`,
       },
       ...net.steps,
       ...takeoff.steps,

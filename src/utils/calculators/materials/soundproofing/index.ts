@@ -10,7 +10,7 @@ import { calculateSoundproofing } from './calculateSoundproofing';
 import { formatStcRange, SOUND_ASSEMBLIES, type SoundproofingInputs } from './inputs';
 
 const SOUNDPROOFING_GROUPS: FieldGroup<SoundproofingInputs>[] = [
-  { fields: [createWallAreaField('Wall'), createOpeningsField()] },
+  { fields: [{ ...createWallAreaField('Wall'), hint: undefined }, createOpeningsField()] },
   {
     fields: [
       {

@@ -1,6 +1,7 @@
 import { LUMBER_SIZES, FRAMING_MEMBERS } from '../../../data/framing';
 import { DEFAULT_YIELD_LOSS_PCT, SPRAY_FOAMS, type FoamType } from '../../../data/sprayFoams';
 import type { FoamCavityGeometry } from '../../../diagrams/foamCavity';
+import { sumSections } from '../../../forms/area';
 import { formatCount } from '../../../units/format';
 import { richText, toQuantity } from '../../../units/quantity';
 import { isAtLeast, roundToDecimals, roundUp } from '../../../units/rounding';
@@ -19,6 +20,7 @@ import { deductFraming } from '../../shared/densePackTakeoff';
 import { createAreaStep } from '../../shared/packages';
 import { getYieldLossPct, takeOffSprayFoam } from '../../shared/sprayFoamTakeoff';
 import { createCostCell } from '../common/costCell';
+import { sumBy } from '../common/sumBy';
 import { getFramingMember, getTargetR, planFoamLayer, THICKNESS_INCREMENT_IN, type FoamLayer } from './foamLayer';
 import { FOAM_LOCATIONS, type SprayFoamInputs } from './inputs';
 import { listFoamNotices } from './listFoamNotices';
@@ -30,7 +32,8 @@ export function calculateSprayFoam(
   inputs: SprayFoamInputs,
   context: CalculationContext,
 ): Estimate<FoamCavityGeometry> | InputError {
-  const { area, location } = inputs;
+  const { location, pitch } = inputs;
+  const area = sumSections(inputs.area.sections.map(section => ({ ...section, pitch })));
   const member = getFramingMember(inputs);
   const layer = planFoamLayer(inputs);
   const thickness = toQuantity(layer.thicknessIn, 'fractionIn');
@@ -47,7 +50,10 @@ export function calculateSprayFoam(
   const cavity = member && inputs.deductsFraming ? deductFraming(area.areaSqFt, Number(inputs.spacing)) : undefined;
   const sprayedSqFt = cavity?.areaSqFt ?? area.areaSqFt;
   const takeoff = takeOffLayer(inputs, layer, sprayedSqFt);
-  const packages = toQuantity(countItems(takeoff.lineItems), inputs.foamSupply === 'kits' ? 'kit' : 'set');
+  const packages = toQuantity(
+    sumBy(takeoff.lineItems, ({ quantity }) => quantity),
+    inputs.foamSupply === 'kits' ? 'kit' : 'set',
+  );
   const boardFt = toQuantity(takeoff.boardFt, 'boardFt');
   const { name } = SPRAY_FOAMS[layer.foamType];
   const [cavityR, continuousR] = member ? [layer.rValue, inputs.continuousR] : [0, layer.rValue + inputs.continuousR];
@@ -75,7 +81,7 @@ export function calculateSprayFoam(
       { label: 'Finished R-value', value: rValue },
       { label: 'Each lift', value: toQuantity(roundToDecimals(layer.thicknessIn / layer.liftCount, 2), 'in') },
     ],
-    lineItems: [...takeoff.lineItems, ...listAccessories(inputs)],
+    lineItems: [...takeoff.lineItems, ...listAccessories(inputs, area.areaSqFt)],
     notices: listFoamNotices(inputs, layer, context),
     tables: [compareFoamTypes(inputs, sprayedSqFt, context)],
     suggestions: suggestions.length > 0 ? { title: 'Worth a look', items: suggestions } : undefined,
@@ -100,10 +106,6 @@ export function calculateSprayFoam(
       covering: inputs.covering,
     },
   };
-}
-
-function countItems(lineItems: LineItem[]): number {
-  return lineItems.reduce((sum, { quantity }) => sum + quantity, 0);
 }
 
 function takeOffLayer(
@@ -151,15 +153,15 @@ function createThicknessSteps(inputs: SprayFoamInputs, layer: FoamLayer, context
   ];
 }
 
-function listAccessories({ area, covering, coatingSqFtPerPail, crewCount }: SprayFoamInputs): LineItem[] {
+function listAccessories({ covering, coatingSqFtPerPail, crewCount }: SprayFoamInputs, areaSqFt: number): LineItem[] {
   const gearNote = 'One per person';
   return [
     {
       productKey: 'foam-fire-coating',
       name: 'Intumescent coating, 5 gal',
-      quantity: covering === 'coating' ? roundUp(area.areaSqFt / coatingSqFtPerPail) : 0,
+      quantity: covering === 'coating' ? roundUp(areaSqFt / coatingSqFtPerPail) : 0,
       unit: 'pail',
-      note: richText`${toQuantity(area.areaSqFt, 'sqFt')} ÷ ${toQuantity(coatingSqFtPerPail, 'sqFt')} per pail`,
+      note: richText`${toQuantity(areaSqFt, 'sqFt')} ÷ ${toQuantity(coatingSqFtPerPail, 'sqFt')} per pail`,
     },
     { productKey: 'coveralls', name: 'Hooded coveralls and gloves', quantity: crewCount, unit: 'set', note: gearNote },
     {
@@ -183,7 +185,10 @@ function compareFoamTypes(inputs: SprayFoamInputs, areaSqFt: number, context: Ca
       cells: [
         toQuantity(layer.thicknessIn, 'fractionIn'),
         toQuantity(layer.rValue, 'r'),
-        toQuantity(countItems(lineItems), 'number'),
+        toQuantity(
+          sumBy(lineItems, ({ quantity }) => quantity),
+          'number',
+        ),
         createCostCell(lineItems, context),
       ],
     };

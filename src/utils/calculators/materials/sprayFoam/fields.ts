@@ -36,7 +36,7 @@ function createLocationTargetField(location: FoamLocation): NumberField<SprayFoa
 }
 
 export const SPRAY_FOAM_GROUPS: FieldGroup<SprayFoamInputs>[] = [
-  { fields: [{ kind: 'area', key: 'area', label: 'Area to spray', hasPitch: true }] },
+  { fields: [{ kind: 'area', key: 'area', label: 'Area to spray' }] },
   {
     fields: [
       {
@@ -46,6 +46,13 @@ export const SPRAY_FOAM_GROUPS: FieldGroup<SprayFoamInputs>[] = [
         defaultValue: 'wall',
         options: createNamedOptions(FOAM_LOCATIONS),
       },
+      createRowField('pitch', 'Roof pitch', 'pitch', {
+        hint: 'Leave empty if measured on the slope',
+        isOptional: true,
+        min: 0,
+        max: 24,
+        isVisible: inputs => inputs.location === 'attic',
+      }),
       {
         kind: 'choice',
         key: 'framingSize',

@@ -24,6 +24,8 @@ type TargetKey = (typeof FOAM_LOCATIONS)[FoamLocation]['targetKey'];
 export interface SprayFoamInputs extends FoamSupplyInputs, Record<TargetKey, number> {
   area: Area;
   location: FoamLocation;
+  /** Converts a roof measured in plan to its sloped area. */
+  pitch?: number;
   framingSize: FramingSize | 'none';
   foamType: FoamType;
   sizing: 'thickness' | 'target';

@@ -54,6 +54,10 @@ test('R-20 ÷ 6.5 = 3.08 in rounds up to 3¼ in', () => {
   expect(getStepValues(estimate)['Required thickness']).toBe('3¼ in');
 });
 
+test('a roof of 800 sq ft in plan at 9 in 12 is 800 × 1.25 = 1,000 sq ft', () => {
+  expect(getStepValues(calculate(800, { location: 'attic', pitch: 9 })).Area).toBe('1,000 sq ft');
+});
+
 test('deducting studs leaves 320 × 14.5 ÷ 16 = 290 sq ft', () => {
   expect(getStepValues(calculate(320, { deductsFraming: true }))['Less framing']).toBe('290 sq ft');
 });

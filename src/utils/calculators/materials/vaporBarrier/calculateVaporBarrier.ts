@@ -53,13 +53,13 @@ export function calculateVaporBarrier(
   const sideStep: Step =
     assembly === 'ground'
       ? { label: 'Side', value: side, formula: 'The vapor comes from below' }
-      : { label: 'Side', value: 'Warm side', formula: `${side}, the side heated in winter` };
+      : { label: 'Side', value: 'Warm side', formula: `${side}, where it is warm in winter` };
   return {
     kind: 'estimate',
     summary,
     synopsis: takeoff
       ? richText`${className} · ${toQuantity(area.areaSqFt, 'sqFt')} · ${takeoff.packages}`
-      : richText`${summary.value} ${summary.caption ?? ''}`,
+      : richText`${summary.value} · ${summary.detail}`,
     steps: takeoff ? [...ruleSteps, sideStep, createAreaStep('Area', area), ...takeoff.steps] : ruleSteps,
     totals: [],
     lineItems: takeoff?.lineItems ?? [],
@@ -81,8 +81,8 @@ function summarizeNoPurchase(retarder: Retarder, rule: VaporRule): Summary {
   const verdict = rule.verdicts[retarder];
   const recommendation = `Use ${RETARDERS[rule.recommended].name.toLowerCase()} instead`;
   if (verdict === 'traps') {
-    const caption = RETARDERS[retarder].name.toLowerCase();
-    return { value: 'Do not install', caption, detail: recommendation, badge: { tone: 'danger', text: 'Traps water' } };
+    const badge = { tone: 'danger', text: `${RETARDERS[retarder].name} traps water` } as const;
+    return { value: 'Do not install', detail: recommendation, badge };
   }
   if (verdict === 'too-open') {
     return {
@@ -91,10 +91,10 @@ function summarizeNoPurchase(retarder: Retarder, rule: VaporRule): Summary {
       badge: { tone: 'danger', text: `Needs ${rule.requirement}` },
     };
   }
-  const detail = 'Latex paint is all it needs';
+
   return rule.verdicts.polyethylene === 'traps'
-    ? { value: 'Do not install', caption: 'a barrier', detail }
-    : { value: 'No barrier', caption: 'needed', detail };
+    ? { value: 'Do not install', detail: 'Use latex paint and no barrier' }
+    : { value: 'None needed', detail: 'Latex paint is enough' };
 }
 
 function suggestRecommended({ recommended }: VaporRule): Estimate['suggestions'] {

@@ -48,8 +48,8 @@ const VAPOR_BARRIER_GROUPS: FieldGroup<VaporBarrierInputs>[] = [
         options: createFramingOptions(['2x4', '2x6']),
         isVisible: isWall,
       },
-      createRowField('continuousR', 'Foam outside the studs', 'r', {
-        hint: 'Enough of it replaces the barrier',
+      createRowField('continuousR', 'Foam outside', 'r', {
+        hint: 'Board over the sheathing',
         defaultValue: 0,
         min: 0,
         max: 60,
@@ -77,6 +77,12 @@ const VAPOR_BARRIER_GROUPS: FieldGroup<VaporBarrierInputs>[] = [
         options: ['6', '10', '12', '20'].map(value => ({ value, label: `${value} mil` })),
       },
       { ...createRollSizeField('10x100'), label: 'Polyethylene roll' },
+      createRowField('membraneRollWidthFt', 'Smart membrane roll width', 'ft', {
+        defaultValue: 8,
+        min: 3,
+        max: 20,
+        isVisible: dependsOnZone,
+      }),
       createRowField('membraneRollLengthFt', 'Smart membrane roll length', 'ft', {
         defaultValue: 100,
         min: 10,

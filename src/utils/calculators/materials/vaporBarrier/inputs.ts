@@ -4,11 +4,11 @@ import type { PolyethyleneRollSize } from '../../shared/sheeting';
 import type { ZoneInputs } from '../common/zoneField';
 
 export const VAPOR_ASSEMBLIES: Record<VaporAssembly, { name: string; description: string; side: string }> = {
-  wall: { name: 'Framed wall', description: 'Above grade', side: 'Inside the studs' },
+  wall: { name: 'Framed wall', description: 'Above grade', side: 'On the room side of the studs' },
   ceiling: { name: 'Ceiling', description: 'Below a vented attic or roof', side: 'Below the insulation' },
   floor: { name: 'Floor', description: 'Over an unheated space', side: 'Above the insulation' },
   'unvented-roof': { name: 'Unvented roof', description: 'Foam against the deck', side: 'Below the foam' },
-  basement: { name: 'Basement wall', description: 'Below grade', side: 'Inside the studs' },
+  basement: { name: 'Basement wall', description: 'Below grade', side: 'On the room side of the studs' },
   ground: { name: 'Crawl space ground', description: 'Bare earth', side: 'On the soil' },
 };
 
@@ -33,6 +33,7 @@ export interface VaporBarrierInputs extends ZoneInputs {
   /** In mils, as a choice value. */
   thickness: string;
   rollSize: PolyethyleneRollSize;
+  membraneRollWidthFt: number;
   membraneRollLengthFt: number;
   paintSqFtPerGallon: number;
   lapIn: number;

@@ -1,11 +1,11 @@
 import { richText, toQuantity, type Quantity } from '../../../units/quantity';
+import { roundToDecimals } from '../../../units/rounding';
 import { addWaste, countPackages, type Takeoff } from '../../shared/packages';
 import { createSheetingTapeLineItem, takeOffPolyethylene, takeOffSheeting } from '../../shared/sheeting';
 import { createStapleLineItem } from '../common/staples';
 import type { Retarder, VaporBarrierInputs } from './inputs';
 
 /** Not verified. */
-const MEMBRANE_ROLL_WIDTH_FT = 8;
 const STAPLED_FRAMING_SPACING_IN = 16;
 const STAPLE_SPACING_IN = 12;
 
@@ -26,7 +26,10 @@ export function takeOffRetarder(
           ...job,
           name: 'Smart vapor retarder',
           productKeyPrefix: 'smart-retarder',
-          roll: { widthFt: MEMBRANE_ROLL_WIDTH_FT, lengthFt: Math.round(inputs.membraneRollLengthFt) },
+          roll: {
+            widthFt: roundToDecimals(inputs.membraneRollWidthFt, 1),
+            lengthFt: roundToDecimals(inputs.membraneRollLengthFt, 1),
+          },
         });
   const staples = createStapleLineItem(areaSqFt, STAPLED_FRAMING_SPACING_IN, STAPLE_SPACING_IN);
   return {
