@@ -18,7 +18,7 @@ describe('R-value chart', () => {
   test('an invalid R shows an error and no depth', async () => {
     await renderApp({ path: 'r-values' });
     await chooseOption('Other');
-    typeText('Depth needed for', '500');
+    typeText('Target R-value', '500');
 
     expect(screen.getByText('Type R-120 or less')).toBeOnTheScreen();
     expect(screen.queryByText(/blow to/)).toBeNull();

@@ -24,7 +24,7 @@ const TARGET_PRESETS = [21, 38, 49, 60];
 const TARGET_FIELD: NumberField = {
   kind: 'number',
   key: 'targetR',
-  label: 'Depth needed for',
+  label: 'Target R-value',
   unit: 'r',
   min: 1,
   max: 120,
@@ -44,6 +44,7 @@ export function RValueChartScreen(): ReactNode {
         <PresetNumberInput
           field={TARGET_FIELD}
           presets={TARGET_PRESETS}
+          hint="The bars show the depth that reaches it"
           value={value}
           onChange={setValue}
           error={parsed.ok ? undefined : formatText(parsed.message)}
