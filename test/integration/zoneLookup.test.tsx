@@ -143,6 +143,14 @@ describe('as a tool', () => {
     expect(screen.queryByRole('button', { name: 'Use as target' })).toBeNull();
   });
 
+  test('a slab opens the rigid foam calculator, which has no target', async () => {
+    await renderApp({ path: TOOL_PATH, records: createZoneRecords('5A') });
+    await chooseOption('Slab');
+    await pressControl('Open calculator');
+
+    expect(screen.getByText('Area to cover')).toBeOnTheScreen();
+  });
+
   test('offers no target where the code asks for none', async () => {
     await renderApp({ path: TOOL_PATH, records: createZoneRecords('1A') });
     await chooseOption('Slab');
