@@ -68,18 +68,20 @@ export function CollapsibleRow({
           style={styles.summary}
         >
           {option?.color && <Swatch color={option.color} />}
-          <View style={styles.growing}>
-            <Text variant="label" numberOfLines={2}>
-              {title}
-            </Text>
-            {detail ? <Text variant="caption">{detail}</Text> : null}
-            {!summary && !isExpanded && (
-              <Text variant="caption" color="warning">
-                {problem}
+          <View style={styles.figures}>
+            <View style={styles.text}>
+              <Text variant="label" numberOfLines={2}>
+                {title}
               </Text>
-            )}
+              {detail ? <Text variant="caption">{detail}</Text> : null}
+              {!summary && !isExpanded && (
+                <Text variant="caption" color="warning">
+                  {problem}
+                </Text>
+              )}
+            </View>
+            {summary && <FigureText value={summary.value} />}
           </View>
-          {summary && <FigureText value={summary.value} />}
           <Icon glyph={isExpanded ? ChevronUp : ChevronDown} color="secondaryText" size={18} />
         </Touchable>
       </View>
@@ -127,6 +129,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
   },
+  figures: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  text: { flexGrow: 1, flexShrink: 1 },
   growing: { flex: 1 },
   body: { paddingBottom: SPACING.md, gap: SPACING.sm },
   actions: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -SPACING.md, marginBottom: -SPACING.sm },

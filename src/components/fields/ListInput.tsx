@@ -36,19 +36,21 @@ export function ListInput({ field, view, hint, error, onChange, Fields }: ListIn
   const canRemove = rows.length > (field.minRowCount ?? 0);
   const isSingleField = field.fields.length === 1;
 
-  const [expandedIndex, setExpandedIndex] = useState<number>();
+  const [chosenIndex, setChosenIndex] = useState<number>();
+  // A reset or a template can remove the open row.
+  const expandedIndex = chosenIndex !== undefined && chosenIndex < rows.length ? chosenIndex : undefined;
   const summaries = field.summarizeRow
     ? rowViews.map(views => (hasRowError(views) ? undefined : field.summarizeRow?.(readRowInputs(views))))
     : [];
   // While no row is open, the first one that needs attention opens, and stays open once it is complete.
   const unfinishedIndex = summaries.indexOf(undefined);
-  if (unfinishedIndex >= 0 && (expandedIndex === undefined || expandedIndex >= rows.length)) {
-    setExpandedIndex(unfinishedIndex);
+  if (unfinishedIndex >= 0 && expandedIndex === undefined) {
+    setChosenIndex(unfinishedIndex);
   }
 
   function expandRow(index: number | undefined): void {
     setAutoFocusPath('');
-    setExpandedIndex(index);
+    setChosenIndex(index);
   }
 
   function addRow(values: FormValues): void {
@@ -60,7 +62,7 @@ export function ListInput({ field, view, hint, error, onChange, Fields }: ListIn
     const replacesBlankRow = unfinishedIndex === 0 && rows === field.defaultValue && Object.keys(values).length > 0;
     const keptRows = replacesBlankRow ? [] : rows;
     setAutoFocusPath(hasAreaFirst ? '' : `${path}.${keptRows.length}.${firstEmptyField?.key}`);
-    setExpandedIndex(keptRows.length);
+    setChosenIndex(keptRows.length);
     onChange(path, [...keptRows, values]);
   }
 

@@ -87,7 +87,7 @@ export function TemplatesCard({ values, onApplyPatch }: FormAccessoryProps): Rea
         hint={
           templates.length > 0
             ? `${formatCount(templates.length, 'assembly', 'assemblies')} saved`
-            : 'Keep the assemblies you build often'
+            : 'Reuse your assemblies'
         }
         accessory={!isPro && <ProBadge />}
       />

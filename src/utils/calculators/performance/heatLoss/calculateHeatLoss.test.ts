@@ -2,6 +2,7 @@ import { calculateEstimate, calculateIssue, formatUs, getStepValues } from '../.
 import { createAreaValue } from '../../../forms/area';
 import type { FormValues } from '../../../forms/fields';
 import { cathedralCeiling } from '../../envelope/cathedralCeiling';
+import { densePack } from '../../envelope/densePack';
 import { savingsPayback } from '../savingsPayback';
 import { heatLoss } from '.';
 
@@ -82,8 +83,20 @@ describe('whole house', () => {
     expect(estimateInZone5({ ...cape, ...estimate.suggestions!.items[0].patch }).summary).toEqual(estimate.summary);
   });
 
+  test('empty walls continue into dense-pack with their net area', () => {
+    const { values } = estimateInZone5(cape).nextSteps!.find(({ calculatorKey }) => calculatorKey === 'dense-pack')!;
+    expect(calculateEstimate(densePack, values).installations![0].areaSqFt).toBeCloseTo(1033.6, 2);
+  });
+
+  test('solid brick walls are not offered dense-pack', () => {
+    const { nextSteps } = estimateInZone5({ ...cape, wallType: 'brick-wall' });
+    expect(nextSteps!.map(({ calculatorKey }) => calculatorKey)).not.toContain('dense-pack');
+  });
+
   test('the slopes continue into the cathedral calculator with their area', () => {
-    const { values } = estimateInZone5(cape).nextSteps!.at(-1)!;
+    const { values } = estimateInZone5(cape).nextSteps!.find(
+      ({ calculatorKey }) => calculatorKey === 'cathedral-ceiling',
+    )!;
     expect(calculateEstimate(cathedralCeiling, values).installations![0].areaSqFt).toBeCloseTo(384.67, 2);
   });
 });

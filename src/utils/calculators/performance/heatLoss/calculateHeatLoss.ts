@@ -8,8 +8,9 @@ import { createInputError, type Estimate, type InputError, type Notice, type Ste
 import { describeClimateSource, findStation } from '../climate';
 import type { HeatLossInputs } from './inputs';
 import { measureHouse, type HouseEnvelope } from './measureHouse';
-import { createCathedralStep, listSavingsSteps } from './nextSteps';
+import { listSavingsSteps } from './savingsSteps';
 import { describeSurfaceR, getSurfaceR, measureRows, type Surface } from './surfaces';
+import { listTakeoffSteps } from './takeoffSteps';
 
 interface SurfaceLoss {
   surface: Surface;
@@ -102,21 +103,18 @@ export function calculateHeatLoss(
       {
         tone: 'info',
         title: 'R-values used, framing and air films included',
-        body: joinRichText(rankedSurfaces.map(describeSurfaceR), '\n'),
+        body: joinRichText(rankedSurfaces.map(describeSurfaceR), ';\n'),
       },
       CONDUCTION_NOTICE,
       ...(isHouse && inputs.foundation === 'slab' ? [SLAB_NOTICE] : []),
     ],
     suggestions: isHouse ? suggestSurfaceRows(envelope.surfaces) : undefined,
-    nextSteps: [
-      ...listSavingsSteps(rankedSurfaces, inputs, context),
-      ...(envelope.halfStory?.slopeSqFt ? [createCathedralStep(envelope.halfStory, inputs)] : []),
-    ],
+    nextSteps: [...listSavingsSteps(rankedSurfaces, inputs, context), ...listTakeoffSteps(envelope, inputs)],
     geometry: {
       house: envelope.outline && {
         ...envelope.outline,
         parts: rankedSurfaces.flatMap(surface =>
-          surface.part ? [{ part: surface.part, name: surface.name, rValue: getSurfaceR(surface) }] : [],
+          surface.part ? [{ part: surface.part, rValue: getSurfaceR(surface) }] : [],
         ),
       },
       ranking: {

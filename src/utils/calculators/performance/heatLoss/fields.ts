@@ -153,9 +153,13 @@ export const HEAT_LOSS_GROUPS: FieldGroup<HeatLossInputs>[] = [
         {
           kind: 'choice',
           key: 'windowType',
-          label: 'Windows',
+          label: 'Window panes',
           defaultValue: 'double-pane',
-          options: createSurfaceOptions(['single-pane', 'double-pane', 'low-e']),
+          options: [
+            { value: 'single-pane', label: 'Single' },
+            { value: 'double-pane', label: 'Double' },
+            { value: 'low-e', label: 'Low-e' },
+          ],
         },
         {
           kind: 'number',

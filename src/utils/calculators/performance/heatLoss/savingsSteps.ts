@@ -9,7 +9,6 @@ import { findBestBatt } from '../../shared/battFit';
 import { MIN_VENT_GAP_IN } from '../../shared/ceilingAccessories';
 import { getZone } from '../climate';
 import { createSavingsNextStep } from '../savingsPayback/nextStep';
-import type { HalfStory } from './halfStory';
 import type { HeatLossInputs } from './inputs';
 import { getReferenceR, getSurfaceR, isAssembly, type Surface } from './surfaces';
 
@@ -39,15 +38,6 @@ export function listSavingsSteps(
       return isImprovement ? [createSavingsStep(surface, surfaceType, afterR, inputs)] : [];
     })
     .slice(0, MAX_SAVINGS_STEP_COUNT);
-}
-
-export function createCathedralStep({ slopeLengthFt }: HalfStory, { lengthFt, rafterSize }: HeatLossInputs): NextStep {
-  return {
-    label: 'Insulate the slopes',
-    detail: `What fits between ${FRAMING_MEMBERS[rafterSize].name} rafters, with a vent gap`,
-    calculatorKey: 'cathedral-ceiling',
-    values: { measuredBy: 'slope', ridgeLengthFt: lengthFt, slopeLengthFt, slopeCount: '2', rafterSize },
-  };
 }
 
 /** A cavity takes what fits it; an attic or a floor takes the code minimum. */
