@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider, type Metrics } from 'react-native-safe-area-context';
 import { ToastProvider } from './components/controls/Toast';
 import type { Services } from './context/services/services';
@@ -21,24 +20,22 @@ interface AppProps {
 
 export function App({ services, initialMetrics = initialWindowMetrics }: AppProps): ReactNode {
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialMetrics}>
-        <ServicesContext value={services}>
-          <StoreProvider fallback={<LaunchScreen />}>
-            <EntitlementSync />
-            <WidgetSync />
-            <AppearanceProvider>
-              <ToastProvider>
-                <StorageBanner>
-                  <UpgradePromptProvider>
-                    <AppNavigator />
-                  </UpgradePromptProvider>
-                </StorageBanner>
-              </ToastProvider>
-            </AppearanceProvider>
-          </StoreProvider>
-        </ServicesContext>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialMetrics}>
+      <ServicesContext value={services}>
+        <StoreProvider fallback={<LaunchScreen />}>
+          <EntitlementSync />
+          <WidgetSync />
+          <AppearanceProvider>
+            <ToastProvider>
+              <StorageBanner>
+                <UpgradePromptProvider>
+                  <AppNavigator />
+                </UpgradePromptProvider>
+              </StorageBanner>
+            </ToastProvider>
+          </AppearanceProvider>
+        </StoreProvider>
+      </ServicesContext>
+    </SafeAreaProvider>
   );
 }

@@ -39,11 +39,11 @@ describe('creating a project', () => {
   test('stores the trimmed details, and Home shows it after a restart', async () => {
     const services = await startProject();
     typeText('Project name', ' Oak Lane ');
-    typeText('Customer', 'Dana Ruiz');
+    typeText('Customer', 'Sample Customer');
     await pressControl('Create project');
     await restartApp(services);
     expect(services.storage.readCollection('projects')).toMatchObject([
-      { name: 'Oak Lane', customerName: 'Dana Ruiz' },
+      { name: 'Oak Lane', customerName: 'Sample Customer' },
     ]);
     expect(screen.getByTestId('current-job')).toHaveTextContent(/Oak Lane/);
   });

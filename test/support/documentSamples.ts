@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { createSampleCalculation, createSampleProject } from '../../dev/samples/sampleRecords';
 import type { DocumentContext } from '../../src/utils/documents/documentLayout';
 import type { BusinessProfile } from '../../src/utils/records/businessProfile';
@@ -15,7 +14,7 @@ export const SAMPLE_BUSINESS: BusinessProfile = {
   email: 'office@northfield.example',
   address: '48 Mill Road, Northfield, MN 55057',
   licenseNumber: 'BC-104477',
-  logoDataUri: `data:image/png;base64,${readFileSync(path.join(__dirname, 'sampleLogo.png'), 'base64')}`,
+  logoDataUri: `data:image/png;base64,${readFileSync('test/support/sampleLogo.png', 'base64')}`,
   quoteLayout: 'show-markup',
 };
 
@@ -27,7 +26,7 @@ export function createFullProject(changes: Partial<Project> = {}): Project {
     hatchCount: 1,
   });
   return createSampleProject({
-    customerName: 'Dana Whitfield',
+    customerName: 'Sample Customer',
     jobAddress: '12 Maple Street, Northfield, MN 55057',
     calculations: [
       { ...attic, hazardAnswers: { vermiculite: 'cleared' } },

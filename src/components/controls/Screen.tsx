@@ -77,11 +77,11 @@ function BottomBar({ isWide, children }: { isWide: boolean; children: ReactNode 
         style={[
           styles.bottomBarContent,
           !isWide && styles.column,
-          { paddingBottom: focusedInput ? SPACING.sm : Math.max(insets.bottom, SPACING.md) },
+          { paddingBottom: focusedInput ? SPACING.md : Math.max(insets.bottom, SPACING.md) },
         ]}
       >
-        {children}
         {focusedInput && <KeyboardToolbar input={focusedInput} />}
+        {children}
       </View>
     </View>
   );

@@ -1,4 +1,5 @@
 import { useLayoutEffect, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { findCalculator } from '../../utils/calculators/registry';
 import { NotFound } from '../navigation/NotFound';
 import type { ScreenProps } from '../navigation/routes';
@@ -17,7 +18,14 @@ export function CalculatorScreen({ navigation, route }: ScreenProps<'Calculator'
     const { calculationId } = route.params;
     const FormScreen = calculationId === undefined ? DraftCalculator : SavedCalculationEditor;
     return (
-      <FormScreen key={calculationId ?? calculator.key} calculator={calculator} navigation={navigation} route={route} />
+      <GestureHandlerRootView>
+        <FormScreen
+          key={calculationId ?? calculator.key}
+          calculator={calculator}
+          navigation={navigation}
+          route={route}
+        />
+      </GestureHandlerRootView>
     );
   }
   const ToolScreen = calculator && TOOL_SCREENS[calculator.key];

@@ -2,5 +2,5 @@ import { defineRoute } from '../navigation/routes';
 import { CalculatorScreen } from './CalculatorScreen';
 
 export const CALCULATOR_ROUTES = [
-  defineRoute('Calculator', 'calculator/:calculatorKey', 'Calculator', CalculatorScreen),
+  defineRoute('Calculator', 'calculator/:calculatorKey', 'Calculator', () => CalculatorScreen),
 ];

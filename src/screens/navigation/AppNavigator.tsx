@@ -55,8 +55,8 @@ export function AppNavigator(): ReactNode {
           <ErrorBoundary onRecover={() => navigation.reset({ routes: [{ name: 'Home' }] })}>{children}</ErrorBoundary>
         )}
       >
-        {ROUTES.map(({ name, component, options }) => (
-          <Stack.Screen key={name} name={name} component={component} options={options} />
+        {ROUTES.map(({ path, ...screenProps }) => (
+          <Stack.Screen key={path} {...screenProps} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

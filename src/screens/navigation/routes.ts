@@ -54,7 +54,8 @@ export interface RouteDefinition {
   name: RouteName;
   /** The deep link, after "depthmark://". */
   path: string;
-  component: ComponentType;
+  /** A getter, so that with inline requires a screen's modules load on its first use and not at launch. */
+  getComponent(): ComponentType;
   options: NativeStackNavigationOptions;
 }
 
@@ -62,10 +63,16 @@ export function defineRoute<Name extends RouteName>(
   name: Name,
   path: string,
   title: string,
-  component: ComponentType<ScreenProps<Name>>,
+  getComponent: () => ComponentType<ScreenProps<Name>>,
   options?: NativeStackNavigationOptions,
 ): RouteDefinition {
-  return { name, path, component: component as ComponentType, options: { title, ...options } };
+  let component: ComponentType | undefined;
+  return {
+    name,
+    path,
+    getComponent: () => (component ??= getComponent() as ComponentType),
+    options: { title, ...options },
+  };
 }
 
 declare global {

@@ -28,6 +28,7 @@ interface PriceCardProps {
 export function PriceCard({ project: { markupPct, quote }, totals, onChangeMarkup }: PriceCardProps): ReactNode {
   const formatText = useFormatText();
   const formatPercent = (percent: number): string => formatText(toQuantity(percent, 'percent'));
+  const taxRate = formatText(toQuantity(quote.taxPct, 'taxPercent'));
   const markupInput = useStoredNumber(MARKUP_FIELD, markupPct, percent => {
     onChangeMarkup(percent ?? 0);
     return percent ?? 0;
@@ -52,15 +53,13 @@ export function PriceCard({ project: { markupPct, quote }, totals, onChangeMarku
         {totals.materialTaxCents > 0 && (
           <>
             <AmountRow label="Cost before tax" cents={totals.costCents - totals.materialTaxCents} />
-            <AmountRow label={`Tax on materials, ${formatPercent(quote.taxPct)}`} cents={totals.materialTaxCents} />
+            <AmountRow label={`Tax on materials, ${taxRate}`} cents={totals.materialTaxCents} />
           </>
         )}
         <AmountRow label="Your cost" cents={totals.costCents} />
         <AmountRow label={`Markup, ${formatPercent(markupPct)}`} cents={totals.markupCents} />
         {totals.discountCents > 0 && <AmountRow label="Discount" cents={-totals.discountCents} />}
-        {totals.salesTaxCents > 0 && (
-          <AmountRow label={`Sales tax, ${formatPercent(quote.taxPct)}`} cents={totals.salesTaxCents} />
-        )}
+        {totals.salesTaxCents > 0 && <AmountRow label={`Sales tax, ${taxRate}`} cents={totals.salesTaxCents} />}
         <AmountRow label="Total" cents={totals.totalCents} isTotal />
         {totals.depositCents > 0 && (
           <AmountRow label={`Deposit, ${formatPercent(quote.depositPct)}`} cents={totals.depositCents} />

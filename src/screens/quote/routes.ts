@@ -8,20 +8,14 @@ import { QuotePreviewScreen } from './QuotePreviewScreen';
 import { withProject } from './withProject';
 
 export const QUOTE_ROUTES = [
-  defineRoute('QuotePreview', 'project/:projectId/quote', 'Quote', withProject(QuotePreviewScreen)),
-  defineRoute('QuoteEditor', 'project/:projectId/quote/edit', 'Edit quote', withProject(QuoteEditorScreen)),
-  defineRoute(
-    'InstallationRecord',
-    'project/:projectId/installation',
-    'Installation record',
+  defineRoute('QuotePreview', 'project/:projectId/quote', 'Quote', () => withProject(QuotePreviewScreen)),
+  defineRoute('QuoteEditor', 'project/:projectId/quote/edit', 'Edit quote', () => withProject(QuoteEditorScreen)),
+  defineRoute('InstallationRecord', 'project/:projectId/installation', 'Installation record', () =>
     withProject(InstallationRecordScreen),
   ),
-  defineRoute(
-    'InstallationPreview',
-    'project/:projectId/installation/preview',
-    'Installation record',
+  defineRoute('InstallationPreview', 'project/:projectId/installation/preview', 'Installation record', () =>
     withProject(InstallationPreviewScreen),
   ),
-  defineRoute('AuditReport', 'project/:projectId/audit', 'Audit report', withProject(AuditReportScreen)),
-  defineRoute('BusinessProfile', 'business-profile', 'Business profile', BusinessProfileScreen),
+  defineRoute('AuditReport', 'project/:projectId/audit', 'Audit report', () => withProject(AuditReportScreen)),
+  defineRoute('BusinessProfile', 'business-profile', 'Business profile', () => BusinessProfileScreen),
 ];

@@ -6,9 +6,9 @@ import { ZoneLookupScreen } from './ZoneLookupScreen';
 import { ZoneTableScreen } from './ZoneTableScreen';
 
 export const REFERENCE_ROUTES = [
-  defineRoute('ZoneLookup', 'zone-lookup', 'Climate zone lookup', ZoneLookupScreen),
-  defineRoute('RValueChart', 'r-values', 'R-value chart', RValueChartScreen),
-  defineRoute('ZoneTable', 'zones', 'Climate zone table', ZoneTableScreen),
-  defineRoute('SafetyGuide', 'safety', 'Safety guide', SafetyGuideScreen),
-  defineRoute('Converters', 'converters', 'Converters', ConvertersScreen),
+  defineRoute('ZoneLookup', 'zone-lookup', 'Climate zone lookup', () => ZoneLookupScreen),
+  defineRoute('RValueChart', 'r-values', 'R-value chart', () => RValueChartScreen),
+  defineRoute('ZoneTable', 'zones', 'Climate zone table', () => ZoneTableScreen),
+  defineRoute('SafetyGuide', 'safety', 'Safety guide', () => SafetyGuideScreen),
+  defineRoute('Converters', 'converters', 'Converters', () => ConvertersScreen),
 ];

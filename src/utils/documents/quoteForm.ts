@@ -41,7 +41,7 @@ export function createQuoteGroups(nextNumber: string): FieldGroup[] {
       title: 'Price',
       fields: [
         { ...OPTIONAL_AMOUNT, key: 'discountDollars', label: 'Discount', unit: 'dollars', max: MAX_PRICE_DOLLARS },
-        { ...OPTIONAL_AMOUNT, key: 'taxPct', label: 'Sales tax', unit: 'percent', max: 100 },
+        { ...OPTIONAL_AMOUNT, key: 'taxPct', label: 'Sales tax', unit: 'taxPercent', max: 100 },
         {
           kind: 'choice',
           key: 'taxMode',

@@ -25,6 +25,7 @@ const UNIT_MARKERS: Partial<Record<Unit, UnitMarker[]>> = {
   unitDollars: DOLLAR_MARKERS,
   dollarsPerSqFt: DOLLAR_MARKERS,
   percent: [{ pattern: /%$/ }],
+  taxPercent: [{ pattern: /%$/ }],
   pitch: [{ pattern: /(:|\/| in )12$/ }],
   r: [
     { pattern: /^rsi[ -]?/, unitSystem: 'metric' },

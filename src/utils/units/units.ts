@@ -59,6 +59,8 @@ export const UNITS = {
   ...PACKAGE_UNITS,
   number: { us: { maxDecimals: 3 } },
   percent: { us: { suffix: '%', maxDecimals: 2 } },
+  /** Sales tax rates have three decimals: 8.875%. */
+  taxPercent: { us: { suffix: '%', maxDecimals: 3 } },
   dollars: { us: { prefix: '$', minDecimals: 2, maxDecimals: 2 } },
   wholeDollars: { us: { prefix: '$', maxDecimals: 0 } },
   unitDollars: { us: { prefix: '$', minDecimals: 2, maxDecimals: 4 } },

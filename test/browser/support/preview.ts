@@ -78,7 +78,7 @@ export async function startPreview(directory = PREVIEW_DIRECTORY): Promise<Previ
     await page.addInitScript('globalThis.__name = value => value');
     await seedStorage(page, url, toStorageEntries(records), switches);
     await page.goto(`${url}/${linkPath}`);
-    await page.locator('#root > *').first().waitFor();
+    await page.locator('#root > :visible').first().waitFor();
     await page.evaluate(() => document.fonts.ready);
     return page;
   }
