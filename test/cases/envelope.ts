@@ -2,7 +2,7 @@ import { createAreaValue } from '../../src/utils/forms/area';
 import type { CalculatorCases } from './calculatorCase';
 
 const WINDOW = { widthFt: 3, heightFt: 4, count: 1 };
-const DOOR = { widthFt: 3, heightFt: 6.67, count: 1 };
+const DOOR = { widthFt: 3, heightFt: 80 / 12, count: 1 };
 
 const createWalls = (lengthFt: number, heightFt = 8) => [{ lengthFt, widthFt: heightFt }];
 

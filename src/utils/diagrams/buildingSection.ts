@@ -2,6 +2,7 @@ import type { MaterialColor } from '../colors';
 import { formatText } from '../units/format';
 import { toQuantity } from '../units/quantity';
 import type { UnitSystem } from '../units/units';
+import { describeCallouts } from './annotations';
 import { drawCallouts, type Callout } from './callouts';
 import type { Diagram, Shape } from './shapes';
 
@@ -104,7 +105,7 @@ export function drawBuildingSection(geometry: BuildingGeometry, unitSystem: Unit
   return {
     height,
     shapes: [...shapes, ...drawCallouts(callouts, LABEL_X, height)],
-    description: `Building section. ${callouts.map(({ text }) => text).join('. ')}.`,
+    description: describeCallouts('Building section', callouts),
   };
 }
 

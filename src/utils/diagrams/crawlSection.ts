@@ -1,6 +1,7 @@
 import { formatText } from '../units/format';
 import { richText, toQuantity, type RichText } from '../units/quantity';
 import type { UnitSystem } from '../units/units';
+import { describeCallouts } from './annotations';
 import { drawCallouts, type Callout } from './callouts';
 import { drawVerticalDimension } from './dimensionLine';
 import { drawSolid, drawSpeckled } from './materialFills';
@@ -16,20 +17,25 @@ export interface CrawlGeometry {
   pierWidthIn?: number;
 }
 
-const HEIGHT = 184;
+const MAX_HEIGHT_ABOVE_GROUND = 156;
+const MIN_HEIGHT = 104;
+const SOIL_HEIGHT = 22;
 const SECTION_WIDTH = 196;
 const LABEL_X = SECTION_WIDTH + 18;
-const GROUND_Y = HEIGHT - 22;
 const FOUNDATION_IN = 8;
 const SILL_IN = 1.5;
 const JOIST_IN = 9.25;
 const MAX_SCALE = 4;
+const MAX_PIER_WIDTH = 70;
 
 /** Section through a foundation wall: the board below its termite gap, and the barrier over the ground and piers. */
 export function drawCrawlSection(geometry: CrawlGeometry, unitSystem: UnitSystem): Diagram {
   const { wallHeightIn, termiteGapIn, board, turnUpIn, pierWidthIn } = geometry;
-  const scale = Math.min(MAX_SCALE, (GROUND_Y - 6) / (wallHeightIn + SILL_IN + JOIST_IN), 70 / (pierWidthIn ?? 1));
-  const getY = (heightIn: number): number => GROUND_Y - heightIn * scale;
+  const totalIn = wallHeightIn + SILL_IN + JOIST_IN;
+  const scale = Math.min(MAX_SCALE, MAX_HEIGHT_ABOVE_GROUND / totalIn, MAX_PIER_WIDTH / (pierWidthIn ?? 1));
+  const height = Math.max(MIN_HEIGHT, totalIn * scale + SOIL_HEIGHT + 4);
+  const groundY = height - SOIL_HEIGHT;
+  const getY = (heightIn: number): number => groundY - heightIn * scale;
   const format = (text: RichText): string => formatText(text, unitSystem);
   const wallX = FOUNDATION_IN * scale;
   const joist: Box = {
@@ -45,12 +51,12 @@ export function drawCrawlSection(geometry: CrawlGeometry, unitSystem: UnitSystem
     height: (wallHeightIn - termiteGapIn) * scale,
   };
   const linerX = boardBox.x + boardBox.width + 1.5;
-  const linerY = GROUND_Y - 1.5;
+  const linerY = groundY - 1.5;
   const turnUpY = Math.min(getY(turnUpIn), linerY - 2);
 
   const shapes: Shape[] = [
-    ...drawSpeckled({ x: 0, y: GROUND_Y, width: SECTION_WIDTH, height: HEIGHT - GROUND_Y }, 'soil'),
-    ...drawSpeckled({ x: 0, y: getY(wallHeightIn), width: wallX, height: HEIGHT - getY(wallHeightIn) }, 'concrete'),
+    ...drawSpeckled({ x: 0, y: groundY, width: SECTION_WIDTH, height: height - groundY }, 'soil'),
+    ...drawSpeckled({ x: 0, y: getY(wallHeightIn), width: wallX, height: height - getY(wallHeightIn) }, 'concrete'),
     ...drawSolid({ x: 0, y: getY(wallHeightIn + SILL_IN), width: wallX * 0.7, height: SILL_IN * scale }, 'wood'),
     ...drawSolid(joist, 'wood'),
     ...drawSolid(boardBox, 'board'),
@@ -62,13 +68,13 @@ export function drawCrawlSection(geometry: CrawlGeometry, unitSystem: UnitSystem
       x: SECTION_WIDTH - 26 - width,
       y: joist.y + joist.height,
       width,
-      height: HEIGHT - joist.y - joist.height,
+      height: height - joist.y - joist.height,
     };
     shapes.push(...drawSpeckled(pier, 'concrete'), {
       kind: 'rect',
       ...pier,
       y: turnUpY,
-      height: GROUND_Y - turnUpY,
+      height: groundY - turnUpY,
       fill: 'film',
       opacity: 0.55,
     });
@@ -102,12 +108,12 @@ export function drawCrawlSection(geometry: CrawlGeometry, unitSystem: UnitSystem
     });
   }
   return {
-    height: HEIGHT,
+    height: height,
     shapes: [
       ...shapes,
       { kind: 'path', data: liner, stroke: 'film', strokeWidth: 3 },
-      ...drawCallouts(callouts, LABEL_X, HEIGHT),
+      ...drawCallouts(callouts, LABEL_X, height),
     ],
-    description: `Crawl space section. ${callouts.map(({ text }) => text).join('. ')}.`,
+    description: describeCallouts('Crawl space section', callouts),
   };
 }

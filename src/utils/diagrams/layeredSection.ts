@@ -3,6 +3,7 @@ import { FRAMING_THICKNESS_IN } from '../data/framing';
 import { formatText } from '../units/format';
 import type { RichText } from '../units/quantity';
 import type { UnitSystem } from '../units/units';
+import { describeCallouts } from './annotations';
 import { drawCallouts, type Callout } from './callouts';
 import { drawBatt, drawLooseFill, drawSolid, drawSpeckled } from './materialFills';
 import type { Box, Diagram, Shape } from './shapes';
@@ -54,6 +55,7 @@ const MIN_WALL_LENGTH = 160;
 const MAX_SCALE = 14;
 const MIN_LAYER_THICKNESS = 2.5;
 const SIDE_LABEL_HEIGHT = 20;
+const LEADER_INSET = 6;
 const CALLOUT_HEIGHT = 21;
 const CALLOUT_DETAIL_HEIGHT = 15;
 
@@ -73,14 +75,15 @@ export function drawLayeredSection(
   const members = placedLayers.flatMap(({ layer, box }) =>
     layOutFraming(layer, box, layout.scale, orientation).map(member => ({ member, color: layer.framing?.color })),
   );
-  const overlay = createOverlay?.({ ...layout, members: members.map(({ member }) => member) });
+  const memberBoxes = members.map(({ member }) => member);
+  const overlay = createOverlay?.({ ...layout, members: memberBoxes });
   const bottomY = Math.max(0, ...layout.boxes.map(box => box.y + box.height));
   const bottomMargin = sideLabels && orientation === 'floor' ? SIDE_LABEL_HEIGHT : 4;
   const height = Math.max(bottomY + bottomMargin, calloutsHeight + (overlay?.callouts.length ?? 0) * CALLOUT_HEIGHT);
 
   const labeledLayers = placedLayers.filter(({ layer }) => layer.label);
   const layerCallouts = labeledLayers.map(({ layer, box }, index): Callout => ({
-    x: orientation === 'floor' ? box.x + box.width - 6 : box.x + box.width / 2,
+    x: orientation === 'floor' ? findLeaderX(box, memberBoxes) : box.x + box.width / 2,
     y: box.y + box.height * (orientation === 'floor' ? 0.5 : (index + 0.4) / labeledLayers.length),
     text: formatText(layer.label ?? '', unitSystem),
     detail: layer.detail && formatText(layer.detail, unitSystem),
@@ -97,7 +100,7 @@ export function drawLayeredSection(
       ...drawCallouts(callouts, LABEL_X, height),
       ...(orientation === 'wall' ? layerCallouts.map(drawLeaderDot) : []),
     ],
-    description: `${section.title}. ${callouts.map(({ text, detail }) => (detail ? `${text}, ${detail}` : text)).join('. ')}.`,
+    description: describeCallouts(section.title, callouts),
   };
 }
 
@@ -179,6 +182,16 @@ function layOutFraming(
     members.push(member);
   }
   return members;
+}
+
+/** Starts a floor layer's leader near its right edge, but never on a joist. */
+function findLeaderX(box: Box, members: Box[]): number {
+  const x = box.x + box.width - LEADER_INSET;
+  const y = box.y + box.height / 2;
+  const joist = members.find(
+    member => x < member.x + member.width + 2 && x > member.x && y > member.y && y < member.y + member.height,
+  );
+  return joist ? joist.x - LEADER_INSET : x;
 }
 
 function drawSideLabels({ orientation, sideLabels }: LayeredSection, boxes: Box[], bottomY: number): Shape[] {

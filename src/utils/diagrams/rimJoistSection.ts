@@ -1,6 +1,7 @@
 import { formatText } from '../units/format';
 import { richText, toQuantity, type RichText } from '../units/quantity';
 import type { UnitSystem } from '../units/units';
+import { describeCallouts } from './annotations';
 import { drawCallouts, type Callout } from './callouts';
 import { drawSolid, drawSpeckled } from './materialFills';
 import type { Box, Diagram, Shape } from './shapes';
@@ -80,7 +81,7 @@ export function drawRimJoistSection(geometry: RimJoistGeometry, unitSystem: Unit
       ...(board ? drawCuttingLayout(board.layout) : []),
       ...drawCallouts(callouts, LABEL_X, height),
     ],
-    description: `Rim joist section. ${callouts.map(({ text, detail = '' }) => `${text} ${detail}`.trim()).join('. ')}.`,
+    description: describeCallouts('Rim joist section', callouts),
   };
 }
 

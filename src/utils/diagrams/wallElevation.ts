@@ -2,7 +2,8 @@ import type { MaterialColor } from '../colors';
 import { FRAMING_THICKNESS_IN } from '../data/framing';
 import { formatText } from '../units/format';
 import { richText, toQuantity, type RichText } from '../units/quantity';
-import type { UnitSystem } from '../units/units';
+import { roundDown } from '../units/rounding';
+import { convertToUs, type UnitSystem } from '../units/units';
 import { drawHorizontalDimension, drawVerticalDimension } from './dimensionLine';
 import { drawLooseFill } from './materialFills';
 import { DIAGRAM_WIDTH, estimateTextWidth, type Box, type Diagram, type Shape } from './shapes';
@@ -23,9 +24,11 @@ const TOP_Y = 26;
 const MAX_WALL_HEIGHT = 124;
 const MAX_DRAWN_BAYS = 40;
 /** The usual height of window and door heads. */
-const HEAD_HEIGHT_FT = 6.67;
+const HEAD_HEIGHT_FT = 80 / 12;
 const MIN_PIER_FT = 1.5;
 const HOLE_RADIUS = 3;
+/** In feet and in meters, so that the label of a cropped wall is a round number. */
+const DRAWN_LENGTH_INCREMENTS: Record<UnitSystem, number> = { us: 0.5, metric: 0.1 };
 
 /** Elevation of a framed wall, as much of its length as fits: studs, insulation, openings and drill holes. */
 export function drawWallElevation(geometry: WallElevationGeometry, unitSystem: UnitSystem): Diagram {
@@ -33,7 +36,11 @@ export function drawWallElevation(geometry: WallElevationGeometry, unitSystem: U
   const heightText = formatText(toQuantity(heightFt, 'ft'), unitSystem);
   const maxWallWidth = DIAGRAM_WIDTH - 16 - estimateTextWidth(heightText);
   const scale = Math.min(MAX_WALL_HEIGHT / heightFt, (maxWallWidth * 12) / (2 * spacingIn));
-  const drawnFt = Math.min(lengthFt, Math.floor(Math.min(maxWallWidth / scale, (MAX_DRAWN_BAYS * spacingIn) / 12)));
+  const maxDrawnFt = Math.min(maxWallWidth / scale, (MAX_DRAWN_BAYS * spacingIn) / 12);
+  const drawnFt = Math.min(
+    lengthFt,
+    roundDown(maxDrawnFt, convertToUs(DRAWN_LENGTH_INCREMENTS[unitSystem], 'ft', unitSystem)),
+  );
   const width = drawnFt * scale;
   const wall: Box = { x: 1 + (maxWallWidth - width) / 2, y: TOP_Y, width, height: heightFt * scale };
   const bottomY = wall.y + wall.height;
@@ -57,7 +64,7 @@ export function drawWallElevation(geometry: WallElevationGeometry, unitSystem: U
         data: traceFraming(wall, spacing, memberWidth) + (drilling ? traceBlocking(wall, memberWidth, drilling) : ''),
         fill: 'wood',
         stroke: 'soil',
-        strokeWidth: 0.5,
+        strokeWidth: 0.75,
       },
       ...openings.flatMap(opening => drawOpening(opening, memberWidth)),
       ...(drilling ? [drawHoles(wall, bays, openings, drilling)] : []),
@@ -91,7 +98,7 @@ export function drawWallElevation(geometry: WallElevationGeometry, unitSystem: U
 
 function listBays(wall: Box, spacing: number, memberWidth: number): Box[] {
   const bays: Box[] = [];
-  for (let start = 0; start + spacing / 2 < wall.width; start += spacing) {
+  for (let start = 0; start + 3 * memberWidth < wall.width; start += spacing) {
     const width = Math.min(spacing, wall.width - start - memberWidth) - memberWidth;
     bays.push({ ...wall, x: wall.x + start + memberWidth, width: Math.max(0, width) });
   }
@@ -128,16 +135,16 @@ function traceBlocking(wall: Box, memberWidth: number, { blockingRowCount, story
 }
 
 function drawBattFaces(wall: Box, bays: Box[], color: MaterialColor): Shape[] {
-  const waveCount = Math.max(1, Math.round(wall.height / 12));
+  const waveCount = Math.max(1, Math.round(wall.height / 22));
   const halfWave = (wall.height / waveCount / 2).toFixed(2);
   const waves = bays.map(({ x, y, width }) => {
-    const swing = (width * 1.5).toFixed(1);
+    const swing = (width * 0.7).toFixed(1);
     const wave = `q${swing} ${Number(halfWave) / 2} 0 ${halfWave}q-${swing} ${Number(halfWave) / 2} 0 ${halfWave}`;
     return `M${(x + width / 2).toFixed(1)} ${y}${wave.repeat(waveCount)}`;
   });
   return [
     { kind: 'rect', ...wall, fill: color },
-    { kind: 'path', data: waves.join('') || `M${wall.x} ${wall.y}`, stroke: 'hatch', strokeWidth: 1, opacity: 0.3 },
+    { kind: 'path', data: waves.join('') || `M${wall.x} ${wall.y}`, stroke: 'hatch', strokeWidth: 1, opacity: 0.2 },
   ];
 }
 

@@ -1,10 +1,9 @@
 import { BATT_MATERIAL_NAMES, BATT_MATERIALS } from '../../data/batts';
 import { FRAMING_MEMBERS, type FramingSize } from '../../data/framing';
 import { FIBER_COLORS } from '../../data/looseFillMaterials';
-import { priceLineItem } from '../../pricing/priceLineItems';
 import { richText, toQuantity } from '../../units/quantity';
 import type { CalculationContext } from '../context';
-import type { ComparisonRow, ComparisonTable, LineItem, Notice, Suggestion } from '../estimate';
+import type { ComparisonRow, ComparisonTable, Notice, Suggestion } from '../estimate';
 import {
   AUTOMATIC_BATT,
   describeBatt,
@@ -18,6 +17,7 @@ import {
   type CavityKind,
   type SelectedBatt,
 } from './battChoice';
+import { describeCost } from './describeCost';
 import { getFramingMember } from './framingFields';
 import { meetsRequirements, type Requirements } from './requirements';
 
@@ -61,7 +61,7 @@ export function suggestBatts(
 export function compareBatts(
   { inputs, cavityKind, selected }: BattCavity,
   areaSqFt: number,
-  { prices }: CalculationContext,
+  context: CalculationContext,
 ): ComparisonTable {
   const { depthIn } = getFramingMember(inputs);
   const fits = BATT_MATERIALS.flatMap(material =>
@@ -76,17 +76,12 @@ export function compareBatts(
       const isSelected = batt === selected.batt;
       const packageAreaSqFt = isSelected ? inputs.packageAreaSqFt : undefined;
       const { packageCount, lineItems } = takeOffBattPackages(batt, areaSqFt, { ...inputs, packageAreaSqFt });
-      const { totalCents } = priceLineItem(lineItems[0] as LineItem, prices);
       return {
         label: describeBatt(batt),
         color: FIBER_COLORS[batt.material],
         isSelected,
         patch: { material: batt.material, battId: getBattChoiceId(batt) },
-        cells: [
-          toQuantity(rValue, 'r'),
-          toQuantity(packageCount, 'number'),
-          totalCents === null ? '—' : toQuantity(totalCents / 100, 'wholeDollars'),
-        ],
+        cells: [toQuantity(rValue, 'r'), toQuantity(packageCount, 'number'), describeCost(lineItems, context)],
       };
     });
   return {

@@ -15,7 +15,8 @@ export type CavityKind = 'wall' | 'floor';
 export interface BattSelectionInputs extends FramingInputs {
   targetR: number;
   material: BattMaterial;
-  facing: BattFacing;
+  /** Unfaced when absent. */
+  facing?: BattFacing;
   /** An id of BATTS, or AUTOMATIC_BATT. */
   battId: string;
 }
@@ -34,7 +35,7 @@ export interface SelectedBatt extends FittedBatt {
 
 const MAX_WALL_VOID_IN = 0.5;
 
-export function listStockBatts(material: BattMaterial, facing: BattFacing): Batt[] {
+export function listStockBatts(material: BattMaterial, facing: BattFacing = 'unfaced'): Batt[] {
   return (facing === 'kraft' ? BATTS : UNFACED_BATTS).filter(batt => batt.material === material);
 }
 

@@ -14,7 +14,7 @@ export function mergeLineItems(lineItems: LineItem[]): LineItem[] {
       : {
           ...group[0],
           quantity: quantities.reduce((sum, quantity) => sum + quantity, 0),
-          note: `${quantities.join(' + ')} from the steps above`,
+          note: `${quantities.join(' + ')} combined`,
         };
   });
 }

@@ -24,13 +24,15 @@ export interface NetWall {
   steps: Step[];
 }
 
+const DOOR_HEIGHT_FT = 80 / 12;
+
 /** An area whose sections are a length and a height. */
 export function createWallAreaField<Inputs>(label = 'Walls'): AreaField<Inputs> {
   return {
     kind: 'area',
     key: 'area',
     label,
-    hint: 'Add up the lengths of walls that share a height',
+    hint: 'Add their lengths together',
     dimensionLabels: ['Length', 'Height'],
   };
 }
@@ -59,8 +61,8 @@ export function createOpeningsField<Inputs>(): ListField<Inputs> {
     ],
     rowPresets: [
       { label: 'Window', values: { widthFt: 3, heightFt: 4 } },
-      { label: 'Door', values: { widthFt: 3, heightFt: 6.67 } },
-      { label: 'Patio door', values: { widthFt: 6, heightFt: 6.67 } },
+      { label: 'Door', values: { widthFt: 3, heightFt: DOOR_HEIGHT_FT } },
+      { label: 'Patio door', values: { widthFt: 6, heightFt: DOOR_HEIGHT_FT } },
       { label: 'Garage door', values: { widthFt: 9, heightFt: 7 } },
     ],
   };

@@ -20,7 +20,7 @@ export interface InstalledR {
 
 export interface RequirementCheck {
   isMet: boolean;
-  /** "R-5 continuous short". Undefined when both requirements are met. */
+  /** "R-2 short of target". Undefined when both requirements are met. */
   shortfall?: RichText;
   /** The code verdict, or the shortfall while no zone is set. */
   badge?: Badge;
@@ -33,7 +33,7 @@ export function createContinuousTargetField<Inputs>(defaultValue = 0): NumberFie
     kind: 'number',
     key: 'continuousTargetR',
     label: 'Continuous target',
-    hint: 'Unbroken by framing: the “ci” of a code table',
+    hint: 'The “ci” in a code table',
     unit: 'r',
     layout: 'row',
     defaultValue,
@@ -111,6 +111,6 @@ function describeShortfall({ targetR, continuousTargetR }: Requirements, install
   const totalShortR = targetR + continuousTargetR - installed.cavityR - installed.continuousR;
   const continuousShortR = continuousTargetR - installed.continuousR;
   return isAtLeast(continuousShortR, totalShortR)
-    ? richText`${toQuantity(continuousShortR, 'r')} continuous short`
+    ? richText`Needs ${toQuantity(continuousShortR, 'r')} more continuous`
     : richText`${toQuantity(totalShortR, 'r')} short of target`;
 }

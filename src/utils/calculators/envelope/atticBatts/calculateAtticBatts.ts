@@ -64,6 +64,10 @@ export function calculateAtticBatts(inputs: AtticBattInputs, context: Calculatio
     takeoff.lineItems.reduce((sum, { quantity }) => sum + quantity, 0),
     otherUnit ? 'pack' : unit,
   );
+  const packageSum = joinRichText(
+    takeoff.lineItems.map(lineItem => toQuantity(lineItem.quantity, lineItem.unit)),
+    ' + ',
+  );
   const layerCount = (first ? 1 : 0) + (crosswise?.layerCount ?? 0);
   const layerSteps = createLayerSteps(layers);
   const rTerms = [...(existing ? [existing.step] : []), ...layerSteps].map(({ value }) => value);
@@ -85,6 +89,7 @@ export function calculateAtticBatts(inputs: AtticBattInputs, context: Calculatio
       { label: 'R achieved', value: totalR, formula: richText`${joinRichText(rTerms, ' + ')}: reaches the target` },
       createAreaStep('Area', area),
       ...takeoff.steps,
+      ...(first && crosswise ? [{ label: 'Both layers', value: packages, formula: packageSum }] : []),
     ],
     totals: [
       { label: 'Finished R-value', value: totalR },

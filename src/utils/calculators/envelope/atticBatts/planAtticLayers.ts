@@ -1,5 +1,5 @@
 import { ATTIC_ROLLS, type Batt, type BattFacing, type BattMaterial } from '../../../data/batts';
-import { isAtLeast, removeFloatError, roundUp } from '../../../units/rounding';
+import { isAtLeast, roundUp } from '../../../units/rounding';
 import { listFittingBatts, listStockBatts, type SelectedBatt } from '../../shared/battChoice';
 import type { FittedBatt } from '../../shared/battFit';
 
@@ -50,14 +50,14 @@ export function planAtticLayers({ product, facing, roomIn, rToAdd }: AtticLayerJ
   return fits
     .filter(({ batt }) => isAtLeast(batt.thicknessIn, minThicknessIn))
     .map(createPlan)
-    .reduce((best, plan) => (sumLabelR(plan) < sumLabelR(best) ? plan : best));
+    .sort((first, second) => sumLabelR(first) - sumLabelR(second) || second.addedR - first.addedR)[0] as AtticLayers;
 }
 
 /** As few layers as possible of the lowest batt that reaches `rValue`. An open attic needs no high-density batt. */
 function chooseCrosswise(batts: Batt[], rValue: number): AtticLayers['crosswise'] {
   const layerCount = roundUp(rValue / Math.max(...batts.map(batt => batt.rValue)));
   const batt = batts
-    .filter(candidate => isAtLeast(candidate.rValue, removeFloatError(rValue / layerCount)))
+    .filter(candidate => isAtLeast(candidate.rValue, rValue / layerCount))
     .reduce((best, candidate) => (candidate.rValue === best.rValue ? candidate : best));
   return { batt, layerCount };
 }

@@ -1,12 +1,7 @@
 import type { FramingSize } from '../../../data/framing';
 import type { Field, FieldGroup } from '../../../forms/fields';
 import type { BattInputs } from '../../shared/battChoice';
-import {
-  createBattCoverageField,
-  createBattField,
-  createBattMaterialField,
-  createFacingField,
-} from '../../shared/battFields';
+import { createBattCoverageField, createBattField, createBattMaterialField } from '../../shared/battFields';
 import { createCountField, createWasteField } from '../../shared/commonFields';
 import { createBoardWasteField } from '../../shared/continuousBoard';
 import { createFramingFields } from '../../shared/framingFields';
@@ -15,6 +10,7 @@ import { createRequirementFields, type Requirements } from '../../shared/require
 import { createBoardFields, type BoardInputs } from '../../shared/rigidBoard';
 import { createWallHeightField, type WallRunInputs } from '../../shared/wallRuns';
 
+/** There is no `facing`: a faced batt would trap moisture against the board. */
 export interface BasementInputs extends WallAreaInputs, WallRunInputs, Requirements, BoardInputs, BattInputs {
   framingSize: FramingSize;
   hasFramedWall: boolean;
@@ -37,8 +33,6 @@ const FRAMED_WALL_FIELDS: Field<BasementInputs>[] = [
     isNewFraming: true,
   }),
   createBattMaterialField(),
-  // A facing would trap moisture against the board, so the field stays hidden at its default.
-  { ...createFacingField<BasementInputs>('unfaced'), isVisible: () => false },
   createBattField(),
 ];
 

@@ -2,7 +2,7 @@ import type { CrawlGeometry } from '../../../diagrams/crawlSection';
 import { richText, toQuantity } from '../../../units/quantity';
 import { roundUp } from '../../../units/rounding';
 import type { CalculationContext } from '../../context';
-import type { Estimate, InputError, LineItem, Notice } from '../../estimate';
+import type { ComparisonTable, Estimate, InputError, LineItem, Notice } from '../../estimate';
 import {
   createBoardInstallation,
   createBoardStep,
@@ -10,9 +10,16 @@ import {
   getBoard,
   suggestBoards,
 } from '../../shared/continuousBoard';
+import { describeCost } from '../../shared/describeCost';
 import { checkRequirements, createWaysToTarget } from '../../shared/requirements';
 import { createBoardAnchorLineItem, createBoardTapeLineItem, takeOffSheets } from '../../shared/rigidBoard';
-import { createSheetingTapeLineItem, takeOffPolyethylene } from '../../shared/sheeting';
+import {
+  createSheetingTapeLineItem,
+  describeRoll,
+  POLYETHYLENE_ROLLS,
+  takeOffPolyethylene,
+  type PolyethyleneRollSize,
+} from '../../shared/sheeting';
 import { COMBUSTION_NOTICE, FOAM_COVER_NOTICE, WATER_NOTICE } from '../notices';
 import type { CrawlInputs } from './fields';
 import { measureCrawlSpace } from './measureCrawlSpace';
@@ -74,6 +81,11 @@ export function calculateCrawlEncapsulation(
       ...crawlSpace.barrierSteps,
       ...barrier.steps,
       {
+        label: 'Length of laps',
+        value: toQuantity(barrier.seamFt, 'ft'),
+        formula: richText`${toQuantity(barrierAreaSqFt, 'sqFt')} ÷ (${toQuantity(POLYETHYLENE_ROLLS[inputs.rollSize].widthFt, 'ft')} − ${toQuantity(inputs.lapIn, 'in')} lap)`,
+      },
+      {
         label: 'Seams to tape',
         value: tapeLength,
         formula: richText`${toQuantity(barrier.seamFt, 'ft')} of laps + ${toQuantity(edgeFt, 'ft')} of edges`,
@@ -102,6 +114,7 @@ export function calculateCrawlEncapsulation(
     suggestions: check.isMet
       ? undefined
       : createWaysToTarget(requirements, suggestBoards(requirements, 0, 'on the walls')),
+    tables: [compareRolls(inputs, barrierAreaSqFt, context)],
     nextSteps: [
       {
         label: 'Insulate the rim joist',
@@ -119,6 +132,34 @@ export function calculateCrawlEncapsulation(
       board: { thicknessIn: board.thicknessIn, rValue: board.rValue, label: describeBoard(board) },
       pierWidthIn: inputs.pierCount > 0 ? inputs.pierWidthIn : undefined,
     },
+  };
+}
+
+function compareRolls(inputs: CrawlInputs, areaSqFt: number, context: CalculationContext): ComparisonTable {
+  const rows = (Object.keys(POLYETHYLENE_ROLLS) as PolyethyleneRollSize[]).map(rollSize => {
+    const roll = POLYETHYLENE_ROLLS[rollSize];
+    const { rollCount, lineItems } = takeOffPolyethylene({
+      ...inputs,
+      thicknessMil: Number(inputs.thicknessMil),
+      rollSize,
+      areaSqFt,
+    });
+    return {
+      label: describeRoll(roll),
+      isSelected: rollSize === inputs.rollSize,
+      patch: { rollSize },
+      cells: [
+        toQuantity(rollCount, 'number'),
+        toQuantity(rollCount * roll.widthFt * roll.lengthFt, 'sqFt'),
+        describeCost(lineItems, context),
+      ],
+    };
+  });
+  return {
+    title: 'Compare roll sizes',
+    columns: ['Rolls', 'Area bought', 'Cost'],
+    rows,
+    footnote: 'Tap a size to switch. Costs come from your price book.',
   };
 }
 

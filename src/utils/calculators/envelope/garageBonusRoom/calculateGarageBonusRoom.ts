@@ -1,6 +1,7 @@
 import { getZoneName } from '../../../data/climateZones';
 import { FIBER_COLORS } from '../../../data/looseFillMaterials';
 import type { BuildingGeometry, BuildingPart } from '../../../diagrams/buildingSection';
+import type { Area } from '../../../forms/area';
 import { formatCount, formatText } from '../../../units/format';
 import { richText, toQuantity } from '../../../units/quantity';
 import type { CalculationContext } from '../../context';
@@ -17,14 +18,13 @@ import {
 import { CLEARANCE_NOTICES } from '../../shared/ceilingAccessories';
 import { getCodeBadge } from '../../shared/codeCheck';
 import { describeBoard, findThinnestBoard } from '../../shared/continuousBoard';
-import { mergeLineItems } from '../../shared/mergeLineItems';
-import type { Takeoff } from '../../shared/packages';
 import { meetsRequirements } from '../../shared/requirements';
 import { DEFAULT_WALL_HEIGHT_FT, measureWallRun } from '../../shared/wallRuns';
 import { FOAM_COVER_NOTICE, GARAGE_SEPARATION_NOTICE } from '../notices';
 import { KRAFT_FACING_NOTICE } from '../wallBatts/wallAccessories';
 import { getPartRequirements, PARTS, toBoardChoice, type GarageInputs } from './inputs';
 import { planPart, type PartPlan } from './planParts';
+import { combineLineItems, hasFacedBatts, takeOffDoorKits } from './takeOffJob';
 
 const KNEE_WALL_NOTICE: Notice = {
   tone: 'warning',
@@ -57,7 +57,7 @@ export function calculateGarageBonusRoom(
   }
 
   const shortPlans = plans.filter(plan => !meetsRequirements(getPartRequirements(inputs, plan.part), plan));
-  const lineItems = mergeLineItems([...plans.flatMap(plan => plan.lineItems), ...doors.lineItems]);
+  const lineItems = [...combineLineItems(inputs, plans), ...doors.lineItems];
   const bagCount = lineItems.reduce((sum, { unit, quantity }) => sum + (unit === 'bag' ? quantity : 0), 0);
   const area = toQuantity(
     plans.reduce((sum, plan) => sum + plan.areaSqFt, 0),
@@ -102,7 +102,7 @@ export function calculateGarageBonusRoom(
       wallHeightFt: inputs.wallIncluded
         ? measureWallRun({ area: inputs.area, wallHeightFt: DEFAULT_WALL_HEIGHT_FT }).heightFt
         : undefined,
-      ceilingWidthFt: inputs.ceilingIncluded ? inputs.ceilingArea.sections[0]?.widthFt : undefined,
+      ceilingWidthFt: inputs.ceilingIncluded ? getShorterSideFt(inputs.ceilingArea) : undefined,
       kneeWallHeightFt: inputs.kneeWallHeightFt,
       slopeLengthFt: inputs.slopeLengthFt,
       doorKitCount: doors.kitCount,
@@ -110,22 +110,9 @@ export function calculateGarageBonusRoom(
   };
 }
 
-function takeOffDoorKits({ singleDoorCount, doubleDoorCount }: GarageInputs): Takeoff & { kitCount: number } {
-  const kitCount = singleDoorCount + 2 * doubleDoorCount;
-  const formula = `${singleDoorCount} single + ${doubleDoorCount} double × 2`;
-  return {
-    kitCount,
-    steps: kitCount > 0 ? [{ label: 'Door kits', value: toQuantity(kitCount, 'kit'), formula }] : [],
-    lineItems: [
-      {
-        productKey: 'garage-door-kit',
-        name: 'Garage door insulation kit',
-        quantity: kitCount,
-        unit: 'kit',
-        note: richText`One kit covers a door up to ${toQuantity(9, 'ft')} wide`,
-      },
-    ],
-  };
+/** Undefined when the first section is a total area. */
+function getShorterSideFt({ sections: [section] }: Area): number | undefined {
+  return section?.shape === 'rectangle' ? Math.min(section.lengthFt, section.widthFt) : undefined;
 }
 
 /** Turns "Batts to buy" into "Walls: batts to buy". */
@@ -186,7 +173,7 @@ function tabulateParts(inputs: GarageInputs, plans: PartPlan[], context: Calcula
 }
 
 function listGarageNotices(inputs: GarageInputs, plans: PartPlan[], doorKitCount: number): Notice[] {
-  const hasFacing = plans.length > 0 && inputs.material === 'fiberglass' && inputs.facing === 'kraft';
+  const hasFacing = plans.length > 0 && hasFacedBatts(inputs);
   return [
     GARAGE_SEPARATION_NOTICE,
     ...(inputs.kneeWallIncluded ? [KNEE_WALL_NOTICE] : []),

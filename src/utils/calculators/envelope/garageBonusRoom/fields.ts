@@ -115,14 +115,10 @@ function showWithPart(part: BuildingPart, field: Field<GarageInputs>): Field<Gar
   return { ...field, isVisible: inputs => inputs[`${part}Included`] === true };
 }
 
-/** Ceilings have no continuous requirement in any code edition. */
-function hasContinuousTarget(part: BuildingPart): boolean {
-  return PARTS[part].assembly !== 'attic';
-}
-
 function createPartGroup({ part, prefix, ...form }: PartForm): FieldGroup<GarageInputs> {
   const { name, assembly, boardPosition } = PARTS[part];
-  const continuousKey = hasContinuousTarget(part) ? `${part}ContinuousR` : undefined;
+  // No code edition has a continuous requirement for a ceiling.
+  const continuousKey = assembly === 'attic' ? undefined : `${part}ContinuousR`;
   const fields: Field<GarageInputs>[] = [
     ...form.measurements,
     {
@@ -140,6 +136,9 @@ function createPartGroup({ part, prefix, ...form }: PartForm): FieldGroup<Garage
       codeLookup: { assembly, continuousKey },
     },
   ];
+  if (continuousKey) {
+    fields.push({ ...createContinuousTargetField<GarageInputs>(), key: continuousKey });
+  }
   if (boardPosition) {
     const label = `Board ${boardPosition}`;
     fields.push({
@@ -180,13 +179,6 @@ export const GARAGE_GROUPS: FieldGroup<GarageInputs>[] = [
   {
     isAdvanced: true,
     fields: [
-      ...PART_FORMS.filter(({ part }) => hasContinuousTarget(part)).map(({ part, prefix }) =>
-        showWithPart(part, {
-          ...createContinuousTargetField<GarageInputs>(),
-          key: `${part}ContinuousR`,
-          label: `${prefix} continuous target`,
-        }),
-      ),
       showWithPart('slope', {
         kind: 'number',
         key: 'ventGapIn',

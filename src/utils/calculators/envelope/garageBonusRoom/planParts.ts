@@ -21,7 +21,6 @@ import type { CathedralInputs } from '../cathedralCeiling/inputs';
 import { measureCeiling } from '../cathedralCeiling/measureCeiling';
 import { listInstallations, takeOffCeiling } from '../cathedralCeiling/takeOffCeiling';
 import { takeOffSupportWires } from '../floorBatts/supportWires';
-import { listWallAccessories } from '../wallBatts/wallAccessories';
 import { getPartBoard, PARTS, type GarageInputs } from './inputs';
 
 export interface PartPlan extends Takeoff, InstalledR {
@@ -36,7 +35,10 @@ export function planPart(part: BuildingPart, inputs: GarageInputs, context: Calc
   switch (part) {
     case 'wall': {
       const wall = measureNetWall(inputs);
-      return wall.kind === 'input-error' ? wall : planFramedPart(part, inputs, wall.areaSqFt, wall.steps);
+      if (wall.kind === 'input-error') {
+        return wall;
+      }
+      return planFramedPart(part, inputs, wall.areaSqFt, [createAreaStep('Area', inputs.area), ...wall.steps.slice(1)]);
     }
     case 'kneeWall': {
       const area = toQuantity(inputs.kneeWallLengthFt * inputs.kneeWallHeightFt, 'sqFt');
@@ -72,10 +74,7 @@ function planFramedPart(
   const board = getPartBoard(inputs, part);
   const batts = takeOffBattPackages(selected.batt, areaSqFt, { spacingIn, wastePct });
   const sheets = takeOffBoardOnFraming(board, areaSqFt, inputs.boardWastePct);
-  const accessories =
-    part === 'floor'
-      ? takeOffSupportWires(areaSqFt, spacingIn, inputs.wireSpacingIn).lineItems
-      : listWallAccessories(selected.batt, areaSqFt, spacingIn, part === 'wall' ? inputs.openings : []);
+  const wires = part === 'floor' ? takeOffSupportWires(areaSqFt, spacingIn, inputs.wireSpacingIn) : undefined;
   return {
     kind: 'part',
     part,
@@ -86,10 +85,11 @@ function planFramedPart(
       ...areaSteps,
       createBattStep('Batt', selected),
       ...batts.steps,
+      ...(wires?.steps ?? []),
       ...(board ? [createBoardStep('Board', board)] : []),
       ...sheets.steps,
     ],
-    lineItems: [...batts.lineItems, ...sheets.lineItems, ...accessories],
+    lineItems: [...batts.lineItems, ...sheets.lineItems, ...(wires?.lineItems ?? [])],
     installations: [
       createBattInstallation(name, selected, areaSqFt),
       ...(board ? [createBoardInstallation(name, board, areaSqFt)] : []),

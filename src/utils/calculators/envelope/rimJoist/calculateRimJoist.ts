@@ -1,7 +1,7 @@
+import { BOARDS } from '../../../data/boards';
 import { getZoneNumber } from '../../../data/climateZones';
 import type { RimJoistGeometry } from '../../../diagrams/rimJoistSection';
-import { priceLineItem } from '../../../pricing/priceLineItems';
-import { richText, toQuantity, type RichText } from '../../../units/quantity';
+import { richText, toQuantity } from '../../../units/quantity';
 import { isAtLeast } from '../../../units/rounding';
 import type { CalculationContext } from '../../context';
 import {
@@ -10,9 +10,9 @@ import {
   type ComparisonTable,
   type Estimate,
   type InputError,
-  type LineItem,
   type Notice,
 } from '../../estimate';
+import { describeCost } from '../../shared/describeCost';
 import { checkRequirements } from '../../shared/requirements';
 import { FOAM_REENTRY_NOTICE, THERMAL_BARRIER_NOTICE } from '../../shared/sprayFoamTakeoff';
 import { COMBUSTION_NOTICE } from '../notices';
@@ -63,7 +63,14 @@ export function calculateRimJoist(
       badge: check.badge,
     },
     synopsis: richText`${rValue} · ${perimeter} of rim · ${fill.packages}`,
-    steps: [...check.targetSteps, fill.thicknessStep, check.achievedStep, rim.bayStep, ...fill.steps],
+    steps: [
+      ...check.targetSteps,
+      fill.thicknessStep,
+      { label: 'R in the bay', value: rValue, formula: fill.rFormula },
+      ...(inputs.continuousTargetR > 0 ? [check.achievedStep] : []),
+      rim.bayStep,
+      ...fill.steps,
+    ],
     totals: [
       { label: 'Joist bays', value: toQuantity(rim.bayCount, 'number') },
       { label: 'Rim area', value: toQuantity(rim.areaSqFt, 'sqFt') },
@@ -85,7 +92,7 @@ export function calculateRimJoist(
       joistDepthIn: rim.depthIn,
       thicknessIn: fill.thicknessIn,
       rValue: fill.rValue,
-      productName: layerCount > 1 ? richText`${layerCount} × ${fill.shortName}` : fill.shortName,
+      productName: layerCount > 1 ? `${layerCount} layers of ${BOARDS[inputs.boardType].name}` : fill.shortName,
       board: fill.board,
     },
   };
@@ -149,12 +156,4 @@ function compareMethods(
     rows,
     footnote: 'Tap a method to switch. Costs come from your price book.',
   };
-}
-
-/** A dash unless every line has a price. */
-function describeCost(lineItems: LineItem[], { prices }: CalculationContext): RichText {
-  const costsCents = lineItems.map(lineItem => priceLineItem(lineItem, prices).totalCents);
-  return costsCents.every(cents => cents !== null)
-    ? toQuantity(costsCents.reduce((sum, cents) => sum + cents, 0) / 100, 'wholeDollars')
-    : '—';
 }

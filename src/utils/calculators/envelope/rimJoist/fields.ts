@@ -86,9 +86,9 @@ export const RIM_GROUPS: FieldGroup<RimInputs>[] = [
         label: 'Method',
         defaultValue: 'board',
         options: [
-          { value: 'board', label: METHOD_NAMES.board, color: 'board' },
-          { value: 'closed-cell', label: METHOD_NAMES['closed-cell'], color: 'sprayFoam' },
-          { value: 'open-cell', label: METHOD_NAMES['open-cell'], color: 'sprayFoam' },
+          { value: 'board', label: 'Board', color: 'board' },
+          { value: 'closed-cell', label: 'Closed-cell', color: 'sprayFoam' },
+          { value: 'open-cell', label: 'Open-cell', color: 'sprayFoam' },
         ],
       },
       ...createBoardFields<RimInputs>('xps', 2).map(field => ({ ...field, isVisible: usesBoard })),

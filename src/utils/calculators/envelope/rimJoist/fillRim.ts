@@ -30,6 +30,8 @@ export interface RimFill extends Takeoff {
   packages: RichText;
   /** How the target sets the thickness. */
   thicknessStep: Step;
+  /** The arithmetic that gives `rValue`. */
+  rFormula: RichText;
   board?: RimJoistGeometry['board'];
 }
 
@@ -119,6 +121,7 @@ function fillWithBoard(inputs: RimInputs, { bayCount, bayWidthIn, depthIn, paral
   );
   return {
     rValue: removeFloatError(board.rValue * layerCount),
+    rFormula: richText`${layerCount} × ${toQuantity(board.rValue, 'r')}`,
     thicknessIn: board.thicknessIn * layerCount,
     productName: getBoardName(board.type, board.thicknessIn),
     shortName: describeBoard(board),
@@ -165,6 +168,7 @@ function fillWithFoam(inputs: RimInputs, rim: Rim, foamType: FoamType): RimFill 
   return {
     rValue: roundDown(thicknessIn * rPerInch, 0.1),
     thicknessIn,
+    rFormula: richText`${toQuantity(thicknessIn, 'fractionIn')} × ${toQuantity(rPerInch, 'rPerIn')}, rounded down`,
     productName: name,
     shortName: name.toLowerCase(),
     packages: toQuantity(

@@ -90,7 +90,7 @@ export function calculateWallBatts(
     lineItems: [
       ...batts.lineItems,
       ...sheets.lineItems,
-      ...listWallAccessories(batt, wall.areaSqFt, spacingIn, inputs.openings),
+      ...listWallAccessories(batt.facing === 'kraft', wall.areaSqFt, spacingIn, inputs.openings),
     ],
     notices: [...listFitNotices(cavity), ...listWallNotices(batt, board, context)],
     suggestions: check.isMet

@@ -4,13 +4,13 @@ import { richText, toQuantity } from '../../../units/quantity';
 import { roundUp } from '../../../units/rounding';
 import type { CalculationContext } from '../../context';
 import type { LineItem, Notice } from '../../estimate';
+import { createStapleLineItem } from '../../materials/common/staples';
 import type { Board } from '../../shared/continuousBoard';
 import type { Opening } from '../../shared/openings';
 import { createSealantLineItem } from '../../shared/sealants';
 
 /** Not verified. */
 const STAPLE_SPACING_IN = 8;
-const STAPLES_PER_BOX = 1250;
 
 export const KRAFT_FACING_NOTICE: Notice = {
   tone: 'warning',
@@ -19,18 +19,20 @@ export const KRAFT_FACING_NOTICE: Notice = {
 };
 
 /** Staples for both flanges of a faced batt, and foam for the gap around each window and door. */
-export function listWallAccessories(batt: Batt, areaSqFt: number, spacingIn: number, openings: Opening[]): LineItem[] {
-  const flangeLengthIn = batt.facing === 'kraft' ? (2 * areaSqFt * 144) / spacingIn : 0;
+export function listWallAccessories(
+  isFaced: boolean,
+  areaSqFt: number,
+  spacingIn: number,
+  openings: Opening[],
+): LineItem[] {
   const openingPerimeterFt = openings.reduce(
     (sum, { widthFt, heightFt, count }) => sum + 2 * (widthFt + heightFt) * count,
     0,
   );
   return [
     {
-      productKey: 'staples',
-      name: 'Staples, box of 1,250',
-      quantity: roundUp(flangeLengthIn / STAPLE_SPACING_IN / STAPLES_PER_BOX),
-      unit: 'box',
+      // Two flanges meet on every stud, so a stud takes staples at half the spacing of one flange.
+      ...createStapleLineItem(isFaced ? areaSqFt : 0, spacingIn, STAPLE_SPACING_IN / 2),
       note: richText`Every ${toQuantity(STAPLE_SPACING_IN, 'in')} on both flanges`,
     },
     {

@@ -1,0 +1,91 @@
+import {
+  calculateEstimate,
+  calculateIssue,
+  formatUs,
+  getNoticeTitles,
+  getQuantities,
+} from '../../../../../test/support/calculate';
+import { createAreaValue } from '../../../forms/area';
+import { garageBonusRoom } from '.';
+
+const GARAGE = {
+  area: [{ lengthFt: 48, widthFt: 9 }],
+  ceilingArea: [{ lengthFt: 24, widthFt: 22 }],
+  ceilingTargetR: 49,
+};
+const NO_PARTS = { wallIncluded: false, ceilingIncluded: false };
+const KNEE_WALLS = { kneeWallIncluded: true, kneeWallLengthFt: 48, kneeWallHeightFt: 4 };
+const SLOPES = { slopeIncluded: true, roomLengthFt: 24, slopeLengthFt: 6 };
+
+const calculate = (values = {}, context = {}) => calculateEstimate(garageBonusRoom, { ...GARAGE, ...values }, context);
+
+test('a two-car garage with 432 sq ft of wall and 528 of ceiling', () => {
+  expect(getQuantities(calculate({ doubleDoorCount: 1 }))).toEqual({
+    'batt/fiberglass-r13/15': 4, // 432 ÷ 125.94 = 3.4
+    'batt/fiberglass-r21/15': 8, // 528 ÷ 67.81 = 7.8
+    'batt/fiberglass-r30-unfaced/24': 7, // 528 ÷ 80 = 6.6
+    staples: 1, // 432 × 144 ÷ 16 ÷ 4 = 972
+    'garage-door-kit': 2,
+  });
+});
+
+test('walls and knee walls share a line: 4 bags + 192 ÷ 125.94 is 6', () => {
+  expect(getQuantities(calculate(KNEE_WALLS))['batt/fiberglass-r13/15']).toBe(6);
+});
+
+test('parts share a box of fasteners: 15 + 7 sheets × 34 is 748, or 3 boxes and not 3 + 1', () => {
+  expect(getQuantities(calculate({ ...KNEE_WALLS, wallBoard: 'xps/1' }))).toMatchObject({
+    'board/xps/1': 22,
+    'cap-fasteners': 3,
+  });
+});
+
+test('2×10 slopes keep their vent gap: 288 ÷ 56.83 is 6 bags of R-30, and 36 bays take 2 baffles each', () => {
+  expect(getQuantities(calculate({ ...NO_PARTS, ...SLOPES }))).toMatchObject({
+    'batt/fiberglass-r30c/15.5': 6,
+    'baffle/16/1': 72,
+  });
+});
+
+test('the floor has its wires: 576 sq ft is 432 ft of bay and 288 wires in 3 boxes', () => {
+  const estimate = calculate({ ...NO_PARTS, floorIncluded: true, floorArea: createAreaValue(576) });
+  expect(getQuantities(estimate)).toEqual({ 'batt/fiberglass-r30c/15.5': 11, 'support-wire/16': 3 });
+});
+
+test('doors alone are a job: 1 single and 2 double take 5 kits', () => {
+  expect(getQuantities(calculate({ ...NO_PARTS, singleDoorCount: 1, doubleDoorCount: 2 }))).toEqual({
+    'garage-door-kit': 5,
+  });
+});
+
+test('each part is recorded under its own name', () => {
+  const parts = calculate({ ...KNEE_WALLS, ...SLOPES }).installations?.map(({ part }) => part);
+  expect([...new Set(parts)]).toEqual(['Walls', 'Knee walls', 'Slopes', 'Ceiling']);
+});
+
+test('slopes at R-30 offer 3 in of polyiso, R-20.3, to reach R-49', () => {
+  expect(calculate({ ...SLOPES, slopeTargetR: 49 }).suggestions?.items.map(({ patch }) => patch)).toEqual([
+    { slopeBoard: 'polyiso/3' },
+  ]);
+});
+
+test.each([
+  ['2A', 'Meets zone 2, 2021 IECC'],
+  ['3A', '1 part below zone 3, 2021 IECC'],
+])('R-13 walls and an R-51 ceiling in zone %s: %s', (zone, badge) => {
+  expect(formatUs(calculate({}, { zone }).summary.badge?.text)).toBe(badge);
+});
+
+test('a ceiling carries the clearances', () => {
+  expect(getNoticeTitles(calculate())).toContain('Dam every flue with sheet metal');
+});
+
+test('a job with no part and no door is an error', () => {
+  expect(calculateIssue(garageBonusRoom, NO_PARTS).message).toBe('Turn on at least one part, or add a garage door');
+});
+
+test('openings larger than the walls are an error', () => {
+  expect(calculateIssue(garageBonusRoom, { ...GARAGE, openings: [{ widthFt: 16, heightFt: 7, count: 4 }] }).path).toBe(
+    'openings',
+  );
+});
