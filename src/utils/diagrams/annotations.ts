@@ -3,12 +3,11 @@ import { formatText } from '../units/format';
 import { toQuantity } from '../units/quantity';
 import type { Unit, UnitSystem } from '../units/units';
 import type { Callout } from './callouts';
-import { estimateTextWidth, type Shape } from './shapes';
+import type { Shape } from './shapes';
 
 export type Point = [x: number, y: number];
 
 const ARROWHEAD_LENGTH = 6;
-const DIMENSION_FONT_SIZE = 12;
 
 export function createQuantityFormatter(unitSystem: UnitSystem): (value: number, unit: Unit) => string {
   return (value, unit) => formatText(toQuantity(value, unit), unitSystem);
@@ -31,15 +30,6 @@ export function drawFlowArrow(points: Point[], color: ColorName): Shape[] {
   return [
     { kind: 'path', data: tracePoints(points), stroke: color, strokeWidth: 1.75 },
     { kind: 'path', data: `${tracePoints(head)}Z`, fill: color },
-  ];
-}
-
-/** Draws a horizontal dimension line at `y`, with `text` centered below it. */
-export function drawWidthDimension(left: number, right: number, y: number, text: string): Shape[] {
-  const x = Math.max((left + right) / 2, estimateTextWidth(text, DIMENSION_FONT_SIZE) / 2);
-  return [
-    { kind: 'path', data: `M${left} ${y - 3}v6m0 -3H${right}m0 -3v6`, stroke: 'secondaryText', strokeWidth: 1 },
-    { kind: 'text', x, y: y + 15, text, color: 'secondaryText', fontSize: DIMENSION_FONT_SIZE, anchor: 'middle' },
   ];
 }
 

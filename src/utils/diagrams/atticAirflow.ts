@@ -1,15 +1,9 @@
 import { formatText } from '../units/format';
 import type { RichText } from '../units/quantity';
 import type { UnitSystem } from '../units/units';
-import {
-  createQuantityFormatter,
-  describeCallouts,
-  drawFlowArrow,
-  drawWidthDimension,
-  tracePoints,
-  type Point,
-} from './annotations';
+import { createQuantityFormatter, describeCallouts, drawFlowArrow, tracePoints, type Point } from './annotations';
 import { drawCallouts, type Callout } from './callouts';
+import { drawHorizontalDimension } from './dimensionLine';
 import { drawGableRoof, getRoofPoint, layOutGableRoof, ROOF_OVERHANG, type GableRoof } from './gableRoof';
 import { DIAGRAM_WIDTH, type Diagram, type Shape } from './shapes';
 
@@ -78,7 +72,13 @@ export function drawAtticAirflow(geometry: AtticAirflowGeometry, unitSystem: Uni
       ...drawGableRoof(roof, WALL_BOTTOM_Y),
       ...(geometry.hasVaporRetarder ? [retarder] : []),
       ...[-1, 1].flatMap(side => drawAirflow(roof, side, hasRidgeVent)),
-      ...drawWidthDimension(roof.left, roof.right, WALL_BOTTOM_Y + 6, `${format(geometry.spanFt, 'ft')} span`),
+      ...drawHorizontalDimension({
+        startX: roof.left,
+        endX: roof.right,
+        y: WALL_BOTTOM_Y + 6,
+        text: `${format(geometry.spanFt, 'ft')} span`,
+        textPosition: 'below',
+      }),
       ...drawCallouts(callouts, LABEL_X, SECTION_HEIGHT),
       ...bars.flatMap(({ name, sqIn, color }, index): Shape[] => {
         const y = SECTION_HEIGHT + 8 + index * BAR_ROW_HEIGHT;

@@ -2,8 +2,9 @@ import { formatText } from '../units/format';
 import type { RichText } from '../units/quantity';
 import { roundToDecimals } from '../units/rounding';
 import type { UnitSystem } from '../units/units';
-import { createQuantityFormatter, describeCallouts, drawWidthDimension } from './annotations';
+import { createQuantityFormatter, describeCallouts } from './annotations';
 import { drawCallouts, type Callout } from './callouts';
+import { drawHorizontalDimension } from './dimensionLine';
 import { drawBatt } from './materialFills';
 import { DIAGRAM_WIDTH, type Diagram, type Paint, type Shape } from './shapes';
 
@@ -96,7 +97,13 @@ export function drawDuctSection(geometry: DuctSectionGeometry, unitSystem: UnitS
         anchor: 'end',
         text: `+ ${format(geometry.allowanceIn, 'fractionIn')} allowance`,
       },
-      ...drawWidthDimension(1, DIAGRAM_WIDTH - 1, STRIP_Y + STRIP_HEIGHT + 8, cutText),
+      ...drawHorizontalDimension({
+        startX: 1,
+        endX: DIAGRAM_WIDTH - 1,
+        y: STRIP_Y + STRIP_HEIGHT + 8,
+        text: cutText,
+        textPosition: 'below',
+      }),
     ],
     description: `${describeCallouts('Duct section', callouts)} ${cutText}.`,
   };

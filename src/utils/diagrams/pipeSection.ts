@@ -1,6 +1,7 @@
 import type { MaterialColor } from '../colors';
 import type { UnitSystem } from '../units/units';
-import { createQuantityFormatter, drawWidthDimension } from './annotations';
+import { createQuantityFormatter } from './annotations';
+import { drawHorizontalDimension } from './dimensionLine';
 import { drawBatt, drawSolid } from './materialFills';
 import { DIAGRAM_WIDTH, type Diagram, type Shape } from './shapes';
 
@@ -103,6 +104,12 @@ function drawSideView(
       isBold: true,
       anchor: 'middle',
     },
-    ...drawWidthDimension(sleeveEndX, flueX, y + height + 8, clearanceText),
+    ...drawHorizontalDimension({
+      startX: sleeveEndX,
+      endX: flueX,
+      y: y + height + 8,
+      text: clearanceText,
+      textPosition: 'below',
+    }),
   ];
 }

@@ -1,14 +1,9 @@
 import { formatCount } from '../units/format';
 import { roundToDecimals } from '../units/rounding';
 import type { UnitSystem } from '../units/units';
-import {
-  createQuantityFormatter,
-  describeCallouts,
-  drawFlowArrow,
-  drawWidthDimension,
-  tracePoints,
-} from './annotations';
+import { createQuantityFormatter, describeCallouts, drawFlowArrow, tracePoints } from './annotations';
 import { drawCallouts, type Callout } from './callouts';
+import { drawHorizontalDimension } from './dimensionLine';
 import { drawGableRoof, getRoofPoint, layOutGableRoof, ROOF_OVERHANG, traceAttic } from './gableRoof';
 import type { Diagram, Shape } from './shapes';
 
@@ -79,13 +74,19 @@ export function drawRadiantRoof(geometry: RadiantRoofGeometry, unitSystem: UnitS
   return {
     height,
     shapes: [
-      { kind: 'circle', x: 24, y: 18, radius: 16, fill: 'warning', opacity: 0.2 },
-      { kind: 'circle', x: 24, y: 18, radius: 10, fill: 'warning' },
+      { kind: 'circle', x: 24, y: 18, radius: 16, fill: 'accent', opacity: 0.2 },
+      { kind: 'circle', x: 24, y: 18, radius: 10, fill: 'accent' },
       ...drawGableRoof(roof, wallBottomY),
       ...(gableCount > 0 ? [gable] : []),
       ...foil,
       ...rays,
-      ...drawWidthDimension(roof.left, roof.right, wallBottomY + 8, `${format(spanFt, 'ft')} span${gableText}`),
+      ...drawHorizontalDimension({
+        startX: roof.left,
+        endX: roof.right,
+        y: wallBottomY + 8,
+        text: `${format(spanFt, 'ft')} span${gableText}`,
+        textPosition: 'below',
+      }),
       ...drawCallouts(callouts, LABEL_X, height),
     ],
     description: describeCallouts('Roof section', callouts),

@@ -1,7 +1,8 @@
 import { formatCount } from '../units/format';
 import { roundDown, roundToDecimals, roundUp } from '../units/rounding';
 import type { UnitSystem } from '../units/units';
-import { createQuantityFormatter, drawWidthDimension } from './annotations';
+import { createQuantityFormatter } from './annotations';
+import { drawHorizontalDimension } from './dimensionLine';
 import { drawSolid } from './materialFills';
 import { DIAGRAM_WIDTH, type Box, type Diagram, type Shape } from './shapes';
 
@@ -38,7 +39,9 @@ export function drawSheetLayout(geometry: SheetLayoutGeometry, unitSystem: UnitS
   const cutCount = roundUp(lengthFt / SHEET_WIDTH_FT) * roundUp(heightFt / SHEET_HEIGHT_FT) - wholeCount;
   const size = `${format(roundToDecimals(lengthFt, 1), 'ft')} × ${format(roundToDecimals(heightFt, 1), 'ft')}`;
   const isCropped = drawnLengthFt < lengthFt || drawnHeightFt < heightFt;
-  const layoutText = `${isCropped ? 'Part of ' : ''}${size}: ${format(wholeCount, 'number')} whole, ${formatCount(cutCount, 'cut piece')}`;
+  const layoutText = isCropped
+    ? `One corner of ${size}`
+    : `${size}: ${format(wholeCount, 'number')} whole, ${formatCount(cutCount, 'cut piece')}`;
   const stackText = `${format(geometry.labelR, 'r')} ${geometry.boardName}`;
   const layersText = `${layerCount > 1 ? `${layerCount} layers of ` : ''}${format(boardIn, 'fractionIn')}${layerCount > 1 ? ', seams offset' : ' thick'}`;
 
@@ -49,7 +52,13 @@ export function drawSheetLayout(geometry: SheetLayoutGeometry, unitSystem: UnitS
     height: middleY + rowHeight / 2 + 2,
     shapes: [
       ...drawSheets(surface, scale, layerCount > 1),
-      ...drawWidthDimension(surface.x, surface.x + width, bottomY + 8, layoutText),
+      ...drawHorizontalDimension({
+        startX: surface.x,
+        endX: surface.x + width,
+        y: bottomY + 8,
+        text: layoutText,
+        textPosition: 'below',
+      }),
       ...drawEdge(middleY - edgeHeight / 2, boardIn * EDGE_UNITS_PER_IN, layerCount),
       { kind: 'text', x: EDGE_WIDTH + 12, y: middleY - 3, text: stackText, color: 'accentText', isBold: true },
       { kind: 'text', x: EDGE_WIDTH + 12, y: middleY + 12, text: layersText, color: 'secondaryText' },

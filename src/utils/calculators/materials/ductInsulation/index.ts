@@ -1,11 +1,12 @@
 import { drawDuctSection } from '../../../diagrams/ductSection';
-import type { Field, FieldGroup, NumberField } from '../../../forms/fields';
+import type { Field, FieldGroup, NumberField, ParsedInputs, RowSummary } from '../../../forms/fields';
 import { toQuantity } from '../../../units/quantity';
 import { defineCalculator } from '../../calculator';
 import { createWasteField } from '../../shared/commonFields';
 import { createNamedOptions, createRowField } from '../common/fieldBuilders';
 import { calculateDuctInsulation } from './calculateDuctInsulation';
 import { DUCT_LOCATIONS, DUCT_WRAPS, getDuctWrap, type DuctInsulationInputs, type DuctRun } from './inputs';
+import { describeDuctSize } from './takeOffWrap';
 
 function createSizeField(key: keyof DuctRun, label: string, shape: DuctRun['shape']): NumberField {
   return {
@@ -37,6 +38,12 @@ const RUN_FIELDS: Field[] = [
   { kind: 'number', key: 'lengthFt', label: 'Length', unit: 'ft', isHalfWidth: true },
 ];
 
+function summarizeRun(row: ParsedInputs): RowSummary | undefined {
+  const run = row as unknown as DuctRun;
+  const hasSize = run.shape === 'round' ? run.diameterIn : run.widthIn && run.heightIn;
+  return hasSize && run.lengthFt ? { detail: describeDuctSize(run), value: toQuantity(run.lengthFt, 'ft') } : undefined;
+}
+
 const DUCT_INSULATION_GROUPS: FieldGroup<DuctInsulationInputs>[] = [
   {
     fields: [
@@ -49,6 +56,7 @@ const DUCT_INSULATION_GROUPS: FieldGroup<DuctInsulationInputs>[] = [
         defaultValue: [{}],
         minRowCount: 1,
         fields: RUN_FIELDS,
+        summarizeRow: summarizeRun,
       },
     ],
   },

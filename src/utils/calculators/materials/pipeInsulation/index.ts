@@ -1,5 +1,6 @@
 import { drawPipeSection } from '../../../diagrams/pipeSection';
-import type { ChoiceOption, Field, FieldGroup } from '../../../forms/fields';
+import type { ChoiceOption, Field, FieldGroup, RowSummary } from '../../../forms/fields';
+import { formatCount } from '../../../units/format';
 import { toQuantity } from '../../../units/quantity';
 import { defineCalculator } from '../../calculator';
 import { createCountField, createWasteField } from '../../shared/commonFields';
@@ -12,6 +13,7 @@ import {
   SLEEVE_MATERIALS,
   SLEEVE_WALLS,
   type PipeInsulationInputs,
+  type PipeRun,
 } from './inputs';
 
 function createInchOption(inches: number): ChoiceOption {
@@ -32,6 +34,11 @@ const RUN_FIELDS: Field[] = [
   createCountField('teeCount', 'Tees'),
 ];
 
+function summarizeRun({ lengthFt, elbowCount = 0, teeCount = 0 }: Partial<PipeRun>): RowSummary | undefined {
+  const detail = `${formatCount(elbowCount, 'elbow')}, ${formatCount(teeCount, 'tee')}`;
+  return lengthFt === undefined ? undefined : { detail, value: toQuantity(lengthFt, 'ft') };
+}
+
 const PIPE_INSULATION_GROUPS: FieldGroup<PipeInsulationInputs>[] = [
   {
     fields: [
@@ -43,6 +50,7 @@ const PIPE_INSULATION_GROUPS: FieldGroup<PipeInsulationInputs>[] = [
         defaultValue: [{}],
         minRowCount: 1,
         fields: RUN_FIELDS,
+        summarizeRow: summarizeRun,
       },
     ],
   },

@@ -5,12 +5,12 @@ import { richText, toQuantity } from '../../../units/quantity';
 import { roundToDecimals, roundUp } from '../../../units/rounding';
 import type { CalculationContext } from '../../context';
 import type { Badge, ComparisonTable, Estimate, Notice, Step } from '../../estimate';
+import { getZone } from '../../performance/climate';
 import { CLEARANCE_NOTICES } from '../../shared/ceilingAccessories';
 import { createAreaStep } from '../../shared/packages';
 import { takeOffSheeting } from '../../shared/sheeting';
 import { getFootprint } from '../common/footprint';
 import { createStapleLineItem } from '../common/staples';
-import { applyZone } from '../common/zoneField';
 import { FOIL_ROLL_WIDTH_FT, type RadiantBarrierInputs } from './inputs';
 
 type Benefit = 'High' | 'Moderate' | 'Low' | 'Very low';
@@ -50,7 +50,7 @@ export function calculateRadiantBarrier(
   context: CalculationContext,
 ): Estimate<RadiantRoofGeometry> {
   const { area, pitch, gableCount, lapIn } = inputs;
-  const { zone } = applyZone(inputs, context);
+  const zone = getZone(inputs, context);
   const spanFt = inputs.spanFt ?? getFootprint(area).spanFt;
   // The factor is rounded as the chain shows it, so that the step can be checked by hand.
   const pitchFactor = roundToDecimals(getPitchFactor(pitch), 3);

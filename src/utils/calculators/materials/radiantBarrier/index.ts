@@ -1,11 +1,11 @@
 import { drawRadiantRoof } from '../../../diagrams/radiantRoof';
 import type { FieldGroup } from '../../../forms/fields';
 import { defineCalculator } from '../../calculator';
+import { createZoneField } from '../../performance/climate';
 import { createCountField, createSpacingField, createWasteField } from '../../shared/commonFields';
 import { createLapField, DEFAULT_SHEETING_WASTE_PCT, describeRoll } from '../../shared/sheeting';
 import { createRowField } from '../common/fieldBuilders';
 import { getFootprint } from '../common/footprint';
-import { createZoneField } from '../common/zoneField';
 import { calculateRadiantBarrier } from './calculateRadiantBarrier';
 import { FOIL_ROLL_LENGTHS_FT, FOIL_ROLL_WIDTH_FT, type RadiantBarrierInputs } from './inputs';
 

@@ -1,6 +1,6 @@
 import type { Area } from '../../../forms/area';
+import type { ZoneInputs } from '../../performance/climate';
 import type { Spacing } from '../../shared/commonFields';
-import type { ZoneInputs } from '../common/zoneField';
 
 /** Common rolls. Not verified. */
 export const FOIL_ROLL_WIDTH_FT = 4;

@@ -25,8 +25,7 @@ export function createBoardStack(
   designTemperatureF: number,
 ): BoardStack {
   const labelR = roundToDecimals(board.rValue * layerCount, 2);
-  // Rounding removes the error of converting a temperature typed in °C.
-  const isDerated = boardType === 'polyiso' && roundToDecimals(designTemperatureF, 6) < POLYISO_DERATE_BELOW_F;
+  const isDerated = boardType === 'polyiso' && designTemperatureF < POLYISO_DERATE_BELOW_F;
   return {
     boardType,
     board,

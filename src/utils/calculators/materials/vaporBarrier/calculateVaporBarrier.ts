@@ -13,9 +13,9 @@ import {
   type Step,
   type Summary,
 } from '../../estimate';
+import { getZone } from '../../performance/climate';
 import { CLEARANCE_NOTICES } from '../../shared/ceilingAccessories';
 import { createAreaStep } from '../../shared/packages';
-import { applyZone } from '../common/zoneField';
 import { RETARDERS, VAPOR_ASSEMBLIES, type Retarder, type VaporBarrierInputs } from './inputs';
 import { takeOffRetarder } from './takeOffRetarder';
 import { getVaporRule, GROUND_RULE, type VaporRule, type Verdict } from './vaporRules';
@@ -28,7 +28,7 @@ export function calculateVaporBarrier(
   context: CalculationContext,
 ): Estimate<VaporSectionGeometry> | InputError {
   const { assembly, area } = inputs;
-  const { zone } = applyZone(inputs, context);
+  const zone = getZone(inputs, context);
   const rule = assembly === 'ground' ? GROUND_RULE : zone && getVaporRule(inputs, zone, context.codeEdition);
   if (!rule) {
     return createInputError('zone', 'Choose the climate zone. It decides whether a barrier helps or harms.');

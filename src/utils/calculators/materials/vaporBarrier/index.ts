@@ -1,10 +1,10 @@
 import { drawVaporSection } from '../../../diagrams/vaporSection';
 import type { FieldGroup } from '../../../forms/fields';
 import { defineCalculator } from '../../calculator';
+import { createZoneField } from '../../performance/climate';
 import { createFramingOptions, createWasteField } from '../../shared/commonFields';
 import { createLapField, createRollSizeField, DEFAULT_SHEETING_WASTE_PCT } from '../../shared/sheeting';
 import { createNamedOptions, createRowField } from '../common/fieldBuilders';
-import { createZoneField } from '../common/zoneField';
 import { calculateVaporBarrier } from './calculateVaporBarrier';
 import { RETARDERS, VAPOR_ASSEMBLIES, type VaporBarrierInputs } from './inputs';
 

@@ -1,7 +1,7 @@
 import type { VaporAssembly } from '../../../diagrams/vaporSection';
 import type { Area } from '../../../forms/area';
+import type { ZoneInputs } from '../../performance/climate';
 import type { PolyethyleneRollSize } from '../../shared/sheeting';
-import type { ZoneInputs } from '../common/zoneField';
 
 export const VAPOR_ASSEMBLIES: Record<VaporAssembly, { name: string; description: string; side: string }> = {
   wall: { name: 'Framed wall', description: 'Above grade', side: 'On the room side of the studs' },
