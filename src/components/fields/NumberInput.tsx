@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createUseStyles, useColors } from '../../context/theme/ThemeContext';
 import { RADIUS, SPACING } from '../../context/theme/tokens';
 import { useFormatText, useUnitSystem } from '../../context/theme/UnitSystemContext';
@@ -46,6 +46,7 @@ export function NumberInput({
   const formatText = useFormatText();
   const currentUnitSystem = useUnitSystem();
   const [isFocused, setIsFocused] = useState(false);
+  const { fontScale } = useWindowDimensions();
   const { unit, label, layout } = field;
 
   const typedText = isTypedText(value) && value.text !== '' ? value : undefined;
@@ -110,6 +111,7 @@ export function NumberInput({
     );
   }
   const count = parsedValue ?? 0;
+  const rowBoxWidth = ((notation.suffix?.length ?? 0) < 10 ? 152 : 184) * Math.max(1, fontScale);
   return (
     <View style={styles.field}>
       <View style={styles.row}>
@@ -134,7 +136,7 @@ export function NumberInput({
             />
           </View>
         ) : (
-          <View style={(notation.suffix?.length ?? 0) > 10 ? styles.wideRowBox : styles.rowBox}>{box}</View>
+          <View style={[styles.rowBox, { width: rowBoxWidth }]}>{box}</View>
         )}
       </View>
       <FieldError message={visibleError} />
@@ -166,8 +168,7 @@ const useStyles = createUseStyles(colors => ({
     rowGap: SPACING.xs,
   },
   rowText: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
-  rowBox: { width: 152 },
-  wideRowBox: { width: 184 },
+  rowBox: { maxWidth: '100%' },
   stepper: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -214,7 +214,7 @@ export const REAL_WEIGHT_RANGES: Record<Fiber, WeightRange[]> = {
     [38, 0.52, 0.57],
     [44, 0.62, 0.67],
     [49, 0.69, 0.75],
-    [60, 0.87, 0.95],
+    [60, 0.86, 0.95],
   ],
   'mineral-wool': [
     [13, 0.52, 0.7],

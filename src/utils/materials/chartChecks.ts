@@ -1,8 +1,8 @@
 import { getRealWeightRange, isRealisticWeight } from '../calculators/shared/looseFill';
-import type { ChartRow, Fiber, LooseFillMaterial } from '../data/looseFillMaterials';
+import type { ChartRow, LooseFillMaterial } from '../data/looseFillMaterials';
 import type { FieldIssue, NumberField } from '../forms/fields';
 import { richText, toQuantity, type RichText } from '../units/quantity';
-import { isAtLeast, roundUp } from '../units/rounding';
+import { isAtLeast } from '../units/rounding';
 
 /** Returns the contradictions within `chart`, whose rows are in the form's order. */
 export function listChartIssues(chart: ChartRow[], coverageField: NumberField): FieldIssue[] {
@@ -51,16 +51,11 @@ function findNextLowerRow(chart: ChartRow[], rValue: number): ChartRow | undefin
 
 /** Describes the first row whose weight is outside the range of real products, or returns undefined. */
 export function getWeightWarning({ fiber, bagWeightLb, chart }: LooseFillMaterial): RichText | undefined {
-  const row = chart.find(({ rValue, sqFtPerBag }) => !isPlausibleWeight(fiber, rValue, bagWeightLb / sqFtPerBag));
+  const row = chart.find(({ rValue, sqFtPerBag }) => !isRealisticWeight(fiber, rValue, bagWeightLb / sqFtPerBag));
   if (!row) {
     return undefined;
   }
   const { minLbPerSqFt, maxLbPerSqFt } = getRealWeightRange(fiber, row.rValue);
   const toWeight = (lbPerSqFt: number): RichText => toQuantity(lbPerSqFt, 'lbPerSqFt');
   return richText`The ${toQuantity(row.rValue, 'r')} row comes to ${toWeight(bagWeightLb / row.sqFtPerBag)}. Real products need ${toWeight(minLbPerSqFt)} to ${toWeight(maxLbPerSqFt)}. Check the fiber, bag weight and coverage against your bag.`;
-}
-
-/** The real ranges are tabulated to 0.01, so a weight that rounds up into its range passes too. */
-function isPlausibleWeight(fiber: Fiber, rValue: number, weightLbPerSqFt: number): boolean {
-  return [weightLbPerSqFt, roundUp(weightLbPerSqFt, 0.01)].some(weight => isRealisticWeight(fiber, rValue, weight));
 }

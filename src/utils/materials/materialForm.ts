@@ -4,8 +4,6 @@ import type { Field, FieldIssue, FormValues } from '../forms/fields';
 import { parseForm, type ParsedForm } from '../forms/parseForm';
 import { parseNumberField } from '../forms/parseNumberField';
 import { MAX_NAME_LENGTH } from '../limits';
-import { formatText } from '../units/format';
-import { toQuantity } from '../units/quantity';
 import { listChartIssues } from './chartChecks';
 import {
   COVERAGE_FIELDS,
@@ -108,12 +106,5 @@ function listNameIssues(name: string | undefined, otherMaterials: LooseFillMater
 }
 
 function createChartRow({ rValue, sqFtPerBag, bagsPerThousandSqFt, ...depths }: ChartRowInputs): ChartRow {
-  return { rValue: snapToWholeR(rValue), sqFtPerBag: sqFtPerBag ?? 1000 / (bagsPerThousandSqFt as number), ...depths };
-}
-
-/** RSI 5.28 is how R-30 is printed, but it converts to, and an R-30 target would then skip the row. */
-function snapToWholeR(rValue: number): number {
-  const formatRsi = (value: number): string => formatText(toQuantity(value, 'r'), 'metric');
-  const wholeR = Math.round(rValue);
-  return formatRsi(wholeR) === formatRsi(rValue) ? wholeR : rValue;
+  return { rValue, sqFtPerBag: sqFtPerBag ?? 1000 / (bagsPerThousandSqFt as number), ...depths };
 }

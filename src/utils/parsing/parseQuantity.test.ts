@@ -27,6 +27,7 @@ test.each([
   ['100 sq ft', 'sqFt', 'metric', 100],
   ['3.5', 'r', 'metric', 19.874],
   ['R-49', 'r', 'metric', 49],
+  ['10.57', 'r', 'metric', 60],
   ['-10', 'degF', 'metric', 14],
 ])('%s in a field of %s in %s mode is %d in US units', (text, unit, unitSystem, value) => {
   expect(parseQuantity(text, unit, unitSystem)).toEqual({ ok: true, value: expect.closeTo(value, 3) });

@@ -1,5 +1,5 @@
-import { removeFloatError } from '../units/rounding';
-import { convertToUs, isLengthUnit, type Unit, type UnitSystem } from '../units/units';
+import { removeFloatError, roundToDecimals } from '../units/rounding';
+import { convertToUs, isLengthUnit, RSI_PER_R, type Unit, type UnitSystem } from '../units/units';
 import { parseDecimal } from './parseDecimal';
 import { parseLengthOrZeroFt } from './parseLengthFt';
 
@@ -57,7 +57,19 @@ export function parseQuantity(text: string, unit: Unit, unitSystem: UnitSystem):
     return NOT_A_NUMBER;
   }
   const value = unsignedText === normalizedText ? magnitude : 0 - magnitude;
-  return { ok: true, value: convertToUs(value, unit, marker?.unitSystem ?? unitSystem) };
+  const typedUnitSystem = marker?.unitSystem ?? unitSystem;
+  return {
+    ok: true,
+    value:
+      unit === 'r' && typedUnitSystem === 'metric' ? convertRsiToR(value) : convertToUs(value, unit, typedUnitSystem),
+  };
+}
+
+/** R-60 is printed as RSI 10.57, which converts to and would miss the R-60 chart row; such a value is the whole R. */
+function convertRsiToR(rsi: number): number {
+  const rValue = rsi / RSI_PER_R;
+  const wholeR = Math.round(rValue);
+  return roundToDecimals(wholeR * RSI_PER_R, 2) === rsi ? wholeR : rValue;
 }
 
 function parseLengthQuantity(text: string, unit: Unit, unitSystem: UnitSystem): ParsedQuantity {

@@ -22,7 +22,7 @@ export interface BlowPlan extends FillDepths {
   weightLbPerSqFt: number;
 }
 
-/** Rounded to the two decimals that the chain shows, so that RSI 8.63 reads the R-49 row. */
+/** Rounded to the two decimals that the chain shows. */
 export function getRToAdd(targetR: number, existingLayer?: ExistingLayer): number {
   return Math.max(0, roundToDecimals(targetR - (existingLayer?.rValue ?? 0), 2));
 }
