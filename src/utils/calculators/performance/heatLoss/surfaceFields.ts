@@ -29,10 +29,6 @@ const ROW_FIELDS: Field<SurfaceRow>[] = [
   },
   { kind: 'area', key: 'area', label: 'Area' },
   {
-    ...createInsulationField<SurfaceRow>('insulationR', 'Insulation in it', [0, 11, 19, 30]),
-    isVisible: ({ surfaceType = 'attic' }) => isAssembly(surfaceType),
-  },
-  {
     kind: 'number',
     key: 'rValue',
     label: 'R-value',
@@ -45,6 +41,11 @@ const ROW_FIELDS: Field<SurfaceRow>[] = [
     minMessage: 'Even a bare surface has some R. Clear this to use the reference value.',
     resetsOn: ['surfaceType', 'insulationR'],
     getGuidance: ({ surfaceType = 'attic', insulationR = 0 }) => ({ prefill: getReferenceR(surfaceType, insulationR) }),
+  },
+  {
+    ...createInsulationField<SurfaceRow>('insulationR', 'Insulation in it', [0, 11, 19, 30]),
+    hint: 'Sets the R-value, unless you type one',
+    isVisible: ({ surfaceType = 'attic', rValue }) => isAssembly(surfaceType) && rValue === undefined,
   },
   {
     kind: 'number',
