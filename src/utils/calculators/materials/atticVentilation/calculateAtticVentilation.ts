@@ -44,7 +44,7 @@ export function calculateAtticVentilation(
     summary: {
       value: total,
       caption: 'net free area',
-      detail: hasNewVents ? richText`${half} high, ${half} low` : 'The existing vents are enough',
+      detail: hasNewVents ? richText`${half} each, ridge and soffit` : 'The existing vents are enough',
       badge: { tone: 'info', text: `1/${ratio} rule` },
     },
     synopsis: richText`1/${ratio} · ${toQuantity(area.areaSqFt, 'sqFt')} · ${total}`,
