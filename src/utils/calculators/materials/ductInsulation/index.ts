@@ -80,6 +80,7 @@ const DUCT_INSULATION_GROUPS: FieldGroup<DuctInsulationInputs>[] = [
           label: toQuantity(installedR, 'r'),
         })),
       },
+      { ...createWasteField(10), hint: 'More with many fittings' },
       { kind: 'toggle', key: 'sealsJoints', label: 'Seal the joints with mastic', defaultValue: true },
     ],
   },
@@ -93,7 +94,6 @@ const DUCT_INSULATION_GROUPS: FieldGroup<DuctInsulationInputs>[] = [
         label: 'Return ducts only',
         hint: 'Lowers the attic minimum in the 2009 and 2012 codes',
       },
-      createWasteField(10),
       createRowField('rollLengthFt', 'Wrap roll length', 'ft', {
         isOptional: true,
         min: 25,

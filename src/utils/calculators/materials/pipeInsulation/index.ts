@@ -88,6 +88,7 @@ const PIPE_INSULATION_GROUPS: FieldGroup<PipeInsulationInputs>[] = [
         defaultValue: '0.5',
         options: SLEEVE_WALLS.map(({ thicknessIn }) => createInchOption(thicknessIn)),
       },
+      { ...createWasteField(5), hint: 'More with many short runs' },
       {
         kind: 'toggle',
         key: 'isNearFlue',
@@ -115,7 +116,6 @@ const PIPE_INSULATION_GROUPS: FieldGroup<PipeInsulationInputs>[] = [
         resetsOn: ['material'],
         getGuidance: ({ material = 'foam' }) => ({ prefill: SLEEVE_MATERIALS[material].lengthFt }),
       }),
-      createWasteField(5),
       createRowField('tapeRollFt', 'Tape roll length', 'ft', { defaultValue: 30, min: 5, max: 300 }),
     ],
   },
