@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,7 +22,16 @@ interface SheetProps {
 const ANIMATION_MS = 200;
 
 /** The app's one modal: a bottom sheet. */
-export function Sheet({ isVisible, title, onClose, onHidden, isScrollable = true, children }: SheetProps): ReactNode {
+export function Sheet(props: SheetProps): ReactNode {
+  // A screen holds many sheets, so each costs nothing until it first opens.
+  const [hasOpened, setHasOpened] = useState(false);
+  if (props.isVisible && !hasOpened) {
+    setHasOpened(true);
+  }
+  return hasOpened && <SheetModal {...props} />;
+}
+
+function SheetModal({ isVisible, title, onClose, onHidden, isScrollable = true, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const animationMs = useReducedMotion() ? 1 : ANIMATION_MS;

@@ -15,7 +15,7 @@ import { SuggestionList } from './SuggestionList';
 import { SummaryCard } from './SummaryCard';
 import { Totals } from './Totals';
 
-interface EstimateViewProps {
+export interface EstimateViewProps {
   estimate: Estimate;
   drawDiagram: FormCalculator['drawDiagram'];
   /** The priced line items. */

@@ -15,27 +15,24 @@ import type { ChangeFieldHandler } from '../../components/fields/FieldList';
 import { FormEnvironmentContext } from '../../components/fields/FormEnvironment';
 import { FormGroups } from '../../components/fields/FormGroups';
 import { HazardQuestions } from '../../components/fields/HazardQuestions';
-import { EstimateView } from '../../components/results/EstimateView';
 import { IncompleteView } from '../../components/results/IncompleteView';
-import { saveDraft } from '../../context/store/draftsSlice';
-import { useAppStore } from '../../context/store/hooks';
 import type { FormCalculator } from '../../utils/calculators/calculator';
 import type { CalculationContext } from '../../utils/calculators/context';
-import type { Estimate, NextStep } from '../../utils/calculators/estimate';
+import type { Estimate } from '../../utils/calculators/estimate';
 import { evaluateCalculator } from '../../utils/calculators/evaluateCalculator';
 import type { HazardAnswer } from '../../utils/calculators/hazardAnswers';
-import { findCalculator } from '../../utils/calculators/registry';
 import type { Hazard } from '../../utils/data/hazards';
 import { applyPatch } from '../../utils/forms/applyPatch';
 import type { FormValues } from '../../utils/forms/fields';
 import { setFieldValue } from '../../utils/forms/setFieldValue';
 import type { ScreenProps } from '../navigation/routes';
-import { PricedLineItems } from '../priceBook/PricedLineItems';
 import { CalculatorLayout, type CalculatorLayoutHandle } from './CalculatorLayout';
+import { DeferredEstimate } from './DeferredEstimate';
 import { FORM_ACCESSORIES } from './formAccessories';
 import { HardStop } from './HardStop';
 import { useCodeTarget } from './useCodeTarget';
 import type { CalculatorEntries } from './useDraft';
+import { useNextStep } from './useNextStep';
 import { useSavedAreas } from './useSavedAreas';
 
 const NO_HAZARDS: Hazard[] = [];
@@ -68,7 +65,6 @@ export function CalculatorForm({
   header,
   renderActions,
 }: CalculatorFormProps): ReactNode {
-  const store = useAppStore();
   const showToast = useShowToast();
   const layoutRef = useRef<CalculatorLayoutHandle>(null);
   const { values } = entries;
@@ -113,20 +109,7 @@ export function CalculatorForm({
   );
   const clearHazard = useCallback((hazard: Hazard) => answerHazard(hazard, 'cleared'), [answerHazard]);
 
-  function openNextStep({ calculatorKey, values: nextValues }: NextStep): void {
-    const { inputVersion, asksHazards } = findCalculator(calculatorKey) as FormCalculator;
-    store.dispatch(
-      saveDraft({
-        id: calculatorKey,
-        inputVersion,
-        values: nextValues,
-        // Without the hazard questions, a calculator has no control that lifts a stop.
-        hazardAnswers: asksHazards ? hazardAnswers : {},
-        projectId: store.getState().currentJob.projectId,
-      }),
-    );
-    navigation.push('Calculator', { calculatorKey, projectId: route.params.projectId });
-  }
+  const openNextStep = useNextStep(navigation, route.params.projectId, hazardAnswers);
 
   useEffect(() => {
     const resetEntries = (): void => {
@@ -169,10 +152,10 @@ export function CalculatorForm({
       )}
       {result.kind === 'incomplete' && <IncompleteView result={result} onApplyPatch={applySuggestion} />}
       {result.kind === 'estimate' && (
-        <EstimateView
+        <DeferredEstimate
           estimate={result}
           drawDiagram={calculator.drawDiagram}
-          purchases={<PricedLineItems lineItems={result.lineItems} prices={context.prices} />}
+          prices={context.prices}
           onApplyPatch={applySuggestion}
           onOpenNextStep={openNextStep}
         />
