@@ -4,6 +4,7 @@ import { richText, toQuantity } from '../../units/quantity';
 import type { LineItem } from '../estimate';
 import {
   createBaffleLineItem,
+  createFlueDamLineItem,
   createHatchKitLineItem,
   createLightCoverLineItem,
   MIN_VENT_GAP_IN,
@@ -69,13 +70,10 @@ export function listAtticAccessories(inputs: AtticAccessoryInputs, spacingIn: nu
       'One per bay at the eaves',
     ),
     createLightCoverLineItem(inputs.lightCount),
-    {
-      productKey: 'flue-dam',
-      name: 'Sheet metal flue dam',
-      quantity: flues.length,
-      unit: 'each',
-      note: richText`Stands ${flues.length > 1 ? 'up to ' : ''}${toQuantity(flueClearanceIn, 'in')} off the flue`,
-    },
+    createFlueDamLineItem(
+      flues.length,
+      richText`Stands ${flues.length > 1 ? 'up to ' : ''}${toQuantity(flueClearanceIn, 'in')} off the flue`,
+    ),
     createHatchKitLineItem(inputs.hatchCount),
   ];
 }

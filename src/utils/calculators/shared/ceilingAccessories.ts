@@ -1,4 +1,4 @@
-import { FIXTURE_CLEARANCE_IN, FLUES } from '../../data/flues';
+import { FIXTURE_CLEARANCE_IN, FLUES, type FlueType } from '../../data/flues';
 import { formatText } from '../../units/format';
 import { richText, toQuantity, type RichText } from '../../units/quantity';
 import type { LineItem, Notice } from '../estimate';
@@ -7,7 +7,7 @@ export const BAFFLE_LENGTH_FT = 4;
 /** IRC R806.3. */
 export const MIN_VENT_GAP_IN = 1;
 
-function getClearance(flueType: keyof typeof FLUES): RichText {
+function getClearance(flueType: FlueType): RichText {
   return toQuantity(FLUES[flueType].clearanceIn, 'in');
 }
 
@@ -44,6 +44,10 @@ export function createLightCoverLineItem(count: number): LineItem {
     unit: 'each',
     note: 'One per non-IC light',
   };
+}
+
+export function createFlueDamLineItem(count: number, note: RichText = 'One per flue'): LineItem {
+  return { productKey: 'flue-dam', name: 'Sheet metal flue dam', quantity: count, unit: 'each', note };
 }
 
 export function createHatchKitLineItem(count: number): LineItem {

@@ -4,7 +4,7 @@ import { richText, toQuantity } from '../../../units/quantity';
 import { roundUp } from '../../../units/rounding';
 import type { CalculationContext } from '../../context';
 import type { LineItem, Notice } from '../../estimate';
-import { createStapleLineItem } from '../../materials/common/staples';
+import { createStapleLineItem } from '../../shared/staples';
 import type { Board } from '../../shared/continuousBoard';
 import type { Opening } from '../../shared/openings';
 import { createSealantLineItem } from '../../shared/sealants';

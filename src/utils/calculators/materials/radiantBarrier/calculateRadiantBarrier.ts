@@ -10,7 +10,7 @@ import { CLEARANCE_NOTICES } from '../../shared/ceilingAccessories';
 import { createAreaStep } from '../../shared/packages';
 import { takeOffSheeting } from '../../shared/sheeting';
 import { getFootprint } from '../common/footprint';
-import { createStapleLineItem } from '../common/staples';
+import { createStapleLineItem } from '../../shared/staples';
 import { FOIL_ROLL_WIDTH_FT, type RadiantBarrierInputs } from './inputs';
 
 type Benefit = 'High' | 'Moderate' | 'Low' | 'Very low';

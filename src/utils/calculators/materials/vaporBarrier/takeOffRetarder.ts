@@ -2,7 +2,7 @@ import { richText, toQuantity, type Quantity } from '../../../units/quantity';
 import { roundToDecimals } from '../../../units/rounding';
 import { addWaste, countPackages, type Takeoff } from '../../shared/packages';
 import { createSheetingTapeLineItem, takeOffPolyethylene, takeOffSheeting } from '../../shared/sheeting';
-import { createStapleLineItem } from '../common/staples';
+import { createStapleLineItem } from '../../shared/staples';
 import type { Retarder, VaporBarrierInputs } from './inputs';
 
 /** Not verified. */

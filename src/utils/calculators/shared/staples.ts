@@ -1,6 +1,6 @@
-import { richText, toQuantity } from '../../../units/quantity';
-import { roundUp } from '../../../units/rounding';
-import type { LineItem } from '../../estimate';
+import { richText, toQuantity } from '../../units/quantity';
+import { roundUp } from '../../units/rounding';
+import type { LineItem } from '../estimate';
 
 const STAPLES_PER_BOX = 1250;
 
