@@ -129,8 +129,15 @@ export interface InputError {
   path: string;
   message: RichText;
   fix?: Suggestion;
+  /** True when the field is only waiting for a value, which shows as a prompt instead of an error. */
+  isEmpty: boolean;
 }
 
 export function createInputError(path: string, message: RichText, fix?: Suggestion): InputError {
-  return { kind: 'input-error', path, message, fix };
+  return { kind: 'input-error', path, message, fix, isEmpty: false };
+}
+
+/** For an optional field that the other inputs make required. */
+export function createEmptyInputError(path: string, message: RichText): InputError {
+  return { kind: 'input-error', path, message, isEmpty: true };
 }

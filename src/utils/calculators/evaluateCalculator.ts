@@ -49,9 +49,9 @@ export function evaluateCalculator(
 
   const outcome = calculator.calculate(inputs, context);
   if (outcome.kind === 'input-error') {
-    const { path, message, fix } = outcome;
+    const { path, message, fix, isEmpty } = outcome;
     const label = calculator.fields.find(field => field.key === path.split('.')[0])?.label ?? calculator.title;
-    const issue = { path, label, message, isEmpty: false };
+    const issue = { path, label, message, isEmpty };
     return { inputs, issues: [issue], hazardAnswers, result: { kind: 'incomplete', issue, fix } };
   }
   const result: Estimate = {

@@ -35,7 +35,7 @@ interface BaseField<Inputs> {
   isHalfWidth?: boolean;
   /** Keys of fields whose change resets this field to its default. */
   resetsOn?: string[];
-  /** Receives the fields declared earlier. A hidden field parses as its default. */
+  /** Receives the fields declared earlier and every toggle. A hidden field parses as its default. */
   isVisible?(inputs: Partial<Inputs>): boolean;
   /** Receives every valid field. */
   getGuidance?(inputs: Partial<Inputs>, context: CalculationContext): FieldGuidance;

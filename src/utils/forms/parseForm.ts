@@ -53,6 +53,12 @@ export function getRows(field: ListField | AreaField, value: FieldValue | undefi
 
 function parseFields(fields: Field[], values: FormValues, scope: ParseScope): ParsedInputs {
   const inputs: ParsedInputs = {};
+  // Toggles come first, so that one can hide a field above it.
+  for (const field of fields) {
+    if (field.kind === 'toggle') {
+      inputs[field.key] = parseField(field, values[field.key], inputs, scope);
+    }
+  }
   for (const field of fields) {
     inputs[field.key] =
       field.isVisible?.(inputs) === false

@@ -206,12 +206,41 @@ test('the comparison prices 26 bags of fiberglass at $52', () => {
       links: [{ productKey: 'loose-fill/fiberglass/27.5', unitsPerPackage: 1 }],
     },
   ]);
-  expect(calculate({}, { prices }).tables[0].rows[1].cells.map(formatUs)).toEqual([
+  expect(calculate({}, { prices }).tables[1].rows[1].cells.map(formatUs)).toEqual([
     '26',
     '17.5 in',
     '715 lb',
     '$1,352',
   ]);
+});
+
+describe('the comparison of targets', () => {
+  const listRows = values => calculate(values).tables[0].rows.map(row => [row.label, ...row.cells].map(formatUs));
+
+  test('R-60 over R-20 takes the R-44 row: 1,200 ÷ 16.5 = 73 bags, and 11.5 in ÷ 0.9 = 13.0 in', () => {
+    expect(listRows(TOP_UP).at(-1)).toEqual(['R-60', '73', '13.0 in', '—']);
+  });
+
+  test('omits the targets that 16 in × 2.5 = R-40 already meets', () => {
+    const rows = listRows({ ...TOP_UP, existingDepths: [{ depthIn: 16 }] });
+    expect(rows.map(([label]) => label)).toEqual(['R-49', 'R-60']);
+  });
+
+  test('sorts a typed target among the presets', () => {
+    expect(listRows({ targetR: 44 }).map(([label]) => label)).toEqual(['R-30', 'R-38', 'R-44', 'R-49', 'R-60']);
+  });
+});
+
+test('selecting the default material again keeps a typed coverage', () => {
+  const values = applyPatch(atticBlownIn.fields, { coverageSqFtPerBag: 25 }, { materialId: 'cellulose' });
+  expect(values.coverageSqFtPerBag).toBe(25);
+});
+
+test('the air sealing step carries the area and the counts', () => {
+  expect(calculate({ lightCount: 6, hatchCount: 1, flues: [{}, {}] }).nextSteps[0]).toMatchObject({
+    calculatorKey: 'air-sealing',
+    values: { area: createAreaValue(1000), lightCount: 6, hatchCount: 1, flueCount: 2, hasCoversElsewhere: true },
+  });
 });
 
 describe('the inverse calculation', () => {
@@ -228,6 +257,15 @@ describe('the inverse calculation', () => {
 
   test('existing insulation adds: R-20 + R-30', () => {
     expect(calculateR(46, TOP_UP)).toBe('R-50');
+  });
+
+  test('the savings step runs from R-20 to the R-50 reached', () => {
+    const { nextSteps } = calculate({ ...TOP_UP, hasBags: true, bagsOnHand: 46 });
+    expect(nextSteps[1].values).toMatchObject({ beforeR: 20, afterR: 50 });
+  });
+
+  test('ignores an invalid coverage, whose field is hidden', () => {
+    expect(calculateR(40, { coverageSqFtPerBag: -1 })).toBe('R-31');
   });
 
   test('bags beyond the last row are left over: R-60 takes 86', () => {

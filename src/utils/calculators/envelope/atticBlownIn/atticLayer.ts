@@ -1,20 +1,13 @@
 import { FRAMING_MEMBERS } from '../../../data/framing';
-import { FLUES } from '../../../data/flues';
 import { FIBER_COLORS, type LooseFillMaterial } from '../../../data/looseFillMaterials';
 import type { AtticGeometry } from '../../../diagrams/atticSection';
 import { richText, toQuantity } from '../../../units/quantity';
 import { roundToDecimals, roundUp } from '../../../units/rounding';
 import type { Figure, LineItem, Notice, Step } from '../../estimate';
-import {
-  CLEARANCE_NOTICES,
-  createBaffleLineItem,
-  createHatchKitLineItem,
-  createLightCoverLineItem,
-  MIN_VENT_GAP_IN,
-} from '../../shared/ceilingAccessories';
+import { listAtticAccessories } from '../../shared/atticAccessories';
+import { CLEARANCE_NOTICES } from '../../shared/ceilingAccessories';
 import type { ExistingLayer } from '../../shared/existingLayer';
 import type { FillDepths } from '../../shared/looseFill';
-import { countBays } from '../../shared/packages';
 import type { AtticInputs } from './inputs';
 
 /** The blown layer, however its R-value was arrived at. */
@@ -88,8 +81,6 @@ export function createDepthSteps(newLayer: NewLayer, rValue: number, existingLay
 }
 
 export function listAccessories(inputs: AtticInputs): LineItem[] {
-  const spacingIn = Number(inputs.spacing);
-  const flueClearanceIn = Math.max(0, ...inputs.flues.map(({ flueType }) => FLUES[flueType].clearanceIn));
   return [
     {
       productKey: 'depth-marker',
@@ -98,21 +89,7 @@ export function listAccessories(inputs: AtticInputs): LineItem[] {
       unit: 'each',
       note: richText`One per ${toQuantity(SQ_FT_PER_DEPTH_MARKER, 'sqFt')}`,
     },
-    createBaffleLineItem(
-      countBays(inputs.eaveLengthFt ?? 0, spacingIn),
-      spacingIn,
-      MIN_VENT_GAP_IN,
-      'One per bay at the eaves',
-    ),
-    createLightCoverLineItem(inputs.lightCount),
-    {
-      productKey: 'flue-dam',
-      name: 'Sheet metal flue dam',
-      quantity: inputs.flues.length,
-      unit: 'each',
-      note: richText`Stands ${inputs.flues.length > 1 ? 'up to ' : ''}${toQuantity(flueClearanceIn, 'in')} off the flue`,
-    },
-    createHatchKitLineItem(inputs.hatchCount),
+    ...listAtticAccessories(inputs, Number(inputs.spacing)),
   ];
 }
 

@@ -7,21 +7,20 @@ import {
   type Estimate,
   type InputError,
   type LineItem,
-  type NextStep,
   type Notice,
   type Step,
 } from '../../estimate';
-import { createSavingsNextStep } from '../../performance/savingsPayback/nextStep';
 import { CLEARANCE_NOTICES } from '../../shared/ceilingAccessories';
 import { createTargetStep, getCodeBadge } from '../../shared/codeCheck';
 import { measureExistingLayer, type ExistingLayer } from '../../shared/existingLayer';
 import { createBagLineItem, getMaterial, getRealWeightRange, isRealisticWeight } from '../../shared/looseFill';
 import { addWaste, createAreaStep } from '../../shared/packages';
-import { compareMaterials, suggestLowerRow } from './alternatives';
+import { compareMaterials, compareTargets, suggestLowerRow } from './alternatives';
 import { checkCeiling, createAtticGeometry, createDepthSteps, getRulerMarkIn, listAccessories } from './atticLayer';
 import { getRToAdd, planBlow, type BlowPlan } from './blowPlan';
 import { calculateRFromBags } from './calculateRFromBags';
 import type { AtticInputs } from './inputs';
+import { listNextSteps } from './nextSteps';
 
 /**
  * Bags and depth of loose fill for a target R, over bare joists or existing insulation.
@@ -97,9 +96,12 @@ export function calculateAtticBlownIn(
     ],
     lineItems,
     notices: [...(isCoverageSuspect ? [createCoverageNotice(plan)] : []), ...ceiling.notices],
-    tables: [compareMaterials(plan, rToAdd, waste.areaSqFt, context)],
+    tables: [
+      compareTargets(plan, inputs, waste.areaSqFt, context),
+      compareMaterials(plan, rToAdd, waste.areaSqFt, context),
+    ],
     suggestions: isCoverageTyped ? undefined : suggestLowerRow(plan, targetR, rToAdd, waste.areaSqFt),
-    nextSteps: [createNextStep(area.areaSqFt, existingLayer?.rValue ?? 0, targetR, lineItems, context)],
+    nextSteps: listNextSteps(inputs, existingLayer?.rValue ?? 0, targetR, sumCostDollars(lineItems, context)),
     installations: [
       {
         part: 'Attic',
@@ -116,26 +118,10 @@ export function calculateAtticBlownIn(
   };
 }
 
-/** `lineItems` starts with the bags. The cost carries over only when they are priced; accessories alone would understate it. */
-function createNextStep(
-  areaSqFt: number,
-  beforeR: number,
-  afterR: number,
-  lineItems: LineItem[],
-  { prices }: CalculationContext,
-): NextStep {
+/** `lineItems` starts with the bags. Returns undefined while they are unpriced; accessories alone would understate the cost. */
+function sumCostDollars(lineItems: LineItem[], { prices }: CalculationContext): number | undefined {
   const totalsCents = lineItems.map(lineItem => priceLineItem(lineItem, prices).totalCents);
-  const costDollars = totalsCents[0]
-    ? totalsCents.reduce<number>((sum, cents) => sum + (cents ?? 0), 0) / 100
-    : undefined;
-  const cost =
-    costDollars === undefined ? '' : richText`, for ${toQuantity(costDollars, 'dollars')} of materials before labor`;
-  return createSavingsNextStep(
-    'Savings and payback',
-    richText`From ${toQuantity(beforeR, 'r')} to ${toQuantity(afterR, 'r')}${cost}`,
-    areaSqFt,
-    { assemblyType: 'attic', beforeR, afterR, costDollars },
-  );
+  return totalsCents[0] ? totalsCents.reduce<number>((sum, cents) => sum + (cents ?? 0), 0) / 100 : undefined;
 }
 
 function describeTargetMet(

@@ -11,6 +11,7 @@ import { getFillDepths, getMaterial } from '../../shared/looseFill';
 import { addWaste, createAreaStep } from '../../shared/packages';
 import { checkCeiling, createAtticGeometry, createDepthSteps, getRulerMarkIn, listAccessories } from './atticLayer';
 import type { AtticInputs } from './inputs';
+import { listNextSteps } from './nextSteps';
 
 interface ChartReading {
   rValue: number;
@@ -82,6 +83,7 @@ export function calculateRFromBags(
     totals: ceiling.totals,
     lineItems: listAccessories(inputs),
     notices: reading.usedBagCount < bagsOnHand ? [surplusNotice, ...ceiling.notices] : ceiling.notices,
+    nextSteps: listNextSteps(inputs, existingLayer?.rValue ?? 0, totalR.value),
     installations: [
       {
         part: 'Attic',

@@ -1,11 +1,10 @@
-import { FLUES } from '../../../data/flues';
 import { LUMBER_SIZES } from '../../../data/framing';
 import { FIBER_COLORS, type ChartRow, type LooseFillMaterial } from '../../../data/looseFillMaterials';
 import type { ChoiceOption, FieldGroup, FieldGuidance } from '../../../forms/fields';
 import { richText, toQuantity } from '../../../units/quantity';
 import type { CalculationContext } from '../../context';
+import { createAtticAccessoryGroup } from '../../shared/atticAccessories';
 import {
-  createCountField,
   createExistingInsulationFields,
   createFramingOptions,
   createSpacingField,
@@ -14,6 +13,7 @@ import {
 } from '../../shared/commonFields';
 import { measureExistingLayer } from '../../shared/existingLayer';
 import { findChartRow, getFillDepths, getMaterial } from '../../shared/looseFill';
+import { PRESET_TARGETS } from './alternatives';
 import { getRToAdd } from './blowPlan';
 import type { AtticInputs } from './inputs';
 
@@ -49,7 +49,7 @@ function getCoverageGuidance(inputs: Partial<AtticInputs>, context: CalculationC
     return rToAdd > 0 ? { hint: richText`Type your bag’s figure at ${toQuantity(rToAdd, 'r')}` } : {};
   }
   return {
-    hint: richText`At ${toQuantity(row.rValue, 'r')}. Or type your bag’s`,
+    hint: richText`Or type your bag’s ${toQuantity(row.rValue, 'r')} row`,
     prefill: inputs.usesBagsPerThousand ? 1000 / row.sqFtPerBag : row.sqFtPerBag,
   };
 }
@@ -58,7 +58,7 @@ export const ATTIC_GROUPS: FieldGroup<AtticInputs>[] = [
   { fields: [{ kind: 'area', key: 'area', label: 'Attic floor' }] },
   {
     fields: [
-      createTargetField('attic', 49, [30, 38, 49, 60]),
+      createTargetField('attic', 49, PRESET_TARGETS),
       {
         kind: 'choice',
         key: 'materialId',
@@ -73,24 +73,6 @@ export const ATTIC_GROUPS: FieldGroup<AtticInputs>[] = [
   {
     title: 'Your bag',
     fields: [
-      { kind: 'toggle', key: 'hasBags', label: 'I already have bags', hint: 'See what R they reach' },
-      {
-        kind: 'number',
-        key: 'bagsOnHand',
-        label: 'Bags on hand',
-        unit: 'bag',
-        layout: 'row',
-        isInteger: true,
-        max: 100_000,
-        isVisible: inputs => inputs.hasBags === true,
-      },
-      {
-        kind: 'toggle',
-        key: 'usesBagsPerThousand',
-        label: 'Type coverage as a bag count',
-        hint: richText`For labels that give bags per ${toQuantity(1000, 'sqFt')}`,
-        isVisible: inputs => !inputs.hasBags,
-      },
       {
         kind: 'number',
         key: 'coverageSqFtPerBag',
@@ -146,6 +128,29 @@ export const ATTIC_GROUPS: FieldGroup<AtticInputs>[] = [
         },
         isVisible: inputs => !inputs.hasBags,
       },
+      {
+        kind: 'toggle',
+        key: 'usesBagsPerThousand',
+        label: 'My label gives a bag count',
+        hint: richText`Bags per ${toQuantity(1000, 'sqFt')}`,
+        isVisible: inputs => !inputs.hasBags,
+      },
+    ],
+  },
+  {
+    isAdvanced: true,
+    fields: [
+      { kind: 'toggle', key: 'hasBags', label: 'I already have bags', hint: 'See what R they reach' },
+      {
+        kind: 'number',
+        key: 'bagsOnHand',
+        label: 'Bags on hand',
+        unit: 'bag',
+        layout: 'row',
+        isInteger: true,
+        max: 100_000,
+        isVisible: inputs => inputs.hasBags === true,
+      },
     ],
   },
   {
@@ -175,41 +180,5 @@ export const ATTIC_GROUPS: FieldGroup<AtticInputs>[] = [
       },
     ],
   },
-  {
-    isAdvanced: true,
-    title: 'Baffles, lights and flues',
-    fields: [
-      {
-        kind: 'number',
-        key: 'eaveLengthFt',
-        label: 'Vented eave length',
-        hint: 'All eaves together',
-        unit: 'ft',
-        layout: 'row',
-        isOptional: true,
-        min: 0,
-      },
-      createCountField('lightCount', 'Non-IC lights'),
-      createCountField('hatchCount', 'Attic hatches'),
-      {
-        kind: 'list',
-        key: 'flues',
-        label: 'Flues',
-        rowLabel: 'flue',
-        fields: [
-          {
-            kind: 'choice',
-            key: 'flueType',
-            label: 'Flue type',
-            defaultValue: 'unknown',
-            options: Object.entries(FLUES).map(([value, { name, clearanceIn }]) => ({
-              value,
-              label: name,
-              description: richText`${toQuantity(clearanceIn, 'in')} clearance`,
-            })),
-          },
-        ],
-      },
-    ],
-  },
+  createAtticAccessoryGroup(),
 ];

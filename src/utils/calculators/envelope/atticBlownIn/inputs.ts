@@ -1,11 +1,11 @@
-import type { FlueType } from '../../../data/flues';
 import type { FramingSize } from '../../../data/framing';
 import type { Area } from '../../../forms/area';
+import type { AtticAccessoryInputs } from '../../shared/atticAccessories';
 import type { ExistingInsulationInputs, Spacing } from '../../shared/commonFields';
 
 export type CeilingDrywall = 'half-inch' | 'sag-resistant' | 'five-eighths';
 
-export interface AtticInputs extends ExistingInsulationInputs {
+export interface AtticInputs extends ExistingInsulationInputs, AtticAccessoryInputs {
   area: Area;
   targetR: number;
   materialId: string;
@@ -22,8 +22,4 @@ export interface AtticInputs extends ExistingInsulationInputs {
   joistSize: FramingSize;
   spacing: Spacing;
   drywall: CeilingDrywall;
-  eaveLengthFt?: number;
-  lightCount: number;
-  hatchCount: number;
-  flues: { flueType: FlueType }[];
 }

@@ -5,7 +5,7 @@ import { richText, toQuantity } from '../../../units/quantity';
 import { roundToDecimals, roundUp } from '../../../units/rounding';
 import type { CalculationContext } from '../../context';
 import type { Badge, ComparisonTable, Estimate, Notice, Step } from '../../estimate';
-import { getZone } from '../../performance/climate';
+import { getZone } from '../../shared/zoneField';
 import { CLEARANCE_NOTICES } from '../../shared/ceilingAccessories';
 import { createAreaStep } from '../../shared/packages';
 import { takeOffSheeting } from '../../shared/sheeting';

@@ -1,7 +1,7 @@
 import { drawRadiantRoof } from '../../../diagrams/radiantRoof';
 import type { FieldGroup } from '../../../forms/fields';
 import { defineCalculator } from '../../calculator';
-import { createZoneField } from '../../performance/climate';
+import { createZoneField } from '../../shared/zoneField';
 import { createCountField, createSpacingField, createWasteField } from '../../shared/commonFields';
 import { createLapField, DEFAULT_SHEETING_WASTE_PCT, describeRoll } from '../../shared/sheeting';
 import { createRowField } from '../common/fieldBuilders';

@@ -1,5 +1,5 @@
 import type { Area } from '../../../forms/area';
-import type { ZoneInputs } from '../../performance/climate';
+import type { ZoneInputs } from '../../shared/zoneField';
 import type { Spacing } from '../../shared/commonFields';
 
 /** Common rolls. Not verified. */

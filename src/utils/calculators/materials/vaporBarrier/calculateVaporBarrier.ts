@@ -13,7 +13,7 @@ import {
   type Step,
   type Summary,
 } from '../../estimate';
-import { getZone } from '../../performance/climate';
+import { getZone } from '../../shared/zoneField';
 import { CLEARANCE_NOTICES } from '../../shared/ceilingAccessories';
 import { createAreaStep } from '../../shared/packages';
 import { RETARDERS, VAPOR_ASSEMBLIES, type Retarder, type VaporBarrierInputs } from './inputs';

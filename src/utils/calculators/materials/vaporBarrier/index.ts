@@ -1,7 +1,7 @@
 import { drawVaporSection } from '../../../diagrams/vaporSection';
 import type { FieldGroup } from '../../../forms/fields';
 import { defineCalculator } from '../../calculator';
-import { createZoneField } from '../../performance/climate';
+import { createZoneField } from '../../shared/zoneField';
 import { createFramingOptions, createWasteField } from '../../shared/commonFields';
 import { createLapField, createRollSizeField, DEFAULT_SHEETING_WASTE_PCT } from '../../shared/sheeting';
 import { createNamedOptions, createRowField } from '../common/fieldBuilders';

@@ -1,6 +1,6 @@
 import type { VaporAssembly } from '../../../diagrams/vaporSection';
 import type { Area } from '../../../forms/area';
-import type { ZoneInputs } from '../../performance/climate';
+import type { ZoneInputs } from '../../shared/zoneField';
 import type { PolyethyleneRollSize } from '../../shared/sheeting';
 
 export const VAPOR_ASSEMBLIES: Record<VaporAssembly, { name: string; description: string; side: string }> = {

@@ -18,7 +18,7 @@ import { CLEARANCE_NOTICES } from '../../shared/ceilingAccessories';
 import { getCodeBadge } from '../../shared/codeCheck';
 import { measureExistingLayer, type ExistingLayer } from '../../shared/existingLayer';
 import { createAreaStep } from '../../shared/packages';
-import { getZone } from '../climate';
+import { getZone } from '../../shared/zoneField';
 import { createSavingsNextStep } from '../savingsPayback/nextStep';
 import { calculateEffectiveR, getHatchAreaSqFt } from './effectiveR';
 import type { ExistingRInputs } from './inputs';

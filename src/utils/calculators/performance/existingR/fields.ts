@@ -2,7 +2,7 @@ import { ASSEMBLIES } from '../../../data/assemblies';
 import { EXISTING_INSULATION, type ExistingInsulation } from '../../../data/existingInsulation';
 import type { FieldGroup } from '../../../forms/fields';
 import { createExistingInsulationFields } from '../../shared/commonFields';
-import { createZoneField } from '../climate';
+import { createZoneField } from '../../shared/zoneField';
 import { HATCH_AREAS_SQ_FT, type ExistingRInputs } from './inputs';
 
 const [typeField, depthsField] = createExistingInsulationFields<ExistingRInputs>();

@@ -4,7 +4,14 @@ import { formatCount } from '../../../units/format';
 import { joinRichText, richText, toQuantity, type Quantity } from '../../../units/quantity';
 import { roundToDecimals } from '../../../units/rounding';
 import type { CalculationContext } from '../../context';
-import { createInputError, type Estimate, type InputError, type Notice, type Step } from '../../estimate';
+import {
+  createEmptyInputError,
+  createInputError,
+  type Estimate,
+  type InputError,
+  type Notice,
+  type Step,
+} from '../../estimate';
 import { describeClimateSource, findStation } from '../climate';
 import type { HeatLossInputs } from './inputs';
 import { measureHouse, type HouseEnvelope } from './measureHouse';
@@ -41,7 +48,7 @@ export function calculateHeatLoss(
   }
   const designF = inputs.designF ?? findStation(inputs, context)?.designTemperatureF;
   if (designF === undefined) {
-    return createInputError('zone', 'Choose your zone, or type the outside temperature');
+    return createEmptyInputError('zone', 'Choose your zone, or type the outside temperature');
   }
   const inside = toQuantity(inputs.insideF, 'degF');
   if (designF >= inside.value) {

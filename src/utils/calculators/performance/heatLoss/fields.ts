@@ -3,7 +3,8 @@ import { LUMBER_SIZES } from '../../../data/framing';
 import type { Field, FieldGroup, NumberField } from '../../../forms/fields';
 import { richText, toQuantity } from '../../../units/quantity';
 import { createFramingOptions } from '../../shared/commonFields';
-import { createZoneField, findStation } from '../climate';
+import { createZoneField } from '../../shared/zoneField';
+import { findStation } from '../climate';
 import type { HeatLossInputs } from './inputs';
 import { DEFAULT_WINDOW_PCT } from './measureHouse';
 import {

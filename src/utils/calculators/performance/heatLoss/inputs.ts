@@ -1,7 +1,7 @@
 import type { AssemblyType, OPENINGS } from '../../../data/assemblies';
 import type { FramingSize } from '../../../data/framing';
 import type { Area } from '../../../forms/area';
-import type { ZoneInputs } from '../climate';
+import type { ZoneInputs } from '../../shared/zoneField';
 
 export type OpeningType = keyof typeof OPENINGS;
 export type SurfaceType = AssemblyType | OpeningType;

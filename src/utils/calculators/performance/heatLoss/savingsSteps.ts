@@ -7,7 +7,7 @@ import type { CalculationContext } from '../../context';
 import type { NextStep } from '../../estimate';
 import { findBestBatt } from '../../shared/battFit';
 import { MIN_VENT_GAP_IN } from '../../shared/ceilingAccessories';
-import { getZone } from '../climate';
+import { getZone } from '../../shared/zoneField';
 import { createSavingsNextStep } from '../savingsPayback/nextStep';
 import type { HeatLossInputs } from './inputs';
 import { getReferenceR, getSurfaceR, isAssembly, type Surface } from './surfaces';

@@ -4,6 +4,7 @@ import { richText, toQuantity, type RichText } from '../../../units/quantity';
 import { roundToDecimals } from '../../../units/rounding';
 import type { CalculationContext } from '../../context';
 import {
+  createEmptyInputError,
   createInputError,
   type Estimate,
   type Figure,
@@ -52,7 +53,7 @@ export function calculateSavingsPayback(
   const heatingDegreeDays = inputs.heatingDegreeDays ?? station?.heatingDegreeDays;
   const coolingDegreeDays = inputs.hasCooling ? (inputs.coolingDegreeDays ?? station?.coolingDegreeDays) : 0;
   if (heatingDegreeDays === undefined || coolingDegreeDays === undefined) {
-    return createInputError('zone', 'Choose your zone, or type the degree days');
+    return createEmptyInputError('zone', 'Choose your zone, or type the degree days');
   }
   if (costDollars !== undefined && rebateDollars > costDollars) {
     return createInputError('rebateDollars', 'Rebates cannot be more than the job cost');

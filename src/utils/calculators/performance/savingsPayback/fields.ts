@@ -3,7 +3,8 @@ import { DEFAULT_HSPF, DEFAULT_SEER, ELECTRICITY, FUEL_TYPES, FUELS } from '../.
 import type { FieldGroup, NumberField } from '../../../forms/fields';
 import { MAX_PRICE_DOLLARS } from '../../../limits';
 import { richText, toQuantity } from '../../../units/quantity';
-import { createZoneField, findStation } from '../climate';
+import { createZoneField } from '../../shared/zoneField';
+import { findStation } from '../climate';
 import { isElectric, type SavingsInputs } from './inputs';
 
 const MAX_FUEL_PRICE_DOLLARS = 50;

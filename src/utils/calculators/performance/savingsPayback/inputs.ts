@@ -1,7 +1,7 @@
 import type { AssemblyType } from '../../../data/assemblies';
 import type { FuelType } from '../../../data/fuels';
 import type { Area } from '../../../forms/area';
-import type { ZoneInputs } from '../climate';
+import type { ZoneInputs } from '../../shared/zoneField';
 
 /** An optional number is an override of the default for the zone, the fuel or the assembly. */
 export interface SavingsInputs extends ZoneInputs {
