@@ -12,7 +12,7 @@ function getCarriedValues(packagePrices: [string, number][]) {
       createPrice(productKey, { priceDollars, links: [createLink(productKey)] }),
     ),
   );
-  return calculateEstimate(atticBlownIn, TOP_UP, { prices }).nextSteps![0].values;
+  return calculateEstimate(atticBlownIn, TOP_UP, { prices }).nextSteps![1].values;
 }
 
 test('the attic carries its area and R-values, and 46 bags × $15 + 4 markers × $0.50 = $692', () => {
