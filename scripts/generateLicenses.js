@@ -1,5 +1,5 @@
 // Writes the list behind the Licenses screen. After changing a dependency, run:
-//   npm run build:phone && node dev/generateLicenses.js
+//   npm run build:licenses
 const { readdirSync, readFileSync, writeFileSync } = require('node:fs');
 const path = require('node:path');
 const { dependencies } = require('../package.json');
