@@ -6,6 +6,7 @@ export const SWITCHES = {
   pdf: { label: 'PDF', options: ['working', 'slow', 'fails'] },
   share: { label: 'Share sheet', options: ['working', 'cancelled', 'fails'] },
   ad: { label: 'Ad banner', options: ['bundled promotions', 'loads', 'slow', 'fails'] },
+  fontScale: { label: 'Text size (after a reload)', options: ['1', '1.3', '2'] },
   ...BILLING_SWITCHES,
 } as const;
 

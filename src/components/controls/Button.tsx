@@ -103,6 +103,7 @@ const useStyles = createUseStyles(colors => ({
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     paddingHorizontal: 0,
+    paddingVertical: SPACING.md,
     justifyContent: 'flex-start',
     gap: 6,
   },

@@ -1,9 +1,9 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
-import { createUseStyles, useColors } from '../../context/theme/ThemeContext';
-import { FONTS, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../context/theme/tokens';
+import { ColorSchemeContext, createUseStyles, useColors } from '../../context/theme/ThemeContext';
+import { FONTS, MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../context/theme/tokens';
 import { MAX_NAME_LENGTH } from '../../utils/limits';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
@@ -25,6 +25,8 @@ export function SearchInput({ label, query, onChange, autoFocus }: SearchInputPr
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.secondaryText}
+        keyboardAppearance={useContext(ColorSchemeContext)}
+        cursorColor={colors.accentText}
         value={query}
         onChangeText={onChange}
         autoFocus={autoFocus}
@@ -32,7 +34,7 @@ export function SearchInput({ label, query, onChange, autoFocus }: SearchInputPr
         autoCapitalize="none"
         returnKeyType="search"
         maxLength={MAX_NAME_LENGTH}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.input}
       />
       {query !== '' && <IconButton icon={X} label="Clear search" color="secondaryText" onPress={() => onChange('')} />}
@@ -53,6 +55,7 @@ const useStyles = createUseStyles(colors => ({
     flex: 1,
     minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
+    padding: 0,
     fontFamily: FONTS.regular,
     fontSize: 16,
     color: colors.text,

@@ -16,7 +16,7 @@ export function SectionHeader({ title, action }: { title: string; action?: React
 }
 
 const styles = StyleSheet.create({
-  row: { marginTop: SPACING.xs, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  title: { flex: 1 },
+  row: { marginTop: SPACING.xs, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
+  title: { flexGrow: 1, flexShrink: 1 },
   action: { marginVertical: -SPACING.md, flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useColors } from '../../context/theme/ThemeContext';
-import { TEXT_STYLES, type TextVariant } from '../../context/theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, TEXT_STYLES, type TextVariant } from '../../context/theme/tokens';
 import type { ColorName } from '../../utils/colors';
 
 export interface TextProps extends NativeTextProps {
@@ -10,17 +10,29 @@ export interface TextProps extends NativeTextProps {
   color?: ColorName;
 }
 
-/** The large figures are already at least twice the body size, so they scale less. */
-const LARGE_FIGURE_MAX_SCALE = 1.3;
-
 export function Text({ variant = 'body', color, style, ...props }: TextProps): ReactNode {
-  const colors = useColors();
-  const colorName = color ?? (variant === 'caption' ? 'secondaryText' : 'text');
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'hero' || variant === 'display' ? LARGE_FIGURE_MAX_SCALE : 2}
-      style={[TEXT_STYLES[variant], { color: colors[colorName] }, style]}
+      maxFontSizeMultiplier={variant === 'hero' || variant === 'display' ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+      style={[TEXT_STYLES[variant], { color: useTextColor(variant, color) }, style]}
       {...props}
     />
   );
+}
+
+/**
+ * A run of text inside a `Text`. It inherits the line height and the scale limit: on Android a nested
+ * line height replaces the outer one, and a smaller one clips the line.
+ */
+export function Span({
+  variant = 'body',
+  color,
+  children,
+}: Pick<TextProps, 'variant' | 'color' | 'children'>): ReactNode {
+  const { fontFamily, fontSize } = TEXT_STYLES[variant];
+  return <NativeText style={{ fontFamily, fontSize, color: useTextColor(variant, color) }}>{children}</NativeText>;
+}
+
+function useTextColor(variant: TextVariant, color: ColorName | undefined): string {
+  return useColors()[color ?? (variant === 'caption' ? 'secondaryText' : 'text')];
 }

@@ -1,6 +1,7 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../../context/theme/ThemeContext';
 import { SPACING } from '../../context/theme/tokens';
 import { useFormatText } from '../../context/theme/UnitSystemContext';
 import { areViewsEqual, type FieldView } from '../../utils/forms/describeFields';
@@ -17,6 +18,8 @@ import { NumberInput } from './NumberInput';
 import { PresetNumberInput } from './PresetNumberInput';
 import { TextInputField } from './TextInputField';
 
+const MIN_HALF_WIDTH = 112;
+
 export type ChangeFieldHandler = (path: string, value: FieldValue) => void;
 
 export interface FieldListProps {
@@ -27,7 +30,7 @@ export interface FieldListProps {
   autoFocusPath?: string;
 }
 
-/** Lays out fields top to bottom, with half-width fields side by side. */
+/** Lays out fields top to bottom, with half-width fields side by side where they fit. */
 export function FieldList({ views, onChange, autoFocusPath }: FieldListProps): ReactNode {
   const environment = useFormEnvironment();
   return (
@@ -52,8 +55,9 @@ interface FieldControlProps {
 
 const FieldControl = memo(
   function FieldControl(props: FieldControlProps): ReactNode {
+    const minWidth = MIN_HALF_WIDTH * useFontScale();
     return (
-      <View style={props.view.field.isHalfWidth ? styles.halfWidth : styles.fullWidth}>
+      <View style={props.view.field.isHalfWidth ? [styles.halfWidth, { minWidth }] : styles.fullWidth}>
         <FieldInput {...props} />
       </View>
     );

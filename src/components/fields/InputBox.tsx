@@ -1,7 +1,14 @@
 import { useContext, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { ColorSchemeContext, createUseStyles, useColors } from '../../context/theme/ThemeContext';
-import { FONTS, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../context/theme/tokens';
+import {
+  FONTS,
+  MAX_COMPACT_FONT_SCALE,
+  MAX_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SPACING,
+} from '../../context/theme/tokens';
 import { Text } from '../controls/Text';
 
 interface InputBoxProps extends TextInputProps {
@@ -35,7 +42,7 @@ export function InputBox({
         keyboardAppearance={scheme}
         placeholderTextColor={colors.secondaryText}
         cursorColor={colors.accentText}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);
@@ -48,7 +55,7 @@ export function InputBox({
         {...props}
       />
       {suffix ? (
-        <Text variant="caption" maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {suffix}
         </Text>
       ) : null}

@@ -1,8 +1,8 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { createUseStyles, useColors } from '../../context/theme/ThemeContext';
+import { View } from 'react-native';
+import { createUseStyles, useColors, useFontScale } from '../../context/theme/ThemeContext';
 import { RADIUS, SPACING } from '../../context/theme/tokens';
 import { useFormatText, useUnitSystem } from '../../context/theme/UnitSystemContext';
 import type { FieldValue, NumberField } from '../../utils/forms/fields';
@@ -16,6 +16,9 @@ import { FieldError } from './FieldText';
 import { InputBox } from './InputBox';
 import { LENGTH_KEYS, SIGN_KEY } from './KeyboardToolbar';
 import { useToolbarInput } from './useToolbarInput';
+
+const MIN_LABEL_WIDTH = 88;
+const STEPPER_BOX_WIDTH = 60;
 
 export interface NumberInputProps {
   field: NumberField;
@@ -46,7 +49,7 @@ export function NumberInput({
   const formatText = useFormatText();
   const currentUnitSystem = useUnitSystem();
   const [isFocused, setIsFocused] = useState(false);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { unit, label, layout } = field;
 
   const typedText = isTypedText(value) && value.text !== '' ? value : undefined;
@@ -111,11 +114,11 @@ export function NumberInput({
     );
   }
   const count = parsedValue ?? 0;
-  const rowBoxWidth = ((notation.suffix?.length ?? 0) < 10 ? 152 : 184) * Math.max(1, fontScale);
+  const rowBoxWidth = ((notation.suffix?.length ?? 0) < 10 ? 152 : 184) * fontScale;
   return (
     <View style={styles.field}>
       <View style={styles.row}>
-        <View style={styles.rowText}>
+        <View style={[styles.rowText, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
           <Text variant="label">{label}</Text>
           {note ? <Text variant="caption">{note}</Text> : null}
         </View>
@@ -127,7 +130,7 @@ export function NumberInput({
               isDisabled={count <= (field.min ?? 1)}
               onPress={() => onChange(count - 1)}
             />
-            <View style={styles.stepperBox}>{box}</View>
+            <View style={{ width: STEPPER_BOX_WIDTH * fontScale }}>{box}</View>
             <IconButton
               icon={Plus}
               label={`Increase ${label}`}
@@ -163,18 +166,17 @@ const useStyles = createUseStyles(colors => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     columnGap: SPACING.md,
     rowGap: SPACING.xs,
   },
-  rowText: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
-  rowBox: { maxWidth: '100%' },
+  // The label takes the spare width of a shared line; a box that wraps fills its own line.
+  rowText: { flexGrow: 1000, flexShrink: 1 },
+  rowBox: { flexGrow: 1, maxWidth: '100%' },
   stepper: {
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: RADIUS.control,
     backgroundColor: colors.control,
   },
-  stepperBox: { width: 60 },
   centered: { textAlign: 'center', marginHorizontal: -SPACING.sm },
 }));

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { createUseStyles } from '../../context/theme/ThemeContext';
+import { useWindowDimensions, View } from 'react-native';
+import { createUseStyles, useFontScale, useIsTablet } from '../../context/theme/ThemeContext';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../context/theme/tokens';
 import { useFormatText } from '../../context/theme/UnitSystemContext';
 import type { ComparisonRow, ComparisonTable } from '../../utils/calculators/estimate';
@@ -14,8 +14,22 @@ import { Text } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
 import { memoizeByContent } from './memoizeByContent';
 
-/** With more columns than this, a row's label goes above its cells. */
+/** A row's label is beside its cells, or above them, or above a grid of cells that each carry their column title. */
+type RowLayout = 'inline' | 'columns' | 'grid';
+
 const MAX_INLINE_COLUMN_COUNT = 2;
+const MIN_CELL_WIDTH = 72;
+/** The width of an inline label, in cells. */
+const INLINE_LABEL_FLEX = 1.6;
+
+function useRowLayout(columnCount: number): RowLayout {
+  const paneWidth = useWindowDimensions().width / (useIsTablet() ? 2 : 1);
+  const cellCapacity = (paneWidth - 4 * SPACING.lg) / (MIN_CELL_WIDTH * useFontScale());
+  if (columnCount <= MAX_INLINE_COLUMN_COUNT && columnCount + INLINE_LABEL_FLEX <= cellCapacity) {
+    return 'inline';
+  }
+  return columnCount <= cellCapacity ? 'columns' : 'grid';
+}
 
 interface ComparisonCardProps {
   table: ComparisonTable;
@@ -28,21 +42,24 @@ export const ComparisonCard = memoizeByContent(function ComparisonCard({
 }: ComparisonCardProps): ReactNode {
   const styles = useStyles();
   const formatText = useFormatText();
-  const isInline = table.columns.length <= MAX_INLINE_COLUMN_COUNT;
+  const layout = useRowLayout(table.columns.length);
+  const isInline = layout === 'inline';
   return (
     <>
       <SectionHeader title={formatText(table.title)} />
       <Card style={styles.card}>
-        <View aria-hidden style={[styles.cells, styles.header]}>
-          {isInline && <View style={styles.inlineLabel} />}
-          {table.columns.map(column => (
-            <Text key={column} variant="caption" style={[styles.cell, isInline && styles.inlineCell]}>
-              {column}
-            </Text>
-          ))}
-        </View>
+        {layout !== 'grid' && (
+          <View aria-hidden style={[styles.cells, styles.header]}>
+            {isInline && <View style={styles.inlineLabel} />}
+            {table.columns.map(column => (
+              <Text key={column} variant="caption" style={[styles.cell, isInline && styles.inlineCell]}>
+                {column}
+              </Text>
+            ))}
+          </View>
+        )}
         {table.rows.map((row, index) => (
-          <TableRow key={index} row={row} columns={table.columns} onApply={onApply} />
+          <TableRow key={index} row={row} columns={table.columns} layout={layout} onApply={onApply} />
         ))}
         {table.footnote ? (
           <Text variant="caption" style={styles.header}>
@@ -57,35 +74,44 @@ export const ComparisonCard = memoizeByContent(function ComparisonCard({
 const TableRow = memoizeByContent(function TableRow({
   row,
   columns,
+  layout,
   onApply,
 }: {
   row: ComparisonRow;
   columns: string[];
+  layout: RowLayout;
   onApply(patch: FormValues): void;
 }): ReactNode {
   const styles = useStyles();
   const formatText = useFormatText();
   const { color, isSelected = false, patch } = row;
-  const isInline = columns.length <= MAX_INLINE_COLUMN_COUNT;
+  const isInline = layout === 'inline';
   const label = formatText(row.label);
   const cellTexts = row.cells.map(formatText);
   const description = [label, ...cellTexts.map((text, index) => `${columns[index]} ${text}`)].join(', ');
-  const cells = cellTexts.map((text, index) => (
-    <Text key={index} variant="strong" style={[styles.cell, isInline && styles.inlineCell]}>
-      {text}
-    </Text>
-  ));
+  const cells = cellTexts.map((text, index) =>
+    layout === 'grid' ? (
+      <View key={index} style={styles.gridCell}>
+        <Text variant="caption">{columns[index]}</Text>
+        <Text variant="strong">{text}</Text>
+      </View>
+    ) : (
+      <Text key={index} variant="strong" style={[styles.cell, isInline && styles.inlineCell]}>
+        {text}
+      </Text>
+    ),
+  );
   const rowStyle = [styles.row, isInline && styles.cells, isSelected && styles.selectedRow];
   const content = (
     <>
       <View style={[styles.label, isInline && styles.inlineLabel]}>
         {color && <Swatch color={color} />}
-        <Text variant={isInline ? 'label' : 'caption'} color="text" style={styles.labelText}>
+        <Text variant={layout === 'columns' ? 'caption' : 'label'} color="text" style={styles.labelText}>
           {label}
         </Text>
         {isSelected && <Icon glyph={Check} size={16} />}
       </View>
-      {isInline ? cells : <View style={styles.cells}>{cells}</View>}
+      {isInline ? cells : <View style={layout === 'grid' ? styles.grid : styles.cells}>{cells}</View>}
     </>
   );
   return patch ? (
@@ -110,8 +136,10 @@ const useStyles = createUseStyles(colors => ({
   selectedRow: { backgroundColor: colors.control },
   label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   labelText: { flexShrink: 1 },
-  inlineLabel: { flex: 1.6 },
+  inlineLabel: { flex: INLINE_LABEL_FLEX },
   cells: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   cell: { flex: 1 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, paddingVertical: SPACING.xs },
+  gridCell: { flexGrow: 1, flexBasis: '45%' },
   inlineCell: { textAlign: 'right' },
 }));

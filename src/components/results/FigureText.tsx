@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useUnitSystem } from '../../context/theme/UnitSystemContext';
 import { formatTextParts } from '../../utils/units/format';
 import type { RichText } from '../../utils/units/quantity';
-import { Text, type TextProps } from '../controls/Text';
+import { Span, Text, type TextProps } from '../controls/Text';
 
 /** A bold figure followed by its unit in small type. */
 export function FigureText({ value, variant = 'figure', ...props }: { value: RichText } & TextProps): ReactNode {
@@ -10,7 +10,7 @@ export function FigureText({ value, variant = 'figure', ...props }: { value: Ric
   return (
     <Text variant={variant} {...props}>
       {figure}
-      {suffix ? <Text variant="caption">{` ${suffix}`}</Text> : null}
+      {suffix ? <Span variant="caption">{` ${suffix}`}</Span> : null}
     </Text>
   );
 }

@@ -1,11 +1,12 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../context/theme/tokens';
+import { View } from 'react-native';
+import { createUseStyles, useFontScale } from '../../context/theme/ThemeContext';
+import { MAX_COMPACT_FONT_SCALE, RADIUS, SPACING } from '../../context/theme/tokens';
 import { useFormatText } from '../../context/theme/UnitSystemContext';
 import type { CalculatorResult } from '../../utils/calculators/evaluateCalculator';
 import type { FieldIssue } from '../../utils/forms/fields';
-import { Button } from '../controls/Button';
+import { Button, IconButton } from '../controls/Button';
 import { Icon } from '../controls/Icon';
 import { Text } from '../controls/Text';
 import { FigureText } from './FigureText';
@@ -22,6 +23,7 @@ interface ResultBarProps {
 
 /** The live answer, or what stands in its way. */
 export function ResultBar({ result, onShowResult }: ResultBarProps): ReactNode {
+  const styles = useStyles();
   const formatText = useFormatText();
   const isWaiting = result.kind === 'incomplete' && result.issue.isEmpty;
   return (
@@ -36,27 +38,27 @@ export function ResultBar({ result, onShowResult }: ResultBarProps): ReactNode {
               numberOfLines={1}
               adjustsFontSizeToFit
             />
-            <Text variant="caption" numberOfLines={1}>
+            <Text variant="caption" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} numberOfLines={1}>
               {formatText(result.summary.detail)}
             </Text>
           </>
         )}
         {result.kind === 'incomplete' && (
           <>
-            <Text variant="heading" numberOfLines={2}>
+            <Text variant="heading" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} numberOfLines={2}>
               {describeIssue(result.issue)}
             </Text>
-            <Text variant="caption" numberOfLines={1}>
+            <Text variant="caption" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} numberOfLines={1}>
               {isWaiting ? 'The answer updates as you type' : 'No answer until it is fixed'}
             </Text>
           </>
         )}
         {result.kind === 'hard-stop' && (
           <>
-            <Text variant="heading" color="danger">
+            <Text variant="heading" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} color="danger">
               Stop
             </Text>
-            <Text variant="caption" numberOfLines={1}>
+            <Text variant="caption" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} numberOfLines={1}>
               No quantities until it is safe
             </Text>
           </>
@@ -76,13 +78,17 @@ const ShowResultButton = memo(function ShowResultButton({
   label: string;
   onPress(): void;
 }): ReactNode {
-  return (
+  const styles = useStyles();
+  return useFontScale() > MAX_COMPACT_FONT_SCALE ? (
+    <IconButton icon={ChevronDown} label={label} onPress={onPress} style={styles.iconButton} />
+  ) : (
     <Button label={label} onPress={onPress} accessory={<Icon glyph={ChevronDown} size={18} />} style={styles.button} />
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createUseStyles(colors => ({
   bar: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   answer: { flex: 1 },
-  button: { maxWidth: '52%', paddingHorizontal: SPACING.lg },
-});
+  button: { maxWidth: '56%' },
+  iconButton: { borderRadius: RADIUS.control, backgroundColor: colors.control },
+}));

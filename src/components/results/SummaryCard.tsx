@@ -38,13 +38,17 @@ const Headline = memoizeByContent(function Headline({
   const badgeText = badge && formatText(badge.text);
   return (
     <View testID="result-summary">
-      <Text variant="hero" color="accentText" role="heading">
-        {figure}
-        {label ? <Text variant="heading" color="secondaryText">{` ${label}`}</Text> : null}
-      </Text>
+      <View accessible role="heading" style={styles.headline}>
+        <Text variant="hero" color="accentText" style={styles.shrinking}>{`${figure} `}</Text>
+        {label ? (
+          <Text variant="heading" color="secondaryText" style={styles.shrinking}>
+            {label}
+          </Text>
+        ) : null}
+      </View>
       <View style={styles.detailRow}>
         {detailText !== badgeText && (
-          <Text variant="label" style={styles.detail}>
+          <Text variant="label" style={styles.shrinking}>
             {detailText}
           </Text>
         )}
@@ -62,6 +66,7 @@ const ResultDiagram = memoizeByContent(function ResultDiagram({
 });
 
 const styles = StyleSheet.create({
+  headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
   detailRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -69,5 +74,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
-  detail: { flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../../context/theme/ThemeContext';
 import { SPACING } from '../../context/theme/tokens';
 import type { Figure } from '../../utils/calculators/estimate';
 import { Card } from '../controls/Card';
@@ -7,7 +8,9 @@ import { Text } from '../controls/Text';
 import { FigureText } from './FigureText';
 import { memoizeByContent } from './memoizeByContent';
 
-/** Labeled figures, two to a row. */
+const MIN_CELL_WIDTH = 100;
+
+/** Labeled figures, two to a row where they fit. */
 export function Totals({ figures }: { figures: Figure[] }): ReactNode {
   return (
     figures.length > 0 && (
@@ -22,7 +25,7 @@ export function Totals({ figures }: { figures: Figure[] }): ReactNode {
 
 const TotalCell = memoizeByContent(function TotalCell({ label, value }: Figure): ReactNode {
   return (
-    <View accessible style={styles.cell}>
+    <View accessible style={[styles.cell, { minWidth: MIN_CELL_WIDTH * useFontScale() }]}>
       <Text variant="caption">{label}</Text>
       <FigureText value={value} />
     </View>

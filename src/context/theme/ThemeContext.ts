@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { COLORS, type Colors, type ColorScheme } from '../../utils/colors';
-import { TABLET_MIN_WIDTH } from './tokens';
+import { MAX_FONT_SCALE, TABLET_MIN_WIDTH } from './tokens';
 
 export const ColorSchemeContext = createContext<ColorScheme>('dark');
 
@@ -18,6 +18,11 @@ export function createUseStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     const scheme = useContext(ColorSchemeContext);
     return (sheets[scheme] ??= StyleSheet.create(buildStyles(COLORS[scheme])));
   };
+}
+
+/** Returns the multiple by which text is enlarged, from 1 to `MAX_FONT_SCALE`. Scale a minimum width by it. */
+export function useFontScale(): number {
+  return Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
 }
 
 export function useIsTablet(): boolean {

@@ -3,6 +3,10 @@ import type { TextStyle } from 'react-native';
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const RADIUS = { card: 16, control: 12, pill: 999 } as const;
 export const MIN_TOUCH_SIZE = 48;
+/** Text follows the phone's text size setting up to this multiple. */
+export const MAX_FONT_SCALE = 2;
+/** The limit for large figures, and for bars that share the screen with the keyboard. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
 export const TABLET_MIN_WIDTH = 768;
 export const MAX_COLUMN_WIDTH = 680;
 
