@@ -42,6 +42,7 @@ interface SaveSheetProps {
 interface PendingSave {
   request: SaveRequest;
   isLabor: boolean;
+  defaultLabel: string;
   /** The earlier save that this one may replace. */
   previousEntry?: SavedEntry;
 }
@@ -111,9 +112,11 @@ export const SaveSheet = memo(function SaveSheet({ ref, calculator, projectId, o
         return;
       }
       const { result } = evaluateCalculator(calculator, values, context, hazardAnswers);
+      const estimate = result.kind === 'estimate' ? result : undefined;
       setPending({
         request,
-        isLabor: result.kind === 'estimate' && result.labor !== undefined,
+        isLabor: estimate?.labor !== undefined,
+        defaultLabel: estimate?.defaultLabel ?? calculator.title,
         previousEntry: lastEntry ?? findEqualCalculation(selectTargetProject(state, projectId), calculator.key, values),
       });
       Keyboard.dismiss();
@@ -124,14 +127,14 @@ export const SaveSheet = memo(function SaveSheet({ ref, calculator, projectId, o
   if (!pending) {
     return null;
   }
-  const { request, isLabor, previousEntry } = pending;
+  const { request, isLabor, defaultLabel, previousEntry } = pending;
   if (previousEntry) {
     return (
       <Sheet {...sheet.props} title={`Already in ${previousEntry.project.name}`}>
         <UpdateChoice
           entry={previousEntry}
           onUpdate={() => sheet.close(() => updateEntry(request, previousEntry))}
-          onSaveAsNew={() => setPending({ request, isLabor })}
+          onSaveAsNew={() => setPending({ ...pending, previousEntry: undefined })}
         />
         <Button label="Cancel" onPress={() => sheet.close()} />
       </Sheet>
@@ -140,7 +143,7 @@ export const SaveSheet = memo(function SaveSheet({ ref, calculator, projectId, o
   return (
     <Sheet {...sheet.props} title={request.shouldAddToList ? 'Add to shopping list' : 'Save to project'}>
       <SaveForm
-        defaultLabel={calculator.title}
+        defaultLabel={defaultLabel}
         defaultProjectId={projectId}
         isLabor={isLabor}
         shouldAddToList={request.shouldAddToList}

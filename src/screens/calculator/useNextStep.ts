@@ -1,10 +1,12 @@
 import { useCallback, useRef } from 'react';
 import { saveDraft } from '../../context/store/draftsSlice';
 import { useAppStore } from '../../context/store/hooks';
+import { selectTargetProject } from '../../context/store/projectSelectors';
 import type { FormCalculator } from '../../utils/calculators/calculator';
 import type { NextStep } from '../../utils/calculators/estimate';
-import type { HazardAnswers } from '../../utils/calculators/hazardAnswers';
+import { collectUnsureAnswers, type HazardAnswers } from '../../utils/calculators/hazardAnswers';
 import { findCalculator } from '../../utils/calculators/registry';
+import { replaceValues } from '../../utils/forms/applyPatch';
 import type { ScreenProps } from '../navigation/routes';
 
 /** Returns a stable handler that opens a next step's calculator with its inputs filled in. */
@@ -18,15 +20,20 @@ export function useNextStep(
   latestAnswers.current = hazardAnswers;
   return useCallback(
     ({ calculatorKey, values }) => {
-      const { inputVersion, asksHazards } = findCalculator(calculatorKey) as FormCalculator;
+      const { inputVersion, asksHazards, fields } = findCalculator(calculatorKey) as FormCalculator;
+      const state = store.getState();
+      const draft = state.drafts[calculatorKey];
+      // Saving resets a draft's answers, but the job's "Not sure" still applies to its next step.
+      const savedAnswers = selectTargetProject(state, projectId)?.calculations.map(saved => saved.hazardAnswers);
+      const answers = { ...collectUnsureAnswers(savedAnswers ?? []), ...latestAnswers.current };
       store.dispatch(
         saveDraft({
           id: calculatorKey,
           inputVersion,
-          values,
+          values: replaceValues(fields, draft?.inputVersion === inputVersion ? draft.values : {}, values),
           // Without the hazard questions, a calculator has no control that lifts a stop.
-          hazardAnswers: asksHazards ? latestAnswers.current : {},
-          projectId: store.getState().currentJob.projectId,
+          hazardAnswers: asksHazards ? answers : {},
+          projectId: state.currentJob.projectId,
         }),
       );
       navigation.push('Calculator', { calculatorKey, projectId });

@@ -2,7 +2,7 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
-  type LinkingOptions,
+  useNavigationContainerRef,
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -19,6 +19,7 @@ import { REFERENCE_ROUTES } from '../reference/routes';
 import { SETTINGS_ROUTES } from '../settings/routes';
 import { SHOPPING_LIST_ROUTES } from '../shoppingList/routes';
 import { ErrorBoundary } from './ErrorBoundary';
+import { createLinking } from './createLinking';
 import type { RootStackParamList } from './routes';
 
 const ROUTES = [
@@ -32,18 +33,15 @@ const ROUTES = [
   ...SETTINGS_ROUTES,
 ];
 
-const LINKING: LinkingOptions<RootStackParamList> = {
-  prefixes: ['depthmark://'],
-  config: { initialRouteName: 'Home', screens: Object.fromEntries(ROUTES.map(({ name, path }) => [name, path])) },
-};
-
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function AppNavigator(): ReactNode {
   const scheme = useContext(ColorSchemeContext);
   const theme = useMemo(() => createNavigationTheme(scheme), [scheme]);
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const linking = useMemo(() => createLinking(ROUTES, navigationRef), [navigationRef]);
   return (
-    <NavigationContainer theme={theme} linking={LINKING}>
+    <NavigationContainer ref={navigationRef} theme={theme} linking={linking}>
       <Stack.Navigator
         initialRouteName="Home"
         screenOptions={{

@@ -108,6 +108,8 @@ export interface Estimate<Geometry = unknown> {
   summary: Summary;
   /** One line for lists and quotes: "R-49 · 1,000 sq ft · 69 bags". */
   synopsis: RichText;
+  /** Proposed when saving, in place of the calculator's title. */
+  defaultLabel?: string;
   steps: Step[];
   totals: Figure[];
   lineItems: LineItem[];

@@ -45,3 +45,9 @@ export function getHazardNotices(answers: HazardAnswers): Notice[] {
       : [];
   });
 }
+
+/** Returns an "unsure" for each hazard that has one in `answersList`. */
+export function collectUnsureAnswers(answersList: HazardAnswers[]): HazardAnswers {
+  const hazards = HAZARDS.filter(hazard => answersList.some(answers => answers[hazard] === 'unsure'));
+  return Object.fromEntries(hazards.map(hazard => [hazard, 'unsure']));
+}

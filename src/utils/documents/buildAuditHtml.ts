@@ -1,5 +1,6 @@
 import type { CalculationContext } from '../calculators/context';
-import type { ComparisonTable, Figure, Step, Summary } from '../calculators/estimate';
+import type { ComparisonTable, Figure, Notice, Step, Summary } from '../calculators/estimate';
+import { collectUnsureAnswers, getHazardNotices } from '../calculators/hazardAnswers';
 import { SAVINGS_STATEMENT } from '../calculators/performance/savingsPayback/calculateSavingsPayback';
 import type { Project } from '../records/project';
 import type { SavedCalculation } from '../records/savedCalculation';
@@ -16,7 +17,7 @@ import {
   type Column,
   type DocumentContext,
 } from './documentLayout';
-import { html, type Html } from './html';
+import { html, type Html, type HtmlValue } from './html';
 import { renderDiagramSvg } from './renderDiagramSvg';
 import { hasDollarAmount, renderScopeOfWork } from './scopeOfWork';
 
@@ -51,6 +52,7 @@ export function buildAuditHtml(
     body: html`<h2>Findings</h2>
       ${renderFindings(analyses, unitSystem)}
       <p class="spaced">${SAVINGS_STATEMENT}</p>
+      ${renderOpenHazards(project.calculations, unitSystem)}
       ${
         work.length > 0 &&
         html`<h2>Recommended work</h2>
@@ -63,6 +65,22 @@ export function buildAuditHtml(
       </ol>`,
     appendix: sections,
   });
+}
+
+/** Covers every calculation of the project, including those that the report does not list. */
+function renderOpenHazards(calculations: SavedCalculation[], unitSystem: UnitSystem): HtmlValue {
+  const notices = getHazardNotices(collectUnsureAnswers(calculations.map(({ hazardAnswers }) => hazardAnswers)));
+  return (
+    notices.length > 0 &&
+    html`<h2>Not yet ruled out</h2>
+      ${renderNotices(notices, unitSystem)}`
+  );
+}
+
+function renderNotices(notices: Notice[], unitSystem: UnitSystem): Html[] {
+  return notices.map(({ tone, title, body }) =>
+    renderNotice(tone, formatText(title, unitSystem), formatText(body, unitSystem)),
+  );
 }
 
 /** A takeoff's comparison tables and dollar figures come from the contractor's price book. */
@@ -101,9 +119,6 @@ function renderSection(
   details: RecomputedDetails | null,
   unitSystem: UnitSystem,
 ): Html {
-  const noticeBlocks = notices.map(notice =>
-    renderNotice(notice.tone, formatText(notice.title, unitSystem), formatText(notice.body, unitSystem)),
-  );
   const totals = details?.totals.map(
     figure =>
       html`<tr>
@@ -129,7 +144,7 @@ function renderSection(
       notices.length > 0 &&
       html`<div class="unsplit">
         <h3>Notes: ${label}</h3>
-        ${noticeBlocks}
+        ${renderNotices(notices, unitSystem)}
       </div>`
     }`;
 }

@@ -12,6 +12,13 @@ export function applyPatch(fields: Field[], values: FormValues, patch: FormValue
   return nextValues;
 }
 
+/** Returns `nextValues` on top of the job assumptions in `previousValues`. Every other previous value is dropped. */
+export function replaceValues(fields: Field[], previousValues: FormValues, nextValues: FormValues): FormValues {
+  const assumptionKeys = fields.filter(field => field.isJobAssumption).map(field => field.key);
+  const assumptions = Object.entries(previousValues).filter(([key]) => assumptionKeys.includes(key));
+  return applyPatch(fields, Object.fromEntries(assumptions), nextValues);
+}
+
 function findDefaultValue(fields: Field[], key: string): FieldValue | undefined {
   const field = fields.find(candidate => candidate.key === key);
   return field && 'defaultValue' in field ? field.defaultValue : undefined;

@@ -35,6 +35,8 @@ interface BaseField<Inputs> {
   isHalfWidth?: boolean;
   /** Keys of fields whose change resets this field to its default. */
   resetsOn?: string[];
+  /** Holds for the whole job, so a next step that replaces the calculator's draft keeps its value. */
+  isJobAssumption?: boolean;
   /** Receives the fields declared earlier and every toggle. A hidden field parses as its default. */
   isVisible?(inputs: Partial<Inputs>): boolean;
   /** Receives every valid field. */

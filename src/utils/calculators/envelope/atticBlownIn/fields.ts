@@ -65,6 +65,7 @@ export const ATTIC_GROUPS: FieldGroup<AtticInputs>[] = [
         label: 'Material',
         defaultValue: 'cellulose',
         chipCount: 2,
+        isJobAssumption: true,
         getOptions: getMaterialOptions,
       },
       ...createExistingInsulationFields<AtticInputs>(),

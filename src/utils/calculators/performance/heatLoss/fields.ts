@@ -1,8 +1,8 @@
 import type { AssemblyType } from '../../../data/assemblies';
 import { LUMBER_SIZES } from '../../../data/framing';
-import type { Field, FieldGroup, NumberField } from '../../../forms/fields';
+import type { ChoiceOption, Field, FieldGroup, NumberField } from '../../../forms/fields';
 import { richText, toQuantity } from '../../../units/quantity';
-import { createFramingOptions } from '../../shared/commonFields';
+import { createExistingInsulationFields, createFramingOptions } from '../../shared/commonFields';
 import { createZoneField } from '../../shared/zoneField';
 import { findStation } from '../climate';
 import type { HeatLossInputs } from './inputs';
@@ -20,6 +20,13 @@ type Inputs = Partial<HeatLossInputs>;
 
 const isHouse = (inputs: Inputs): boolean => inputs.mode === 'house';
 const hasHalfStory = (inputs: Inputs): boolean => isHouse(inputs) && inputs.stories === '1.5';
+
+const [existingTypeField, existingDepthsField] = createExistingInsulationFields<HeatLossInputs>();
+/** Omits vermiculite, which is a hard stop and must not be measured. */
+const ATTIC_TYPE_OPTIONS: ChoiceOption[] = [
+  { value: 'none', label: 'Nothing, or a known R-value' },
+  ...(existingTypeField.options ?? []).filter(({ value }) => value !== 'none' && value !== 'vermiculite'),
+];
 
 /** Shows each of `fields` only while `condition` holds. */
 function showWhen(condition: (inputs: Inputs) => boolean, fields: Field<HeatLossInputs>[]): Field<HeatLossInputs>[] {
@@ -172,7 +179,14 @@ export const HEAT_LOSS_GROUPS: FieldGroup<HeatLossInputs>[] = [
           isOptional: true,
           min: 0,
         },
-        createHouseInsulationField('atticR', 'Attic insulation', [0, 11, 19, 30], () => 'attic'),
+        { ...existingTypeField, label: 'In the attic', options: ATTIC_TYPE_OPTIONS },
+      ]),
+      { ...existingDepthsField, isVisible: inputs => isHouse(inputs) && inputs.existingType !== 'none' },
+      {
+        ...createHouseInsulationField('atticR', 'Attic insulation', [0, 11, 19, 30], () => 'attic'),
+        isVisible: inputs => isHouse(inputs) && inputs.existingType === 'none',
+      },
+      ...showWhen(isHouse, [
         {
           kind: 'choice',
           key: 'foundation',

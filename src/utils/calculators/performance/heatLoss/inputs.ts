@@ -1,6 +1,7 @@
 import type { AssemblyType, OPENINGS } from '../../../data/assemblies';
 import type { FramingSize } from '../../../data/framing';
 import type { Area } from '../../../forms/area';
+import type { ExistingInsulationInputs } from '../../shared/commonFields';
 import type { ZoneInputs } from '../../shared/zoneField';
 
 export type OpeningType = keyof typeof OPENINGS;
@@ -17,7 +18,8 @@ export interface SurfaceRow {
   name: string;
 }
 
-export interface HouseInputs {
+/** An `existingType` other than "none" rates the attic by depth, in place of `atticR`. */
+export interface HouseInputs extends ExistingInsulationInputs {
   /** Along the ridge. */
   lengthFt: number;
   widthFt: number;

@@ -1,6 +1,7 @@
 import type { HouseOutline } from '../../../diagrams/heatLossChart';
 import { richText, toQuantity } from '../../../units/quantity';
 import { createInputError, type InputError, type Step } from '../../estimate';
+import { measureExistingLayer } from '../../shared/existingLayer';
 import { measureHalfStory, type HalfStory } from './halfStory';
 import type { HouseInputs } from './inputs';
 import type { Envelope, Surface } from './surfaces';
@@ -35,6 +36,7 @@ export function measureHouse(house: HouseInputs): HouseEnvelope | InputError {
   }
   const netWall = toQuantity(grossWall.value - windows.value, 'sqFt');
 
+  const atticLayer = measureExistingLayer(house);
   const storiesTerm = fullStoryCount > 1 ? ` × ${fullStoryCount} stories` : '';
   const gableTerm = halfStory ? richText` + ${toQuantity(halfStory.gableSqFt, 'sqFt')} gables` : '';
   const steps: Step[] = [
@@ -52,6 +54,7 @@ export function measureHouse(house: HouseInputs): HouseEnvelope | InputError {
         house.windowAreaSqFt === undefined ? richText`${grossWall} × ${DEFAULT_WINDOW_PCT}%, assumed` : 'As entered',
     },
     { label: 'Net wall area', value: netWall, formula: richText`${grossWall} − ${windows}` },
+    ...(atticLayer ? [atticLayer.step] : []),
   ];
   const surfaces: Surface[] = [
     { name: 'Walls', part: 'walls', surfaceType: house.wallType, areaSqFt: netWall.value, insulationR: house.wallR },
@@ -67,7 +70,7 @@ export function measureHouse(house: HouseInputs): HouseEnvelope | InputError {
       part: 'attic',
       surfaceType: 'attic',
       areaSqFt: halfStory?.atticSqFt ?? footprint.value,
-      insulationR: house.atticR,
+      insulationR: atticLayer?.rValue ?? house.atticR,
     },
     {
       name: 'Slopes',

@@ -8,7 +8,7 @@ import type { HouseEnvelope } from './measureHouse';
 
 /** Opens the calculators for a whole house's walls, slopes and attic with the derived areas. */
 export function listTakeoffSteps({ surfaces, halfStory }: HouseEnvelope, inputs: HeatLossInputs): NextStep[] {
-  const { lengthFt, rafterSize, studSize, wallHeightFt, wallType, zone } = inputs;
+  const { existingType, existingDepths, lengthFt, rafterSize, studSize, wallHeightFt, wallType, zone } = inputs;
   const walls = surfaces.find(({ part }) => part === 'walls');
   const attic = surfaces.find(({ part }) => part === 'attic');
   const hasWallCavities = ASSEMBLIES[wallType].ratings.length > 0;
@@ -35,7 +35,11 @@ export function listTakeoffSteps({ surfaces, halfStory }: HouseEnvelope, inputs:
       label: 'Measure and top up the attic',
       detail: richText`Existing R and the gap to code on ${toQuantity(attic.areaSqFt, 'sqFt')}`,
       calculatorKey: 'existing-r',
-      values: { area: createAreaValue(attic.areaSqFt), zone },
+      values: {
+        area: createAreaValue(attic.areaSqFt),
+        zone,
+        ...(existingType === 'none' ? {} : { existingType, existingDepths }),
+      },
     });
   }
   return nextSteps;

@@ -82,6 +82,7 @@ export function calculateSavingsPayback(
     kind: 'estimate',
     summary: payback.summary,
     synopsis: richText`${surfaceName}, ${toQuantity(inputs.beforeR, 'r')} to ${toQuantity(inputs.afterR, 'r')} · ${payback.synopsis}`,
+    defaultLabel: `Savings: ${surfaceName}`,
     steps: [
       createAreaStep(name, area),
       { label: 'Assembly before', value: toQuantity(before.rValue, 'r'), formula: before.formula },

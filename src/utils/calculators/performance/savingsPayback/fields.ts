@@ -1,6 +1,6 @@
 import { ASSEMBLIES, ASSEMBLY_TYPES } from '../../../data/assemblies';
 import { DEFAULT_HSPF, DEFAULT_SEER, ELECTRICITY, FUEL_TYPES, FUELS } from '../../../data/fuels';
-import type { FieldGroup, NumberField } from '../../../forms/fields';
+import type { Field, FieldGroup, NumberField } from '../../../forms/fields';
 import { MAX_PRICE_DOLLARS } from '../../../limits';
 import { richText, toQuantity } from '../../../units/quantity';
 import { createZoneField } from '../../shared/zoneField';
@@ -28,6 +28,10 @@ function createDegreeDaysField(
       return { hint: station?.name ?? 'From the zone, or type yours', prefill: station?.[key] };
     },
   };
+}
+
+function markJobAssumptions(fields: Field<SavingsInputs>[]): Field<SavingsInputs>[] {
+  return fields.map(field => ({ ...field, isJobAssumption: true }));
 }
 
 export const SAVINGS_GROUPS: FieldGroup<SavingsInputs>[] = [
@@ -78,7 +82,7 @@ export const SAVINGS_GROUPS: FieldGroup<SavingsInputs>[] = [
     ],
   },
   {
-    fields: [
+    fields: markJobAssumptions([
       createZoneField(),
       createDegreeDaysField('heatingDegreeDays', 'Heating degree days'),
       {
@@ -129,10 +133,10 @@ export const SAVINGS_GROUPS: FieldGroup<SavingsInputs>[] = [
         max: 20,
         isVisible: inputs => inputs.fuelType === 'heat-pump',
       },
-    ],
+    ]),
   },
   {
-    fields: [
+    fields: markJobAssumptions([
       { kind: 'toggle', key: 'hasCooling', label: 'Include cooling', hint: 'For an air-conditioned house' },
       {
         ...createDegreeDaysField('coolingDegreeDays', 'Cooling degree days'),
@@ -161,7 +165,7 @@ export const SAVINGS_GROUPS: FieldGroup<SavingsInputs>[] = [
         max: MAX_FUEL_PRICE_DOLLARS,
         isVisible: inputs => inputs.hasCooling === true && !isElectric(inputs.fuelType),
       },
-    ],
+    ]),
   },
   {
     isAdvanced: true,
