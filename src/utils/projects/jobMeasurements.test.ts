@@ -28,6 +28,18 @@ test('a calculation without an area field offers its installed area', () => {
   ]);
 });
 
+test('the areas inside list rows are offered, by row name or number', () => {
+  const heatLoss = createSampleCalculation('loss', 'heat-loss', {
+    mode: 'surfaces',
+    designF: 0,
+    surfaces: [{ area: createAreaValue(900) }, { area: createAreaValue(240), name: 'North wall' }],
+  });
+  expect(listMeasuredAreas([{ ...heatLoss, label: 'House' }], createContext())).toEqual([
+    { label: 'House (surface 1)', areaSqFt: 900 },
+    { label: 'House (north wall)', areaSqFt: 240 },
+  ]);
+});
+
 test('only the four newest areas are offered', () => {
   const calculations = [100, 200, 300, 400, 500].map(areaSqFt => createAttic('Attic', areaSqFt));
   expect(listMeasuredAreas(calculations, createContext()).map(({ areaSqFt }) => areaSqFt)).toEqual([

@@ -1,6 +1,7 @@
 import type { CalculationContext } from '../calculators/context';
 import { findCalculator } from '../calculators/registry';
 import type { Area } from '../forms/area';
+import type { Field, ParsedInputs } from '../forms/fields';
 import { parseForm } from '../forms/parseForm';
 import type { SavedCalculation } from '../records/savedCalculation';
 import { roundToDecimals } from '../units/rounding';
@@ -56,10 +57,27 @@ function readAreas(
   const calculator = findCalculator(calculatorKey);
   const fields = calculator?.kind === 'form' ? calculator.fields : [];
   const { inputs } = parseForm(fields, values, context);
-  const fieldAreas = fields.flatMap(({ kind, key, label }) =>
-    kind === 'area' && inputs[key] ? [{ label, areaSqFt: (inputs[key] as Area).areaSqFt }] : [],
-  );
-  return [...fieldAreas, ...installations.map(({ part, areaSqFt }) => ({ label: part, areaSqFt }))];
+  return [...readFieldAreas(fields, inputs), ...installations.map(({ part, areaSqFt }) => ({ label: part, areaSqFt }))];
+}
+
+/** An area inside a list row is labeled with the row's title, else with its number. */
+function readFieldAreas(fields: Field[], inputs: ParsedInputs): MeasuredArea[] {
+  return fields.flatMap(field => {
+    if (field.kind === 'area') {
+      const area = inputs[field.key] as Area | undefined;
+      return area ? [{ label: field.label, areaSqFt: area.areaSqFt }] : [];
+    }
+    if (field.kind === 'list') {
+      const rows = (inputs[field.key] ?? []) as ParsedInputs[];
+      return rows.flatMap((row, index) =>
+        readFieldAreas(field.fields, row).map(({ areaSqFt }) => ({
+          label: field.summarizeRow?.(row)?.title ?? `${field.rowLabel} ${index + 1}`,
+          areaSqFt,
+        })),
+      );
+    }
+    return [];
+  });
 }
 
 function removeRepeatedAreas(areas: MeasuredArea[]): MeasuredArea[] {
