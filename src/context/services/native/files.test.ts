@@ -5,7 +5,12 @@ import { nativeFiles } from './files';
 jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
   keepLocalCopy: jest.fn(),
-  types: { csv: ['text/csv', 'text/comma-separated-values'], plainText: 'text/plain', allFiles: '*/*' },
+  types: {
+    csv: ['text/csv', 'text/comma-separated-values'],
+    plainText: 'text/plain',
+    xls: 'application/vnd.ms-excel',
+    allFiles: '*/*',
+  },
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   isErrorWithCode: (error: object) => 'code' in error,
 }));
@@ -34,7 +39,9 @@ beforeEach(() => {
 describe('pickFile', () => {
   test('offers plain text beside the CSV types', async () => {
     await nativeFiles.pickFile('csv');
-    expect(pick).toHaveBeenCalledWith({ type: ['text/csv', 'text/comma-separated-values', 'text/plain'] });
+    expect(pick).toHaveBeenCalledWith({
+      type: ['text/csv', 'text/comma-separated-values', 'text/plain', 'application/vnd.ms-excel'],
+    });
   });
 
   test('reports the name and size without copying the file', async () => {

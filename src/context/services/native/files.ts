@@ -3,7 +3,8 @@ import { CachesDirectoryPath, readFile, stat, unlink, writeFile } from 'react-na
 import type { FileKind, FileService, PickedFile } from '../services';
 
 const PICKER_TYPES: Record<FileKind, string[]> = {
-  csv: [types.csv, types.plainText].flat(),
+  // A CSV file mailed from Windows has Excel's MIME type, and the picker disables every type that is not listed.
+  csv: [types.csv, types.plainText, types.xls].flat(),
   // Mail and cloud drives report a JSON file under several types.
   backup: [types.allFiles],
 };
