@@ -7,16 +7,25 @@ import { useSheet } from '../../components/controls/useSheet';
 interface DiscardGuardProps {
   hasChanges: boolean;
   /** Set `current` to true before navigating away after a save, which precedes the render that clears `hasChanges`. */
-  isSavedRef: RefObject<boolean>;
+  isSavedRef?: RefObject<boolean>;
+  title?: string;
+  message?: string;
+  confirmLabel?: string;
 }
 
 /** Asks for confirmation before the screen is removed while `hasChanges` is true. */
-export function DiscardGuard({ hasChanges, isSavedRef }: DiscardGuardProps): ReactNode {
+export function DiscardGuard({
+  hasChanges,
+  isSavedRef,
+  title = 'Discard your changes?',
+  message = 'What you changed here has not been saved.',
+  confirmLabel = 'Discard changes',
+}: DiscardGuardProps): ReactNode {
   const navigation = useNavigation();
   const sheet = useSheet();
   const pendingAction = useRef<NavigationAction>(undefined);
   usePreventRemove(hasChanges, ({ data: { action } }) => {
-    if (isSavedRef.current) {
+    if (isSavedRef?.current) {
       navigation.dispatch(action);
       return;
     }
@@ -27,9 +36,9 @@ export function DiscardGuard({ hasChanges, isSavedRef }: DiscardGuardProps): Rea
   return (
     <ConfirmSheet
       sheet={sheet}
-      title="Discard your changes?"
-      message="What you changed here has not been saved."
-      confirmLabel="Discard changes"
+      title={title}
+      message={message}
+      confirmLabel={confirmLabel}
       cancelLabel="Keep editing"
       onConfirm={() => pendingAction.current && navigation.dispatch(pendingAction.current)}
     />

@@ -1,17 +1,15 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import Store from 'lucide-react-native/icons/store';
-import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ProBadge } from '../../components/controls/Badge';
 import { Button } from '../../components/controls/Button';
 import { Card, ListCard } from '../../components/controls/Card';
-import { ConfirmSheet } from '../../components/controls/ConfirmSheet';
 import { IconTile } from '../../components/controls/Icon';
 import { ListRow } from '../../components/controls/ListRow';
 import { Screen } from '../../components/controls/Screen';
 import { Text } from '../../components/controls/Text';
-import { useSheet } from '../../components/controls/useSheet';
 import type { ChangeFieldHandler } from '../../components/fields/FieldList';
 import { FormGroups } from '../../components/fields/FormGroups';
 import { TextInputField } from '../../components/fields/TextInputField';
@@ -26,6 +24,7 @@ import { getExpiryDate } from '../../utils/documents/quoteIssue';
 import type { FormValues } from '../../utils/forms/fields';
 import { calculateProjectTotals } from '../../utils/pricing/projectTotals';
 import { formatCents } from '../../utils/units/format';
+import { DiscardGuard } from '../projects/DiscardGuard';
 import { useChangeProject } from '../projects/useProject';
 import { useAutosave } from './useAutosave';
 import { useDocumentContext } from './useDocumentContext';
@@ -54,13 +53,6 @@ export function QuoteEditorScreen({ project }: ProjectScreenProps): ReactNode {
 
   const [issue] = issues;
   const unsavedIssue = issues.find(({ path }) => path in edits);
-  const leaveSheet = useSheet();
-  const leaveAction = useRef<NavigationAction>(undefined);
-  usePreventRemove(unsavedIssue !== undefined, ({ data }) => {
-    leaveAction.current = data.action;
-    Keyboard.dismiss();
-    leaveSheet.open();
-  });
 
   function openPreview(): void {
     saveChanges();
@@ -105,13 +97,11 @@ export function QuoteEditorScreen({ project }: ProjectScreenProps): ReactNode {
         <IssueDateRow project={project} />
         <BrandingRow />
       </ListCard>
-      <ConfirmSheet
-        sheet={leaveSheet}
+      <DiscardGuard
+        hasChanges={unsavedIssue !== undefined}
         title={`${unsavedIssue?.label ?? 'A field'} is not saved`}
         message={`${formatText(unsavedIssue?.message ?? '')}. Your other changes are saved.`}
         confirmLabel="Leave without it"
-        cancelLabel="Keep editing"
-        onConfirm={() => leaveAction.current && navigation.dispatch(leaveAction.current)}
       />
     </Screen>
   );
