@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createSampleProject, createSampleRecords, SAMPLE_DATE } from '../../dev/samples/sampleRecords';
 import { formatBackup } from '../../src/utils/backup/backupFile';
+import { EMPTY_BUSINESS_PROFILE } from '../../src/utils/records/businessProfile';
 import { createBackupData } from '../support/createBackupData';
 import { createFakeServices } from '../support/createFakeServices';
 import { createPickedFile } from '../support/createPickedFile';
@@ -104,4 +105,15 @@ test('a failed write offers Retry', async () => {
   await pressControl('Save a backup');
   await pressControl('Retry');
   expect(share.shareFile).toHaveBeenCalledWith(expect.stringMatching(/depthmark-backup-.*\.json$/), 'application/json');
+});
+
+test('a backup that would be too large to restore is not written', async () => {
+  const logoDataUri = `data:image/png;base64,${'A'.repeat(64 * 1024 * 1024)}`;
+  const { files } = await renderApp({
+    path: 'backup',
+    records: { businessProfile: { ...EMPTY_BUSINESS_PROFILE, logoDataUri } },
+  });
+  await pressControl('Save a backup');
+  expect(screen.getByText(/It would be over 64 MB/)).toBeOnTheScreen();
+  expect(files.writeTemporaryFile).not.toHaveBeenCalled();
 });

@@ -30,6 +30,14 @@ describe('without Pro', () => {
 });
 
 describe('with Pro', () => {
+  test('a stored profile puts its name and logo on the quote', async () => {
+    const services = await renderApp({
+      path: QUOTE_PATH,
+      records: { ...PRO_RECORDS, businessProfile: SAMPLE_BUSINESS },
+    });
+    expect(services.pdf.createPdf).toHaveBeenCalledWith(expect.stringMatching(/<img[^]*Northfield/), expect.anything());
+  });
+
   test('typed details head the quote after a restart', async () => {
     const services = await renderApp({ path: PROFILE_PATH, records: PRO_RECORDS });
     typeText('Business name', 'Acme Insulation');
