@@ -4,7 +4,6 @@ import { Keyboard } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Card } from '../../components/controls/Card';
 import { Screen } from '../../components/controls/Screen';
-import { useShowToast } from '../../components/controls/Toast';
 import { ToggleRow } from '../../components/controls/ToggleRow';
 import { FieldError } from '../../components/fields/FieldText';
 import { TextInputField } from '../../components/fields/TextInputField';
@@ -33,7 +32,6 @@ export function ProjectEditorScreen({ navigation, route }: ScreenProps<'ProjectE
   const dispatch = useAppDispatch();
   const addProject = useAddProject();
   const changeProject = useChangeProject();
-  const showToast = useShowToast();
   const { clock } = useServices();
   const [details, setDetails] = useState(() => getDetails(project));
   const [shouldBeCurrent, setShouldBeCurrent] = useState(true);
@@ -69,7 +67,6 @@ export function ProjectEditorScreen({ navigation, route }: ScreenProps<'ProjectE
       if (shouldBeCurrent) {
         dispatch(setCurrentJob(newProject.id));
       }
-      showToast({ message: 'Project created' });
       navigation.replace('Project', { projectId: newProject.id });
     });
   }

@@ -74,12 +74,11 @@ export function InstallationRecordScreen({ project }: ProjectScreenProps): React
       </Screen>
     );
   }
-  const invalidPartNames = partForms
-    .filter(({ form }) => form.issues.length > 0)
-    .map(({ part }) => part.installation.part);
-  const [invalidName] = [...invalidPartNames, ...details.issues.map(({ label }) => label)];
-  const problem =
-    invalidName === undefined ? 'Turn on at least one part' : `Check what is marked in red: ${invalidName}`;
+  const [invalidLabel] = [
+    ...partForms.flatMap(({ part, form }) => form.issues.map(({ label }) => `${part.installation.part}, ${label}`)),
+    ...details.issues.map(({ label }) => label),
+  ];
+  const problem = invalidLabel === undefined ? 'Turn on at least one part' : `Check this field: ${invalidLabel}`;
   const footer = (
     <>
       <FieldError message={showsEmptyIssues && !record ? problem : undefined} />
@@ -89,7 +88,7 @@ export function InstallationRecordScreen({ project }: ProjectScreenProps): React
   return (
     <Screen footer={footer}>
       <Text color="secondaryText">
-        The signed receipt that the FTC’s R-value Rule has installers give the customer.
+        The FTC’s R-value Rule requires installers to give the customer this signed receipt.
       </Text>
       {partForms.map(({ part, form }) => (
         <PartCard key={part.key} part={part} form={{ ...form, showsEmptyIssues }} onChangeEntries={setEntries} />
