@@ -18,6 +18,7 @@ import type { Project } from '../../utils/records/project';
 import { NotFound } from '../navigation/NotFound';
 import type { ScreenProps } from '../navigation/routes';
 import { UpdatePricesBanner } from '../priceBook/UpdatePricesBanner';
+import { SentTotalBanner } from '../quote/SentTotalBanner';
 import { CalculationsSection } from './CalculationsSection';
 import { CustomerCard } from './CustomerCard';
 import { DocumentsSection } from './DocumentsSection';
@@ -60,6 +61,7 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>): Re
         isCurrent={isCurrent}
         onChangeStatus={status => updateProject({ status })}
       />
+      <SentTotalBanner quote={project.quote} totalCents={totals.totalCents} />
       {!isCurrent && <Button icon={Pin} label="Set as current job" onPress={makeCurrent} />}
       <UpdatePricesBanner project={project} />
     </>
@@ -73,7 +75,16 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>): Re
   );
   const price = (
     <>
-      <SectionHeader title="Price" />
+      <SectionHeader
+        title="Price"
+        action={
+          <Button
+            variant="link"
+            label="Tax and discount"
+            onPress={() => navigation.navigate('QuoteEditor', { projectId })}
+          />
+        }
+      />
       <PriceCard project={project} totals={totals} onChangeMarkup={markupPct => updateProject({ markupPct })} />
     </>
   );

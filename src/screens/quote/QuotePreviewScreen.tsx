@@ -22,6 +22,7 @@ import type { Project } from '../../utils/records/project';
 import { formatCents, formatCount } from '../../utils/units/format';
 import { useChangeProject } from '../projects/useProject';
 import { DocumentPreview, type ShareWarning } from './DocumentPreview';
+import { SentTotalBanner } from './SentTotalBanner';
 import { useDocumentContext } from './useDocumentContext';
 import { useNextQuoteNumber } from './useNextQuoteNumber';
 import type { ProjectScreenProps } from './withProject';
@@ -78,7 +79,7 @@ function QuotePreview({ project, onOpenProject }: ProjectScreenProps & { onOpenP
 
   function recordIssue(): void {
     const { id, status, quote: previous } = project;
-    if (previous.issuedOn !== null && previous.number !== '' && status !== 'draft') {
+    if (previous.sentTotalCents === totalCents && previous.number !== '' && status !== 'draft') {
       return;
     }
     changeProject(id, current => issueQuote(current, number, context.today));
@@ -88,7 +89,12 @@ function QuotePreview({ project, onOpenProject }: ProjectScreenProps & { onOpenP
     const undoIssue = (): void => {
       changeProject(id, ({ quote }) => ({
         status,
-        quote: { ...quote, number: previous.number, issuedOn: previous.issuedOn },
+        quote: {
+          ...quote,
+          number: previous.number,
+          issuedOn: previous.issuedOn,
+          sentTotalCents: previous.sentTotalCents,
+        },
       }));
       dispatch(updateBusinessProfile({ lastQuoteNumber }));
     };
@@ -134,6 +140,7 @@ function QuotePreview({ project, onOpenProject }: ProjectScreenProps & { onOpenP
         </Text>
         {unpricedLineCount > 0 && <Badge color="warning" label={formatCount(unpricedLineCount, 'unpriced line')} />}
       </View>
+      <SentTotalBanner quote={project.quote} totalCents={totalCents} />
       <Chips
         label="Layout"
         options={LAYOUT_OPTIONS}

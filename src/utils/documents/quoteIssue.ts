@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { MAX_NAME_LENGTH } from '../limits';
+import { calculateProjectTotals } from '../pricing/projectTotals';
 import type { Project } from '../records/project';
 
 const INITIAL_NUMBER = '1000';
@@ -20,13 +21,15 @@ export function getNextQuoteNumber(lastNumber: string | undefined, usedNumbers: 
 }
 
 /** Returns the changes that sharing makes. A quote keeps the number and date that it already has. */
-export function issueQuote(
-  { quote, status }: Project,
-  nextNumber: string,
-  today: string,
-): Pick<Project, 'quote' | 'status'> {
+export function issueQuote(project: Project, nextNumber: string, today: string): Pick<Project, 'quote' | 'status'> {
+  const { quote, status } = project;
   return {
-    quote: { ...quote, number: quote.number || nextNumber, issuedOn: quote.issuedOn ?? today },
+    quote: {
+      ...quote,
+      number: quote.number || nextNumber,
+      issuedOn: quote.issuedOn ?? today,
+      sentTotalCents: calculateProjectTotals(project).totalCents,
+    },
     status: status === 'draft' ? 'quoted' : status,
   };
 }

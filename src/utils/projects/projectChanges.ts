@@ -108,7 +108,7 @@ export function duplicateCalculation(
   };
 }
 
-/** Copies the estimate as a new draft. Quote number and date, installation record, actual cost and check marks are reset. */
+/** Copies the estimate as a new draft. Quote number, date and sent total, installation record, actual cost and check marks are reset. */
 export function duplicateProject(project: Project, id: string, now: Date): Project {
   const copies = listAllCalculations(project).map(revokeCalculationClearances);
   const blockedCalculations = copies.filter(isBlocked);
@@ -126,7 +126,7 @@ export function duplicateProject(project: Project, id: string, now: Date): Proje
     shoppingItems: blockedCalculations
       .reduce((items, calculation) => removeCalculationFromList(items, calculation.id), shoppingItems)
       .map(item => ({ ...item, isChecked: false })),
-    quote: { ...quote, number: '', issuedOn: null, installation: undefined },
+    quote: { ...quote, number: '', issuedOn: null, sentTotalCents: undefined, installation: undefined },
   };
 }
 

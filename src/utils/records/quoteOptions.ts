@@ -17,6 +17,8 @@ export const quoteOptionsSchema = z.object({
   number: z.string().max(MAX_NAME_LENGTH),
   /** "yyyy-MM-dd"; null until the quote is first shared. */
   issuedOn: z.iso.date().nullable(),
+  /** The total of the PDF that was shared last. Absent until the quote is first shared. */
+  sentTotalCents: z.number().int().min(0).optional(),
   validDays: z.number().int().positive().max(MAX_VALID_DAYS),
   discountCents: z.number().int().min(0),
   taxPct: z.number().min(0).max(100),

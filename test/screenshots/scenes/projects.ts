@@ -38,6 +38,11 @@ const FULL_RECORDS = {
   'prices/cellulose': { ...SAMPLE_PRICES[0], priceDollars: 19.25 },
 };
 
+const CHANGED_QUOTE_RECORDS = createMapleRecords({
+  status: 'quoted',
+  quote: { ...DEFAULT_QUOTE_OPTIONS, number: '1001', issuedOn: '2027-01-10', sentTotalCents: 220_000 },
+});
+
 const MANY_RECORDS = {
   ...createSampleRecords(),
   ...PRO_RECORD,
@@ -74,6 +79,8 @@ function pressButtons(...names: (string | RegExp)[]) {
 
 export const scenes: Scene[] = [
   { name: 'home-long-job', records: FULL_RECORDS },
+  { name: 'project-changed-since-sent', path: 'project/maple', records: CHANGED_QUOTE_RECORDS },
+  { name: 'quote-changed-since-sent', path: 'project/maple/quote', records: CHANGED_QUOTE_RECORDS },
   { name: 'projects-empty', path: 'projects' },
   { name: 'projects-free', path: 'projects', records: createFreeLimitRecords() },
   { name: 'projects-many', path: 'projects', records: MANY_RECORDS },
