@@ -21,6 +21,9 @@ export function formatNumber(value: number, maxDecimals: number, minDecimals = 0
 
 export function formatQuantityParts({ value, unit }: Quantity, unitSystem: UnitSystem): QuantityParts {
   const notation = getUnitNotation(unit, unitSystem);
+  if (notation.isOmitted) {
+    return { figure: '', suffix: '' };
+  }
   const suffix = (value === 1 ? notation.singularSuffix : undefined) ?? notation.suffix ?? '';
   if (unit === 'fractionIn' && unitSystem === 'us' && value > 0 && Number.isInteger(value * 8)) {
     return { figure: `${Math.floor(value) || ''}${EIGHTH_GLYPHS[(value * 8) % 8]}`, suffix };

@@ -7,6 +7,8 @@ export interface UnitNotation {
   singularSuffix?: string;
   minDecimals?: number;
   maxDecimals: number;
+  /** Formats as empty text: a conversion factor that is 1 in this unit system. */
+  isOmitted?: boolean;
 }
 
 export interface UnitDefinition {
@@ -20,6 +22,7 @@ export const MM_PER_IN = 25.4;
 export const SQ_M_PER_SQ_FT = METERS_PER_FT ** 2;
 export const RSI_PER_R = 0.1761101838;
 const CU_M_PER_CU_FT = METERS_PER_FT ** 3;
+const LITERS_PER_BOARD_FT = SQ_M_PER_SQ_FT * MM_PER_IN;
 const KG_PER_LB = 0.45359237;
 
 function defineUnit(
@@ -85,6 +88,11 @@ export const UNITS = {
   /** Roof rise per 12 of run. */
   pitch: { us: { suffix: 'in 12', maxDecimals: 2 } },
   boardFt: { us: { suffix: 'board ft', maxDecimals: 1 } },
+  /** Follows area × thickness, with the value 1. Sq ft × in is board feet already; m² × mm is liters. */
+  boardFtDivisor: {
+    us: { maxDecimals: 0, isOmitted: true },
+    metric: { prefix: ' ÷ ', suffix: 'L per board ft', maxDecimals: 2, factor: LITERS_PER_BOARD_FT },
+  },
   ft: defineUnit('ft', 2, 'm', 3, METERS_PER_FT),
   in: { us: { suffix: 'in', maxDecimals: 3 }, metric: MILLIMETERS },
   /** Inches written as a ruler reading: "14.0 in". */
@@ -94,6 +102,7 @@ export const UNITS = {
   sqFt: defineUnit('sq ft', 2, 'm²', 2, SQ_M_PER_SQ_FT),
   sqIn: defineUnit('sq in', 1, 'cm²', 0, 6.4516),
   sqInPerFt: defineUnit('sq in per ft', 1, 'cm² per m', 0, 6.4516 / METERS_PER_FT),
+  sqInPerSqFt: defineUnit('sq in per sq ft', 0, 'cm² per m²', 0, 6.4516 / SQ_M_PER_SQ_FT),
   cuFt: defineUnit('cu ft', 1, 'm³', 3, CU_M_PER_CU_FT),
   cuYd: defineUnit('cu yd', 1, 'm³', 2, 27 * CU_M_PER_CU_FT),
   lb: defineUnit('lb', 2, 'kg', 1, KG_PER_LB),

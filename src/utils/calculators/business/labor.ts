@@ -7,7 +7,7 @@ import { formatCents } from '../../units/format';
 import { richText, toDollars, toQuantity, type Quantity } from '../../units/quantity';
 import { defineCalculator } from '../calculator';
 import type { CalculationContext } from '../context';
-import { createInputError, type Estimate, type InputError, type LaborEstimate, type Step } from '../estimate';
+import { createEmptyInputError, type Estimate, type InputError, type LaborEstimate, type Step } from '../estimate';
 import { createAreaStep } from '../shared/packages';
 
 interface LaborInputs {
@@ -122,7 +122,7 @@ const GROUPS: FieldGroup<LaborInputs>[] = [
 function calculateLabor(inputs: LaborInputs, context: CalculationContext): Estimate<LaborGeometry> | InputError {
   const work = measureWork(inputs, context);
   if (!work) {
-    return createInputError('bagCount', 'Type the number of bags');
+    return createEmptyInputError('bagCount', 'Type the number of bags');
   }
   const { quantity, rate, step } = work;
   const accessFactor = inputs.access === 'custom' ? inputs.customAccessFactor : Number(inputs.access);

@@ -10,7 +10,7 @@ import { removeFloatError } from '../../units/rounding';
 import { PACKAGE_UNITS, type PackageUnit } from '../../units/units';
 import { defineCalculator } from '../calculator';
 import type { CalculationContext } from '../context';
-import { createInputError, type Estimate, type InputError, type LineItem, type Step } from '../estimate';
+import { createEmptyInputError, type Estimate, type InputError, type LineItem, type Step } from '../estimate';
 
 interface MaterialRow {
   itemId: string;
@@ -90,7 +90,7 @@ function calculateMaterialCost(
 ): Estimate<LineCost[]> | InputError {
   const unnamedIndex = rows.findIndex(({ itemId, name }) => itemId === UNLISTED_ITEM_ID && name === '');
   if (unnamedIndex !== -1) {
-    return createInputError(`rows.${unnamedIndex}.name`, 'Type the item’s name');
+    return createEmptyInputError(`rows.${unnamedIndex}.name`, 'Type the item’s name');
   }
   const lineItemsByKey = new Map<string, LineItem>();
   for (const row of rows) {
@@ -126,7 +126,11 @@ function calculateMaterialCost(
     synopsis: itemCount,
     steps: [
       ...steps,
-      { label: 'Material cost', value: total, formula: `The sum of ${formatCount(lineCosts.length, 'priced line')}` },
+      {
+        label: 'Material cost',
+        value: total,
+        formula: lineCosts.map(line => formatCents(line.totalCents)).join(' + ') || 'No priced lines',
+      },
     ],
     totals: [],
     lineItems,

@@ -1,22 +1,33 @@
 import { BOARD_TYPES, BOARDS, SHEET_AREA_SQ_FT, type BoardType, type StockBoard } from '../../data/boards';
 import type { ChoiceField, ChoiceOption } from '../../forms/fields';
-import { formatText } from '../../units/format';
+import { formatCount, formatNumber, formatText } from '../../units/format';
 import { richText, toQuantity } from '../../units/quantity';
-import { roundUp } from '../../units/rounding';
+import { roundToDecimals, roundUp } from '../../units/rounding';
 import type { LineItem } from '../estimate';
 import { addWaste, countPackages, type Takeoff } from './packages';
 
 export const DEFAULT_SHEET_WASTE_PCT = 10;
-/** Half the perimeter of a 4×8 sheet, since two sheets share each seam. */
-const TAPE_FT_PER_SHEET = 12;
-const TAPE_ROLL_FT = 165;
-/** 12 in on the edges and 16 in in the field, on framing at 16 in on center. */
-const FASTENERS_PER_SHEET = 34;
 const FASTENERS_PER_BOX = 250;
-/** Not verified. */
-const ADHESIVE_TUBES_PER_SHEET = 1;
-const ANCHORS_PER_SHEET = 6;
 const ANCHORS_PER_BOX = 100;
+
+export interface BoardRates {
+  tapeFtPerSheet: number;
+  tapeRollFt: number;
+  fastenersPerSheet: number;
+  adhesiveTubesPerSheet: number;
+  anchorsPerSheet: number;
+}
+
+/** The tape roll, adhesive and anchor figures are not verified. */
+export const DEFAULT_BOARD_RATES: BoardRates = {
+  /** Half the perimeter of a 4×8 sheet, since two sheets share each seam. */
+  tapeFtPerSheet: 12,
+  tapeRollFt: 165,
+  /** 12 in on the edges and 16 in in the field, on framing at 16 in on center. */
+  fastenersPerSheet: 34,
+  adhesiveTubesPerSheet: 1,
+  anchorsPerSheet: 6,
+};
 
 export interface BoardInputs {
   boardType: BoardType;
@@ -92,42 +103,56 @@ export function takeOffSheets(
   };
 }
 
-export function createBoardTapeLineItem(sheetCount: number): LineItem {
+/** `edgeFt` is the tape that the surface's outer edges take beyond the seams. */
+export function createBoardTapeLineItem(
+  sheetCount: number,
+  { tapeFtPerSheet, tapeRollFt } = DEFAULT_BOARD_RATES,
+  edgeFt = 0,
+): LineItem {
+  const rollFt = roundToDecimals(tapeRollFt, 1);
+  const edges = edgeFt > 0 ? richText` + ${toQuantity(edgeFt, 'ft')} of edges` : '';
   return {
-    productKey: 'board-tape',
-    name: `Seam tape, ${TAPE_ROLL_FT} ft`,
-    quantity: roundUp((sheetCount * TAPE_FT_PER_SHEET) / TAPE_ROLL_FT),
+    productKey: rollFt === DEFAULT_BOARD_RATES.tapeRollFt ? 'board-tape' : `board-tape/${rollFt}`,
+    name: `Seam tape, ${rollFt} ft`,
+    quantity: roundUp((sheetCount * tapeFtPerSheet + edgeFt) / rollFt),
     unit: 'roll',
-    note: richText`${toQuantity(TAPE_FT_PER_SHEET, 'ft')} per sheet`,
+    note: richText`${formatCount(sheetCount, 'sheet')} × ${toQuantity(tapeFtPerSheet, 'ft')}${edges}`,
   };
 }
 
-export function createCapFastenerLineItem(sheetCount: number): LineItem {
+export function createCapFastenerLineItem(sheetCount: number, { fastenersPerSheet } = DEFAULT_BOARD_RATES): LineItem {
   return {
     productKey: 'cap-fasteners',
     name: `Cap fasteners, box of ${FASTENERS_PER_BOX}`,
-    quantity: roundUp((sheetCount * FASTENERS_PER_SHEET) / FASTENERS_PER_BOX),
+    quantity: roundUp((sheetCount * fastenersPerSheet) / FASTENERS_PER_BOX),
     unit: 'box',
-    note: `${FASTENERS_PER_SHEET} per sheet`,
+    note: describeRatePerSheet(sheetCount, fastenersPerSheet),
   };
 }
 
-export function createBoardAdhesiveLineItem(sheetCount: number): LineItem {
+export function createBoardAdhesiveLineItem(
+  sheetCount: number,
+  { adhesiveTubesPerSheet } = DEFAULT_BOARD_RATES,
+): LineItem {
   return {
     productKey: 'board-adhesive',
     name: 'Foam board adhesive, 10 oz',
-    quantity: sheetCount * ADHESIVE_TUBES_PER_SHEET,
+    quantity: roundUp(sheetCount * adhesiveTubesPerSheet),
     unit: 'tube',
-    note: `${ADHESIVE_TUBES_PER_SHEET} per sheet`,
+    note: describeRatePerSheet(sheetCount, adhesiveTubesPerSheet),
   };
 }
 
-export function createBoardAnchorLineItem(sheetCount: number): LineItem {
+export function createBoardAnchorLineItem(sheetCount: number, { anchorsPerSheet } = DEFAULT_BOARD_RATES): LineItem {
   return {
     productKey: 'board-anchors',
     name: `Masonry insulation anchors, box of ${ANCHORS_PER_BOX}`,
-    quantity: roundUp((sheetCount * ANCHORS_PER_SHEET) / ANCHORS_PER_BOX),
+    quantity: roundUp((sheetCount * anchorsPerSheet) / ANCHORS_PER_BOX),
     unit: 'box',
-    note: `${ANCHORS_PER_SHEET} per sheet`,
+    note: describeRatePerSheet(sheetCount, anchorsPerSheet),
   };
+}
+
+function describeRatePerSheet(sheetCount: number, ratePerSheet: number): string {
+  return `${formatCount(sheetCount, 'sheet')} × ${formatNumber(ratePerSheet, 3)} each`;
 }

@@ -89,7 +89,7 @@ export function takeOffSprayFoam({
       {
         label: name,
         value: toQuantity(boardFt, 'boardFt'),
-        formula: richText`${toQuantity(areaSqFt, 'sqFt')} × ${toQuantity(thicknessIn, 'in')}`,
+        formula: richText`${toQuantity(areaSqFt, 'sqFt')} × ${toQuantity(thicknessIn, 'fractionIn')}${toQuantity(1, 'boardFtDivisor')}`,
       },
       {
         label: 'With yield loss',

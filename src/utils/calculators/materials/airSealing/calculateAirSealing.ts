@@ -2,10 +2,11 @@ import type { HouseLeaksGeometry } from '../../../diagrams/houseLeaks';
 import { createAreaValue } from '../../../forms/area';
 import { joinRichText, richText, toQuantity, type Quantity } from '../../../units/quantity';
 import {
-  createInputError,
+  createEmptyInputError,
   type Estimate,
   type InputError,
   type LineItem,
+  type NextStep,
   type Notice,
   type Step,
 } from '../../estimate';
@@ -15,7 +16,7 @@ import { addLengthWaste } from '../common/lengthWaste';
 import { sumBy } from '../common/sumBy';
 import type { AirSealingInputs } from './inputs';
 import { listLeaks, type Leak, type SealantRole } from './leaks';
-import { listSealingParts } from './listSealingParts';
+import { GASKETS_PER_PACK, listSealingParts } from './listSealingParts';
 
 const SEALANT_NAMES: Record<SealantRole, string> = { foam: 'Foam', caulk: 'Caulk', fire: 'Flue sealant' };
 
@@ -37,6 +38,11 @@ const FOAM_VAPOR_NOTICE: Notice = {
   body: 'Put out pilot lights and ventilate while you spray. Wear gloves and eye protection.',
 };
 
+const FOAM_GUN_LINE_ITEMS: LineItem[] = [
+  { productKey: 'foam-gun', name: 'Foam gun', quantity: 1, unit: 'each', note: 'Gun cans do not work without one' },
+  { productKey: 'foam-gun-cleaner', name: 'Foam gun cleaner', quantity: 1, unit: 'can' },
+];
+
 interface SealantTakeoff {
   role: SealantRole;
   steps: Step[];
@@ -48,15 +54,17 @@ export function calculateAirSealing(inputs: AirSealingInputs): Estimate<HouseLea
   const { area, outletCount } = inputs;
   const leaks = listLeaks(inputs);
   if (leaks.length === 0 && outletCount === 0) {
-    return createInputError(inputs.sealsAttic ? 'topPlateFt' : 'sealsHouse', 'Add at least one leak to seal');
+    return createEmptyInputError(inputs.sealsAttic ? 'topPlateFt' : 'sealsHouse', 'Add at least one leak to seal');
   }
   const sealants = [
     ...takeOffSealant(leaks, 'foam', inputs.wastePct, inputs.foamKind, inputs.foamYieldFt),
     ...takeOffSealant(leaks, 'caulk', inputs.wastePct, 'caulk', inputs.caulkYieldFt),
-    ...takeOffSealant(leaks, 'fire', inputs.wastePct, 'fire-sealant'),
+    ...takeOffSealant(leaks, 'fire', inputs.wastePct, 'fire-sealant', inputs.flueSealantYieldFt),
   ];
   const parts = listSealingParts(inputs);
-  const lineItems = [...sealants.map(({ lineItem }) => lineItem), ...parts];
+  const usesFoam = sealants.some(({ role }) => role === 'foam');
+  const tools = usesFoam && inputs.foamKind === 'gun-foam' && inputs.needsFoamGun ? FOAM_GUN_LINE_ITEMS : [];
+  const lineItems = [...sealants.map(({ lineItem }) => lineItem), ...parts, ...tools];
   const mainPackages = getPackages(lineItems[0] as LineItem);
   const mainName = sealants[0] ? SEALANT_NAMES[sealants[0].role].toLowerCase() : 'gaskets';
   const gapLength = toQuantity(sumBy(leaks, getGapFt), 'ft');
@@ -67,7 +75,7 @@ export function calculateAirSealing(inputs: AirSealingInputs): Estimate<HouseLea
     .map(gaskets => ({
       label: 'Gaskets to buy',
       value: getPackages(gaskets),
-      formula: richText`${outlets} outlets and switches, in whole packs`,
+      formula: richText`${outlets} outlets and switches ÷ ${GASKETS_PER_PACK} per pack, rounded up`,
     }));
   return {
     kind: 'estimate',
@@ -88,23 +96,26 @@ export function calculateAirSealing(inputs: AirSealingInputs): Estimate<HouseLea
     notices: [
       COMBUSTION_NOTICE,
       FLUE_NOTICE,
-      ...(sealants[0]?.role === 'foam' ? [FOAM_VAPOR_NOTICE] : []),
+      ...(usesFoam ? [FOAM_VAPOR_NOTICE] : []),
       ...(inputs.sealsAttic ? CLEARANCE_NOTICES : []),
     ],
-    nextSteps: area && [
-      {
-        label: 'Insulate this attic',
-        detail: 'Seal first, then blow',
-        calculatorKey: 'attic-blown-in',
-        values: { area: createAreaValue(area.areaSqFt) },
-      },
-    ],
+    // With `hasCoversElsewhere` an attic estimate exists, and the next step would replace its inputs.
+    nextSteps: area && !inputs.hasCoversElsewhere ? [createAtticStep(area.areaSqFt)] : undefined,
     geometry: {
       leaks: [
         ...leaks.map(leak => ({ site: leak.site, name: leak.name, amount: getAmount(leak) })),
         ...(outletCount > 0 ? [{ site: 'outlets' as const, name: 'Outlets', amount: outlets }] : []),
       ],
     },
+  };
+}
+
+function createAtticStep(areaSqFt: number): NextStep {
+  return {
+    label: 'Insulate this attic',
+    detail: 'Seal first, then blow',
+    calculatorKey: 'attic-blown-in',
+    values: { area: createAreaValue(areaSqFt) },
   };
 }
 

@@ -77,6 +77,13 @@ const AIR_SEALING_GROUPS: FieldGroup<AirSealingInputs>[] = [
           { value: 'foam-can', label: 'Straw cans' },
         ],
       },
+      {
+        kind: 'toggle',
+        key: 'needsFoamGun',
+        label: 'Add a foam gun and cleaner',
+        defaultValue: true,
+        isVisible: inputs => inputs.foamKind === 'gun-foam',
+      },
       createRowField('foamYieldFt', 'Gap per can', 'ft', {
         hint: 'Real gaps take far more than the label’s bead',
         isOptional: true,
@@ -89,6 +96,12 @@ const AIR_SEALING_GROUPS: FieldGroup<AirSealingInputs>[] = [
         min: 5,
         max: 200,
       }),
+      createRowField('flueSealantYieldFt', 'Gap per tube of flue sealant', 'ft', {
+        defaultValue: SEALANTS['fire-sealant'].yieldFt,
+        min: 2,
+        max: 200,
+      }),
+      createRowField('chaseCapSqFt', 'Board to cap a chase', 'sqFt', { defaultValue: 4, min: 0, max: 100 }),
       createWasteField(0),
     ],
   },

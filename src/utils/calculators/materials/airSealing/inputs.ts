@@ -38,5 +38,8 @@ export interface AirSealingInputs extends Record<GapLengthKey, number> {
   /** Overrides of the length that one package seals. */
   foamYieldFt?: number;
   caulkYieldFt: number;
+  flueSealantYieldFt: number;
+  needsFoamGun: boolean;
+  chaseCapSqFt: number;
   wastePct: number;
 }

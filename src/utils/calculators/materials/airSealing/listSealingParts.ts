@@ -2,13 +2,16 @@ import { SHEET_AREA_SQ_FT } from '../../../data/boards';
 import { richText, toQuantity } from '../../../units/quantity';
 import { roundUp } from '../../../units/rounding';
 import type { LineItem } from '../../estimate';
-import { createHatchKitLineItem, createLightCoverLineItem } from '../../shared/ceilingAccessories';
+import {
+  createFlueDamLineItem,
+  createHatchKitLineItem,
+  createLightCoverLineItem,
+} from '../../shared/ceilingAccessories';
 import { createSheetLineItem } from '../../shared/rigidBoard';
 import type { AirSealingInputs } from './inputs';
 
 /** Not verified. */
-const CHASE_CAP_SQ_FT = 4;
-const GASKETS_PER_PACK = 12;
+export const GASKETS_PER_PACK = 12;
 
 /** Returns the covers, flashing, gaskets and weatherstrip. Covers use the attic calculator's product keys. */
 export function listSealingParts(inputs: AirSealingInputs): LineItem[] {
@@ -16,7 +19,7 @@ export function listSealingParts(inputs: AirSealingInputs): LineItem[] {
   const covers: LineItem[] = [
     { ...createLightCoverLineItem(inputs.lightCount), note: 'One per recessed light' },
     createHatchKitLineItem(inputs.hatchCount),
-    { productKey: 'flue-dam', name: 'Sheet metal flue dam', quantity: flueCount, unit: 'each', note: 'One per flue' },
+    createFlueDamLineItem(flueCount, 'One per flue'),
   ];
   const parts: LineItem[] = [
     ...(inputs.hasCoversElsewhere ? [] : covers),
@@ -28,8 +31,8 @@ export function listSealingParts(inputs: AirSealingInputs): LineItem[] {
       note: 'Closes the gap around each flue',
     },
     {
-      ...createSheetLineItem('polyiso', 1, roundUp((inputs.chaseCount * CHASE_CAP_SQ_FT) / SHEET_AREA_SQ_FT)),
-      note: richText`${toQuantity(CHASE_CAP_SQ_FT, 'sqFt')} to cap each chase`,
+      ...createSheetLineItem('polyiso', 1, roundUp((inputs.chaseCount * inputs.chaseCapSqFt) / SHEET_AREA_SQ_FT)),
+      note: richText`${toQuantity(inputs.chaseCapSqFt, 'sqFt')} to cap each chase`,
     },
     {
       productKey: 'door-weatherstrip',

@@ -22,3 +22,9 @@ export function getFootprint({ areaSqFt, sections }: Area): Footprint {
     isMeasured: true,
   };
 }
+
+/** Returns the perimeter of the footprint, which takes the added rectangles as joined end to end. */
+export function measurePerimeterFt(area: Area): number {
+  const { lengthFt, spanFt } = getFootprint(area);
+  return 2 * (lengthFt + spanFt);
+}

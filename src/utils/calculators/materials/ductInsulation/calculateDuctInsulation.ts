@@ -4,7 +4,7 @@ import { roundToDecimals, roundUp } from '../../../units/rounding';
 import type { CalculationContext } from '../../context';
 import type { ComparisonTable, Estimate, LineItem, Notice } from '../../estimate';
 import { CLEARANCE_NOTICES } from '../../shared/ceilingAccessories';
-import { createCostCell } from '../common/costCell';
+import { describeCost } from '../../shared/describeCost';
 import { FIBER_SAFETY_NOTICE } from '../common/fiberSafety';
 import { sumBy } from '../common/sumBy';
 import { getDuctMinimum, type DuctMinimum } from './ductMinimum';
@@ -19,8 +19,6 @@ import {
 import { describeDuctSize, takeOffWrap, type WrapTakeoff } from './takeOffWrap';
 
 const INSTALLED_THICKNESS_RATIO = 0.75;
-/** Not verified. */
-const STAPLES_PER_PIECE = 8;
 const STAPLES_PER_BOX = 1000;
 
 /** Cut lengths, rolls and tape for runs of sheet metal duct, with the installed R against the code's minimum. */
@@ -117,9 +115,9 @@ function listAccessories(inputs: DuctInsulationInputs, { cuts, wrapFt }: WrapTak
     {
       productKey: 'clinch-staples',
       name: 'Outward-clinch staples, box of 1,000',
-      quantity: roundUp((pieceCount * STAPLES_PER_PIECE) / STAPLES_PER_BOX),
+      quantity: roundUp((pieceCount * inputs.staplesPerPiece) / STAPLES_PER_BOX),
       unit: 'box',
-      note: `${STAPLES_PER_PIECE} per piece`,
+      note: `${inputs.staplesPerPiece} per piece`,
     },
     {
       productKey: 'duct-mastic',
@@ -149,7 +147,7 @@ function compareWraps(
         toQuantity(wrap.installedR, 'r'),
         wrap.installedR >= minimum.rValue ? 'Meets' : 'Below',
         toQuantity(rollCount, 'number'),
-        createCostCell(lineItems, context),
+        describeCost(lineItems, context),
       ],
     };
   });

@@ -31,6 +31,12 @@ test('10 × 42.5 + 5 × 62.5 in = 61.5 ft, + 10%, takes two 50 ft rolls', () => 
   });
 });
 
+test('a roll yields only whole pieces: 25 cuts of 86½ in, at 6 to a 50 ft roll, take 5 rolls', () => {
+  // By length alone, 25 × 86.5 in + 10% = 198 ft would be 4 rolls, which yield 24 pieces.
+  const trunk = { shape: 'rectangular', widthIn: 24, heightIn: 12, lengthFt: 100 };
+  expect(getQuantities(calculateEstimate(ductInsulation, { runs: [trunk] }))['duct-wrap/3/50']).toBe(5);
+});
+
 test.each([
   [8, '2'],
   [8.1, '3'],

@@ -102,6 +102,12 @@ const DUCT_INSULATION_GROUPS: FieldGroup<DuctInsulationInputs>[] = [
         getGuidance: ({ wrapThickness = '3' }) => ({ prefill: getDuctWrap(wrapThickness).rollLengthFt }),
       }),
       createRowField('tapeRollFt', 'Tape roll length', 'ft', { defaultValue: 150, min: 10, max: 500 }),
+      createRowField('staplesPerPiece', 'Staples per piece', 'number', {
+        defaultValue: 8,
+        isInteger: true,
+        min: 0,
+        max: 50,
+      }),
       createRowField('jointSpacingFt', 'A joint every', 'ft', {
         defaultValue: 5,
         min: 1,

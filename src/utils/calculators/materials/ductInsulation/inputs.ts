@@ -43,6 +43,7 @@ export interface DuctInsulationInputs {
   /** An override from the roll's label. */
   rollLengthFt?: number;
   tapeRollFt: number;
+  staplesPerPiece: number;
   jointSpacingFt: number;
   masticFtPerPail: number;
 }

@@ -1,5 +1,5 @@
 import { joinRichText, richText, toQuantity, type RichText } from '../../../units/quantity';
-import { roundToDecimals, roundUp } from '../../../units/rounding';
+import { roundDown, roundToDecimals, roundUp } from '../../../units/rounding';
 import type { LineItem, Step } from '../../estimate';
 import type { Takeoff } from '../../shared/packages';
 import { addLengthWaste } from '../common/lengthWaste';
@@ -24,6 +24,11 @@ export interface WrapTakeoff extends Takeoff {
   rollCount: number;
 }
 
+interface RollCount {
+  count: number;
+  formula: RichText;
+}
+
 export function describeDuctSize({ shape, diameterIn, widthIn, heightIn }: DuctRun): RichText {
   return shape === 'round'
     ? richText`${toQuantity(diameterIn, 'in')} round`
@@ -38,7 +43,13 @@ export function takeOffWrap(
   const cuts = runs.map(run => planCut(run, wrap));
   const wrapFt = sumBy(cuts, ({ cutLengthIn, pieceCount }) => cutLengthIn * pieceCount) / 12;
   const waste = addLengthWaste(wrapFt, wastePct);
-  const rollCount = roundUp(waste.lengthFt / rollLengthFt);
+  const byLength = {
+    count: roundUp(waste.lengthFt / rollLengthFt),
+    formula: richText`${toQuantity(waste.lengthFt, 'ft')} ÷ ${toQuantity(rollLengthFt, 'ft')} per roll, rounded up`,
+  };
+  const byPieces = countRollsByPieces(cuts, rollLengthFt);
+  const isLimitedByPieces = byPieces.count > byLength.count;
+  const rollCount = Math.max(byLength.count, byPieces.count);
   const terms = cuts.map(
     ({ pieceCount, cutLengthIn }) => richText`${pieceCount} × ${toQuantity(cutLengthIn, 'fractionIn')}`,
   );
@@ -50,14 +61,26 @@ export function takeOffWrap(
       ...cuts.flatMap(createCutSteps),
       { label: 'Length off the roll', value: toQuantity(wrapFt, 'ft'), formula: joinRichText(terms, ' + ') },
       ...waste.steps,
-      {
-        label: 'Rolls to buy',
-        value: toQuantity(rollCount, 'roll'),
-        formula: richText`${toQuantity(waste.lengthFt, 'ft')} ÷ ${toQuantity(rollLengthFt, 'ft')} per roll, rounded up`,
-      },
+      ...(isLimitedByPieces
+        ? [createRollStep('Rolls by length', byLength), createRollStep('Rolls, in whole pieces', byPieces)]
+        : [createRollStep('Rolls to buy', byLength)]),
     ],
     lineItems: [createWrapLineItem(wrap, roundToDecimals(rollLengthFt, 1), rollCount)],
   };
+}
+
+/** The end of a roll that is shorter than a cut is lost, which on a large duct can exceed the waste allowance. */
+function countRollsByPieces(cuts: RunCut[], rollLengthFt: number): RollCount {
+  const countPiecesPerRoll = ({ cutLengthIn }: RunCut): number => roundDown((rollLengthFt * 12) / cutLengthIn);
+  const terms = cuts.map(cut => `${cut.pieceCount} ÷ ${countPiecesPerRoll(cut)} per roll`);
+  return {
+    count: roundUp(sumBy(cuts, cut => cut.pieceCount / countPiecesPerRoll(cut))),
+    formula: `${terms.join(' + ')}, rounded up`,
+  };
+}
+
+function createRollStep(label: string, { count, formula }: RollCount): Step {
+  return { label, value: toQuantity(count, 'roll'), formula };
 }
 
 function planCut(run: DuctRun, wrap: DuctWrap): RunCut {
@@ -77,7 +100,7 @@ function createCutSteps({ run, allowanceIn, cutLengthIn, pieceCount }: RunCut): 
     {
       label: richText`Cut for ${describeDuctSize(run)}`,
       value: toQuantity(cutLengthIn, 'fractionIn'),
-      formula: richText`${perimeter} + ${toQuantity(allowanceIn, 'fractionIn')} allowance, rounded up`,
+      formula: richText`${perimeter} + ${toQuantity(allowanceIn, 'fractionIn')} allowance, up to the next ${toQuantity(CUT_INCREMENT_IN, 'fractionIn')}`,
     },
     {
       label: 'Pieces',

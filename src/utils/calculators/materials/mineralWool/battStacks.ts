@@ -1,8 +1,10 @@
-import { BATTS, type Batt } from '../../../data/batts';
+import { BATTS, type Batt, type BattPackage } from '../../../data/batts';
 import { FRAMING_MEMBERS } from '../../../data/framing';
 import { joinRichText, richText, toQuantity, type RichText } from '../../../units/quantity';
 import { roundDown } from '../../../units/rounding';
-import { ACOUSTIC_BATT_THICKNESS_IN } from '../common/acousticBatts';
+import { getBattPackage } from '../../shared/battFit';
+import type { Spacing } from '../../shared/commonFields';
+import { ACOUSTIC_BATT_PACKAGES, ACOUSTIC_BATT_THICKNESS_IN } from '../common/acousticBatts';
 import { sumBy } from '../common/sumBy';
 import type { MineralWoolInputs } from './inputs';
 
@@ -20,10 +22,31 @@ export interface BattStack {
 const MAX_LAYER_COUNT = 2;
 const THERMAL_BATTS = BATTS.filter(({ material }) => material === 'mineral-wool');
 
+/** The form asks for the stacks several times a keystroke, so they are built once per cavity depth. */
+const thermalStackCache = new Map<number, BattStack[]>();
+
 /** Returns every stack that fits uncompressed, the default first. Never empty. */
 export function listBattStacks({ purpose, framingSize = '2x4' }: Partial<MineralWoolInputs>): BattStack[] {
   const { depthIn } = FRAMING_MEMBERS[framingSize];
-  return purpose === 'acoustic' ? listAcousticStacks(depthIn) : listThermalStacks(depthIn);
+  if (purpose === 'acoustic') {
+    return listAcousticStacks(depthIn);
+  }
+  const stacks = thermalStackCache.get(depthIn) ?? listThermalStacks(depthIn);
+  thermalStackCache.set(depthIn, stacks);
+  return stacks;
+}
+
+export function getSelectedStack(inputs: Partial<MineralWoolInputs>): BattStack {
+  return listBattStacks(inputs).find(({ id }) => id === inputs.stackId) as BattStack;
+}
+
+/** Returns the stack's distinct batts, thickest first. Undefined is the acoustic batt. */
+export function listStackBatts({ layers }: BattStack): (Batt | undefined)[] {
+  return [...new Set(layers.map(({ batt }) => batt))];
+}
+
+export function getStockPackage(batt: Batt | undefined, spacing: Spacing): BattPackage {
+  return batt ? getBattPackage(batt, Number(spacing)) : ACOUSTIC_BATT_PACKAGES[spacing];
 }
 
 /** Ordered by R, highest first; of equal ones, the single batt first. */

@@ -4,15 +4,16 @@ import { createAreaValue } from '../../../forms/area';
 import { richText, toQuantity } from '../../../units/quantity';
 import type { CalculationContext } from '../../context';
 import type { ComparisonTable, Estimate, InputError, Installation, NextStep, Notice } from '../../estimate';
-import { getBattName, getBattPackage, takeOffBatts } from '../../shared/battFit';
+import { takeOffBattPackages } from '../../shared/battChoice';
+import { getBattName } from '../../shared/battFit';
 import { CLEARANCE_NOTICES } from '../../shared/ceilingAccessories';
 import { getCodeBadge } from '../../shared/codeCheck';
 import { measureNetWall } from '../../shared/openings';
 import { addWaste, createAreaStep, type Takeoff } from '../../shared/packages';
-import { ACOUSTIC_BATT_PACKAGES, takeOffAcousticBatts } from '../common/acousticBatts';
-import { createCostCell } from '../common/costCell';
+import { takeOffAcousticBatts } from '../common/acousticBatts';
+import { describeCost } from '../../shared/describeCost';
 import { FIBER_SAFETY_NOTICE } from '../common/fiberSafety';
-import { listBattStacks, type BattStack } from './battStacks';
+import { getSelectedStack, getStockPackage, listBattStacks, listStackBatts, type BattStack } from './battStacks';
 import { WOOL_LOCATIONS, type MineralWoolInputs } from './inputs';
 
 const MAX_COMPARED_STACK_COUNT = 4;
@@ -28,7 +29,7 @@ export function calculateMineralWool(
     return net;
   }
   const stacks = listBattStacks(inputs);
-  const stack = stacks.find(({ id }) => id === inputs.stackId) as BattStack;
+  const stack = getSelectedStack(inputs);
   const member = FRAMING_MEMBERS[inputs.framingSize];
   const spacingIn = Number(spacing);
   const waste = addWaste(net.areaSqFt, inputs.wastePct);
@@ -36,8 +37,7 @@ export function calculateMineralWool(
   const bags = toQuantity(takeoff.bagCount, 'bag');
   const thickness = toQuantity(stack.thicknessIn, 'fractionIn');
   const isThermal = stack.rValue > 0;
-  const firstBatt = stack.layers[0]?.batt;
-  const { widthIn } = firstBatt ? getBattPackage(firstBatt, spacingIn) : ACOUSTIC_BATT_PACKAGES[spacing];
+  const { widthIn } = getStockPackage(stack.layers[0]?.batt, spacing);
   return {
     kind: 'estimate',
     summary: {
@@ -89,20 +89,19 @@ export function calculateMineralWool(
   };
 }
 
-/** Two layers of the same batt are bought together. */
-function takeOffStack(
-  { layers }: BattStack,
-  { spacing }: MineralWoolInputs,
-  areaSqFt: number,
-): Takeoff & { bagCount: number } {
-  const batts = [...new Set(layers.map(({ batt }) => batt))];
-  const layersPerBatt = layers.length / batts.length;
+/** Two layers of the same batt are bought together. Typed bag areas belong to the selected stack. */
+function takeOffStack(stack: BattStack, inputs: MineralWoolInputs, areaSqFt: number): Takeoff & { bagCount: number } {
+  const { spacing } = inputs;
+  const labelAreasSqFt = stack.id === inputs.stackId ? [inputs.packageAreaSqFt, inputs.secondPackageAreaSqFt] : [];
+  const batts = listStackBatts(stack);
+  const layersPerBatt = stack.layers.length / batts.length;
   const battSqFt = areaSqFt * layersPerBatt;
-  const parts = batts.map(batt => {
+  const parts = batts.map((batt, index) => {
+    const packageAreaSqFt = labelAreasSqFt[index];
     if (!batt) {
-      return takeOffAcousticBatts(spacing, battSqFt);
+      return takeOffAcousticBatts(spacing, battSqFt, packageAreaSqFt);
     }
-    const part = takeOffBatts(batt, Number(spacing), battSqFt, 0);
+    const part = takeOffBattPackages(batt, battSqFt, { spacingIn: Number(spacing), wastePct: 0, packageAreaSqFt });
     const label = richText`${toQuantity(batt.rValue, 'r')} batts to buy`;
     return { ...part, steps: part.steps.map(step => ({ ...step, label })) };
   });
@@ -136,7 +135,7 @@ function compareStacks(
           toQuantity(stack.thicknessIn, 'fractionIn'),
           stack.rValue > 0 ? toQuantity(stack.rValue, 'r') : '—',
           toQuantity(bagCount, 'number'),
-          createCostCell(lineItems, context),
+          describeCost(lineItems, context),
         ],
       };
     });

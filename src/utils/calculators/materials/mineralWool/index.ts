@@ -1,14 +1,34 @@
 import { I_JOIST_SIZES, LUMBER_SIZES } from '../../../data/framing';
 import { drawWoolCavity } from '../../../diagrams/woolCavity';
-import type { FieldGroup } from '../../../forms/fields';
+import type { FieldGroup, NumberField } from '../../../forms/fields';
 import { richText, toQuantity } from '../../../units/quantity';
 import { defineCalculator } from '../../calculator';
+import { createPackageAreaField } from '../../shared/battFields';
 import { createFramingOptions, createSpacingField, createWasteField } from '../../shared/commonFields';
 import { createOpeningsField } from '../../shared/openings';
 import { createNamedOptions, createRowField } from '../common/fieldBuilders';
-import { listBattStacks } from './battStacks';
+import { getSelectedStack, getStockPackage, listBattStacks, listStackBatts } from './battStacks';
 import { calculateMineralWool } from './calculateMineralWool';
 import { WOOL_LOCATIONS, type MineralWoolInputs } from './inputs';
+
+/** `battIndex` indexes the selected stack's distinct batts. */
+function createBagAreaField(
+  key: keyof MineralWoolInputs,
+  label: string,
+  battIndex: number,
+): NumberField<MineralWoolInputs> {
+  return {
+    ...createPackageAreaField(key, label, ['purpose', 'framingSize', 'spacing', 'stackId']),
+    isVisible: inputs => battIndex < listStackBatts(getSelectedStack(inputs)).length,
+    getGuidance: ({ spacing = '16', ...inputs }) => {
+      const batt = listStackBatts(getSelectedStack(inputs))[battIndex];
+      return {
+        hint: batt && richText`Of the ${toQuantity(batt.rValue, 'r')} batt`,
+        prefill: getStockPackage(batt, spacing).areaSqFt,
+      };
+    },
+  };
+}
 
 const MINERAL_WOOL_GROUPS: FieldGroup<MineralWoolInputs>[] = [
   {
@@ -67,6 +87,8 @@ const MINERAL_WOOL_GROUPS: FieldGroup<MineralWoolInputs>[] = [
     isAdvanced: true,
     title: 'The job',
     fields: [
+      createBagAreaField('packageAreaSqFt', 'Area per bag', 0),
+      createBagAreaField('secondPackageAreaSqFt', 'Second layer’s bag', 1),
       createWasteField(0),
       createRowField('continuousR', 'Continuous R on the wall', 'r', {
         hint: 'Board outside the studs',

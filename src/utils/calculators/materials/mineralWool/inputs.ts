@@ -12,6 +12,9 @@ export interface MineralWoolInputs extends WallAreaInputs {
   spacing: Spacing;
   /** The id of a `BattStack` that fits the cavity. */
   stackId: string;
+  /** From the bags in hand. The second is for a stack of two different batts. */
+  packageAreaSqFt?: number;
+  secondPackageAreaSqFt?: number;
   wastePct: number;
   /** Board that the wall has outside its framing. It counts toward the code minimum only. */
   continuousR: number;

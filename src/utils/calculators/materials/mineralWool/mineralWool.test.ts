@@ -34,6 +34,17 @@ test('of equal R-values, one batt is preferred to two: 299 ÷ 29.9 is 10 bags of
   expect(getQuantities(calculate(299, { framingSize: '2x8' }))).toEqual({ 'batt/mineral-wool-r30/15.25': 10 });
 });
 
+test('each layer takes its own typed bag: 400 ÷ 50 is 8 and 400 ÷ 80 is 5', () => {
+  const estimate = calculate(400, { framingSize: '2x10', packageAreaSqFt: 50, secondPackageAreaSqFt: 80 });
+  expect(estimate.lineItems.map(({ quantity }) => quantity)).toEqual([8, 5]);
+});
+
+test('an acoustic bag of 40 sq ft is its own product: 120 ÷ 40 is 3', () => {
+  expect(getQuantities(calculate(120, { purpose: 'acoustic', packageAreaSqFt: 40 }))).toEqual({
+    'batt/mineral-wool-acoustic-40/15.25': 3,
+  });
+});
+
 test('acoustic batts claim no R-value and no code compliance', () => {
   const { summary, installations } = calculate(120, { purpose: 'acoustic' }, { zone: '2A' });
   expect([summary.badge, installations]).toEqual([undefined, []]);

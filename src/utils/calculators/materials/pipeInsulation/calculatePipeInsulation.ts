@@ -4,7 +4,7 @@ import { richText, toQuantity } from '../../../units/quantity';
 import { roundUp } from '../../../units/rounding';
 import type { CalculationContext } from '../../context';
 import type { ComparisonTable, Estimate, Notice, Step } from '../../estimate';
-import { createCostCell } from '../common/costCell';
+import { describeCost } from '../../shared/describeCost';
 import { sumBy } from '../common/sumBy';
 import {
   FLUE_CLEARANCE_IN,
@@ -41,7 +41,7 @@ export function calculatePipeInsulation(
   const fittingCount = sumBy(groups, ({ elbowCount, teeCount }) => elbowCount + teeCount);
   const sleeves = toQuantity(sleeveCount, 'piece');
   const rValue = toQuantity(wall.rValue, 'r');
-  const needsFlueWrap = inputs.isNearFlue && inputs.material !== 'fiberglass';
+  const needsFlueWrap = inputs.isNearFlue && inputs.service !== 'suction' && inputs.material !== 'fiberglass';
   const totalStep = {
     label: 'Sleeves to buy',
     value: sleeves,
@@ -76,7 +76,7 @@ export function calculatePipeInsulation(
     ],
     lineItems: [
       ...listSleeveLineItems(groups, inputs, wall.thicknessIn),
-      createPipeTapeLineItem(groups, wall.thicknessIn, inputs.tapeRollFt),
+      createPipeTapeLineItem(groups, wall.thicknessIn, inputs),
       {
         productKey: 'pipe-wrap',
         name: 'Unfaced fiberglass pipe wrap',
@@ -135,7 +135,7 @@ function compareWalls(
       label: richText`${toQuantity(wall.thicknessIn, 'fractionIn')} wall`,
       isSelected,
       patch: { wallThickness: String(wall.thicknessIn) },
-      cells: [toQuantity(wall.rValue, 'r'), minimum ? verdict : '—', createCostCell(lineItems, context)],
+      cells: [toQuantity(wall.rValue, 'r'), minimum ? verdict : '—', describeCost(lineItems, context)],
     };
   });
   return {

@@ -95,6 +95,7 @@ const PIPE_INSULATION_GROUPS: FieldGroup<PipeInsulationInputs>[] = [
         label: 'Passes a gas flue',
         hint: 'As above a gas water heater',
         defaultValue: true,
+        isVisible: inputs => inputs.service !== 'suction',
       },
     ],
   },
@@ -117,6 +118,7 @@ const PIPE_INSULATION_GROUPS: FieldGroup<PipeInsulationInputs>[] = [
         getGuidance: ({ material = 'foam' }) => ({ prefill: SLEEVE_MATERIALS[material].lengthFt }),
       }),
       createRowField('tapeRollFt', 'Tape roll length', 'ft', { defaultValue: 30, min: 5, max: 300 }),
+      createRowField('tapeTurnCount', 'Turns of tape per joint', 'number', { defaultValue: 2, min: 1, max: 10 }),
     ],
   },
 ];

@@ -67,6 +67,7 @@ export interface PipeInsulationInputs {
   sleeveLengthFt?: number;
   wastePct: number;
   tapeRollFt: number;
+  tapeTurnCount: number;
 }
 
 export function getSleeveWall(wallThickness: string): SleeveWall {

@@ -24,10 +24,8 @@ test('¾ in iron pipe takes the 1⅛ in bore', () => {
   expect(lineItems[0]?.name).toBe('Foam 6 ft sleeve, 1⅛ in bore, ½ in wall');
 });
 
-test('fiberglass sleeves need no separate wrap at the flue', () => {
-  expect(getQuantities(calculateEstimate(pipeInsulation, { runs, material: 'fiberglass' }))).not.toHaveProperty(
-    'pipe-wrap',
-  );
+test.each([{ material: 'fiberglass' }, { service: 'suction' }])('%j needs no separate wrap at a flue', values => {
+  expect(getQuantities(calculateEstimate(pipeInsulation, { runs, ...values }))).not.toHaveProperty('pipe-wrap');
 });
 
 test.each([

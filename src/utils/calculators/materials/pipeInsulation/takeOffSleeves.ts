@@ -6,9 +6,6 @@ import { addLengthWaste } from '../common/lengthWaste';
 import { sumBy } from '../common/sumBy';
 import { PIPE_SIZES, SLEEVE_MATERIALS, type PipeInsulationInputs } from './inputs';
 
-/** Turns of tape on each butt joint. Not verified. */
-const TAPE_TURNS = 2;
-
 /** All runs of one nominal size. */
 export interface SizeGroup {
   nominalIn: number;
@@ -92,14 +89,18 @@ export function countJoints({ sleeveCount, elbowCount, teeCount }: SizeGroup): n
   return sleeveCount + 2 * elbowCount + 3 * teeCount;
 }
 
-export function createPipeTapeLineItem(groups: SizeGroup[], wallIn: number, tapeRollFt: number): LineItem {
-  const tapeIn = sumBy(groups, group => countJoints(group) * TAPE_TURNS * Math.PI * (group.boreIn + 2 * wallIn));
+export function createPipeTapeLineItem(
+  groups: SizeGroup[],
+  wallIn: number,
+  { tapeRollFt, tapeTurnCount }: PipeInsulationInputs,
+): LineItem {
+  const tapeIn = sumBy(groups, group => countJoints(group) * tapeTurnCount * Math.PI * (group.boreIn + 2 * wallIn));
   const tapeFt = roundUp(tapeIn / 12);
   return {
     productKey: 'pipe-tape',
     name: 'Pipe insulation tape',
     quantity: roundUp(tapeFt / tapeRollFt),
     unit: 'roll',
-    note: richText`${toQuantity(tapeFt, 'ft')}, at ${TAPE_TURNS} turns a joint`,
+    note: richText`${toQuantity(tapeFt, 'ft')}, at ${tapeTurnCount} ${tapeTurnCount === 1 ? 'turn' : 'turns'} a joint`,
   };
 }

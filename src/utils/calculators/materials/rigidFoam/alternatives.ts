@@ -8,7 +8,7 @@ import type { CalculationContext } from '../../context';
 import type { ComparisonRow, ComparisonTable, Estimate, Suggestion } from '../../estimate';
 import { meetsAlternative } from '../../shared/codeCheck';
 import { createSheetLineItem } from '../../shared/rigidBoard';
-import { createCostCell } from '../common/costCell';
+import { describeCost } from '../../shared/describeCost';
 import { findThinnestStack, type BoardStack } from './boardStack';
 import { BOARD_LOCATIONS, type RigidFoamInputs } from './inputs';
 
@@ -45,7 +45,7 @@ export function compareBoards(
           describeStack(stack),
           toQuantity(stack.designR, 'r'),
           toQuantity(sheets.quantity, 'number'),
-          createCostCell([sheets], context),
+          describeCost([sheets], context),
         ],
       },
     ];

@@ -1,10 +1,11 @@
 import { BOARDS, SHEET_AREA_SQ_FT } from '../../../data/boards';
 import type { SheetLayoutGeometry } from '../../../diagrams/sheetLayout';
-import type { Area } from '../../../forms/area';
+import { createAreaValue, type Area } from '../../../forms/area';
 import { formatCount } from '../../../units/format';
 import { richText, toQuantity } from '../../../units/quantity';
+import { roundUp } from '../../../units/rounding';
 import type { CalculationContext } from '../../context';
-import type { Estimate, LineItem, Notice, Step } from '../../estimate';
+import type { Estimate, LineItem, NextStep, Notice, Step } from '../../estimate';
 import { CLEARANCE_NOTICES } from '../../shared/ceilingAccessories';
 import { getCodeBadge } from '../../shared/codeCheck';
 import { addWaste, countPackages, createAreaStep } from '../../shared/packages';
@@ -18,11 +19,12 @@ import {
   getStockBoard,
 } from '../../shared/rigidBoard';
 import { THERMAL_BARRIER_NOTICE } from '../../shared/sprayFoamTakeoff';
+import { measurePerimeterFt } from '../common/footprint';
 import { compareBoards, describeStack, suggestCodeStacks } from './alternatives';
 import { createBoardStack, POLYISO_DERATE_BELOW_F, POLYISO_DERATE_PCT, type BoardStack } from './boardStack';
-import { BOARD_LOCATIONS, type RigidFoamInputs } from './inputs';
+import { BOARD_LOCATIONS, isOnMasonry, type RigidFoamInputs } from './inputs';
 
-/** Sheets, tape and fixings for layers of one stock board. Code minimums use the label R, never the derated one. */
+/** Sheets, tape and fastening for layers of one stock board. Code minimums use the label R, never the derated one. */
 export function calculateRigidFoam(
   inputs: RigidFoamInputs,
   context: CalculationContext,
@@ -43,6 +45,8 @@ export function calculateRigidFoam(
   const labelR = toQuantity(stack.labelR, 'r');
   const designR = toQuantity(stack.designR, 'r');
   const { name } = BOARDS[boardType];
+  // The rate per sheet counts half of each outer edge.
+  const edgeFt = roundUp((layerCount * measurePerimeterFt(area)) / 2);
   return {
     kind: 'estimate',
     summary: {
@@ -74,12 +78,13 @@ export function calculateRigidFoam(
     ],
     lineItems: [
       createSheetLineItem(boardType, board.thicknessIn, sheets.value),
-      createBoardTapeLineItem(sheets.value),
-      ...listFixings(inputs, layer.count, sheets.value),
+      createBoardTapeLineItem(sheets.value, inputs, edgeFt),
+      ...listAttachments(inputs, layer.count, sheets.value),
     ],
     notices: listBoardNotices(inputs, stack),
     tables: [compareBoards(stack, layer.count, inputs, context)],
     suggestions: suggestCodeStacks(stack, inputs, context),
+    nextSteps: inputs.location === 'wall' ? [createVaporStep(area, stack)] : undefined,
     installations: [
       {
         part: location.part,
@@ -120,14 +125,21 @@ function createRValueSteps(stack: BoardStack, designTemperatureF: number): Step[
 }
 
 /** Every layer is glued, but one set of fasteners passes through them all. */
-function listFixings(inputs: RigidFoamInputs, sheetsPerLayer: number, sheetCount: number): LineItem[] {
-  const createFasteners = BOARD_LOCATIONS[inputs.location].isMasonry
-    ? createBoardAnchorLineItem
-    : createCapFastenerLineItem;
+function listAttachments(inputs: RigidFoamInputs, sheetsPerLayer: number, sheetCount: number): LineItem[] {
+  const createFasteners = isOnMasonry(inputs) ? createBoardAnchorLineItem : createCapFastenerLineItem;
   return [
-    ...(inputs.usesAdhesive ? [createBoardAdhesiveLineItem(sheetCount)] : []),
-    ...(inputs.usesFasteners ? [createFasteners(sheetsPerLayer)] : []),
+    ...(inputs.attachment === 'fasteners' ? [] : [createBoardAdhesiveLineItem(sheetCount, inputs)]),
+    ...(inputs.attachment === 'adhesive' ? [] : [createFasteners(sheetsPerLayer, inputs)]),
   ];
+}
+
+function createVaporStep({ areaSqFt }: Area, { labelR }: BoardStack): NextStep {
+  return {
+    label: 'Check the vapor barrier',
+    detail: 'Foam outside changes what may go inside',
+    calculatorKey: 'vapor-barrier',
+    values: { area: createAreaValue(areaSqFt), assembly: 'wall', continuousR: labelR },
+  };
 }
 
 function listBoardNotices({ location, cavityR }: RigidFoamInputs, stack: BoardStack): Notice[] {

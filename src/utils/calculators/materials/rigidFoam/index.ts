@@ -1,13 +1,39 @@
 import { drawSheetLayout } from '../../../diagrams/sheetLayout';
-import type { FieldGroup } from '../../../forms/fields';
+import type { ChoiceOption, FieldGroup, NumberField } from '../../../forms/fields';
 import { richText, toQuantity } from '../../../units/quantity';
 import { defineCalculator } from '../../calculator';
 import { createWasteField } from '../../shared/commonFields';
-import { createBoardFields, DEFAULT_SHEET_WASTE_PCT } from '../../shared/rigidBoard';
+import {
+  createBoardFields,
+  DEFAULT_BOARD_RATES,
+  DEFAULT_SHEET_WASTE_PCT,
+  type BoardRates,
+} from '../../shared/rigidBoard';
 import { createNamedOptions, createRowField } from '../common/fieldBuilders';
 import { POLYISO_DERATE_BELOW_F, POLYISO_DERATE_PCT } from './boardStack';
 import { calculateRigidFoam } from './calculateRigidFoam';
-import { BOARD_LOCATIONS, type RigidFoamInputs } from './inputs';
+import { BOARD_LOCATIONS, isOnMasonry, type RigidFoamInputs } from './inputs';
+
+const MASONRY_ATTACHMENTS: ChoiceOption[] = [
+  { value: 'adhesive', label: 'Adhesive' },
+  { value: 'fasteners', label: 'Anchors' },
+  { value: 'both', label: 'Both' },
+];
+
+/** Adhesive alone does not hold board to framing. */
+const FRAMING_ATTACHMENTS: ChoiceOption[] = [
+  { value: 'fasteners', label: 'Cap fasteners' },
+  { value: 'both', label: 'Adhesive too' },
+];
+
+function createRateField(
+  key: keyof BoardRates,
+  label: string,
+  unit: NumberField['unit'],
+  options: Partial<NumberField<RigidFoamInputs>>,
+): NumberField<RigidFoamInputs> {
+  return createRowField(key, label, unit, { defaultValue: DEFAULT_BOARD_RATES[key], ...options });
+}
 
 const RIGID_FOAM_GROUPS: FieldGroup<RigidFoamInputs>[] = [
   { fields: [{ kind: 'area', key: 'area', label: 'Area to cover', dimensionLabels: ['Length', 'Height'] }] },
@@ -28,6 +54,14 @@ const RIGID_FOAM_GROUPS: FieldGroup<RigidFoamInputs>[] = [
         defaultValue: '1',
         options: ['1', '2', '3'].map(value => ({ value, label: value })),
       },
+      {
+        kind: 'choice',
+        key: 'attachment',
+        label: 'Held by',
+        defaultValue: 'adhesive',
+        resetsOn: ['location'],
+        getOptions: inputs => (isOnMasonry(inputs) ? MASONRY_ATTACHMENTS : FRAMING_ATTACHMENTS),
+      },
       createRowField('designTemperatureF', 'Design temperature', 'degF', {
         hint: richText`Polyiso loses ${POLYISO_DERATE_PCT}% below ${toQuantity(POLYISO_DERATE_BELOW_F, 'degF')}`,
         defaultValue: 30,
@@ -44,17 +78,28 @@ const RIGID_FOAM_GROUPS: FieldGroup<RigidFoamInputs>[] = [
   },
   {
     isAdvanced: true,
-    title: 'Waste and fixing',
+    title: 'Waste, tape and fastening',
     fields: [
       createWasteField(DEFAULT_SHEET_WASTE_PCT),
-      { kind: 'toggle', key: 'usesAdhesive', label: 'Adhesive', defaultValue: true },
-      {
-        kind: 'toggle',
-        key: 'usesFasteners',
-        label: 'Fasteners',
-        hint: 'Cap fasteners in wood, anchors in concrete',
-        defaultValue: true,
-      },
+      createRateField('tapeFtPerSheet', 'Tape per sheet', 'ft', { min: 1, max: 48 }),
+      createRateField('tapeRollFt', 'Tape roll length', 'ft', { min: 10, max: 500 }),
+      createRateField('adhesiveTubesPerSheet', 'Adhesive tubes per sheet', 'number', {
+        min: 0.1,
+        max: 5,
+        isVisible: inputs => inputs.attachment !== 'fasteners',
+      }),
+      createRateField('fastenersPerSheet', 'Fasteners per sheet', 'number', {
+        isInteger: true,
+        min: 1,
+        max: 100,
+        isVisible: inputs => !isOnMasonry(inputs),
+      }),
+      createRateField('anchorsPerSheet', 'Anchors per sheet', 'number', {
+        isInteger: true,
+        min: 1,
+        max: 50,
+        isVisible: inputs => isOnMasonry(inputs) && inputs.attachment !== 'adhesive',
+      }),
     ],
   },
 ];

@@ -1,6 +1,6 @@
 import type { CodeAssembly } from '../../../data/codeMinimums';
 import type { Area } from '../../../forms/area';
-import type { BoardInputs } from '../../shared/rigidBoard';
+import type { BoardInputs, BoardRates } from '../../shared/rigidBoard';
 
 interface BoardLocation {
   name: string;
@@ -16,7 +16,7 @@ export const BOARD_LOCATIONS = {
   floor: { name: 'Floor', part: 'Floor', assembly: 'floor', isMasonry: false },
 } satisfies Record<string, BoardLocation>;
 
-export interface RigidFoamInputs extends BoardInputs {
+export interface RigidFoamInputs extends BoardInputs, BoardRates {
   area: Area;
   location: keyof typeof BOARD_LOCATIONS;
   layerCount: '1' | '2' | '3';
@@ -24,6 +24,10 @@ export interface RigidFoamInputs extends BoardInputs {
   /** Insulation between the framing behind the board. It counts toward the code minimum only. */
   cavityR: number;
   wastePct: number;
-  usesAdhesive: boolean;
-  usesFasteners: boolean;
+  /** Fasteners are cap fasteners in framing and anchors in masonry. */
+  attachment: 'adhesive' | 'fasteners' | 'both';
+}
+
+export function isOnMasonry({ location = 'wall' }: Partial<RigidFoamInputs>): boolean {
+  return BOARD_LOCATIONS[location].isMasonry;
 }

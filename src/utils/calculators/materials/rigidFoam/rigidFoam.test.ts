@@ -12,12 +12,21 @@ function calculate(values = {}, context = {}) {
   return calculateEstimate(rigidFoam, { area: [{ lengthFt: 30, widthFt: 9 }], ...values }, context);
 }
 
-test('270 sq ft + 10% ÷ 32 is 10 sheets, with 120 ft of tape and 340 fasteners', () => {
-  expect(getQuantities(calculate())).toEqual({
+test('270 sq ft + 10% ÷ 32 is 10 sheets, with 120 + 39 ft of tape, 340 fasteners and no adhesive', () => {
+  expect(getQuantities(calculate())).toEqual({ 'board/xps/2': 10, 'board-tape': 1, 'cap-fasteners': 2 });
+});
+
+test('tape covers the outer edges: 13 sheets × 12 ft + (40 + 9) ft = 205 ft is two rolls', () => {
+  expect(getQuantities(calculate({ area: [{ lengthFt: 40, widthFt: 9 }] }))['board-tape']).toBe(2);
+});
+
+test('typed rates apply: (10 × 20 + 39) ÷ 90 ft of tape, 10 × 0.35 tubes, 10 × 60 ÷ 250 fasteners', () => {
+  const rates = { tapeFtPerSheet: 20, tapeRollFt: 90, adhesiveTubesPerSheet: 0.35, fastenersPerSheet: 60 };
+  expect(getQuantities(calculate({ attachment: 'both', ...rates }))).toEqual({
     'board/xps/2': 10,
-    'board-tape': 1,
-    'board-adhesive': 10,
-    'cap-fasteners': 2,
+    'board-tape/90': 3,
+    'board-adhesive': 4,
+    'cap-fasteners': 3,
   });
 });
 
@@ -25,8 +34,16 @@ test('a second layer doubles the sheets but not the fasteners', () => {
   expect(getQuantities(calculate({ layerCount: '2' }))).toMatchObject({ 'board/xps/2': 20, 'cap-fasteners': 2 });
 });
 
-test('a foundation takes 10 × 6 = 60 anchors, which is one box', () => {
-  expect(getQuantities(calculate({ location: 'basement' }))['board-anchors']).toBe(1);
+test('a foundation is glued, at one tube a sheet, and takes no anchors', () => {
+  expect(getQuantities(calculate({ location: 'basement' }))).toEqual({
+    'board/xps/2': 10,
+    'board-tape': 1,
+    'board-adhesive': 10,
+  });
+});
+
+test('an anchored foundation takes 10 × 6 = 60 anchors, which is one box', () => {
+  expect(getQuantities(calculate({ location: 'basement', attachment: 'fasteners' }))['board-anchors']).toBe(1);
 });
 
 test('exactly 320 sq ft without waste is 10 sheets', () => {

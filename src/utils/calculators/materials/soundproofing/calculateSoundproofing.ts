@@ -3,7 +3,7 @@ import { richText, toQuantity } from '../../../units/quantity';
 import type { CalculationContext } from '../../context';
 import type { Badge, ComparisonTable, Estimate, InputError, Notice } from '../../estimate';
 import { measureNetWall } from '../../shared/openings';
-import { createCostCell } from '../common/costCell';
+import { describeCost } from '../../shared/describeCost';
 import { FIBER_SAFETY_NOTICE } from '../common/fiberSafety';
 import { sumBy } from '../common/sumBy';
 import { formatStcRange, SOUND_ASSEMBLIES, type SoundAssembly, type SoundproofingInputs } from './inputs';
@@ -89,7 +89,7 @@ function compareAssemblies(inputs: SoundproofingInputs, netSqFt: number, context
       label: assembly.name,
       isSelected: key === inputs.assembly,
       patch: { assembly: key },
-      cells: [formatStcRange(assembly), createCostCell(takeOffSoundWall(inputs, assembly, netSqFt).lineItems, context)],
+      cells: [formatStcRange(assembly), describeCost(takeOffSoundWall(inputs, assembly, netSqFt).lineItems, context)],
     })),
     footnote:
       'Tap a wall to switch. Ratings do not add: two upgrades never give the sum of their gains. Costs leave out framing.',

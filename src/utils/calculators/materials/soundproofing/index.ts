@@ -2,12 +2,23 @@ import { drawSoundWall } from '../../../diagrams/soundWall';
 import type { FieldGroup } from '../../../forms/fields';
 import { toQuantity } from '../../../units/quantity';
 import { defineCalculator } from '../../calculator';
+import { createPackageAreaField } from '../../shared/battFields';
 import { createCountField, createSpacingField, createWasteField } from '../../shared/commonFields';
 import { createOpeningsField, createWallAreaField } from '../../shared/openings';
 import { DEFAULT_SHEET_WASTE_PCT } from '../../shared/rigidBoard';
+import { SEALANTS } from '../../shared/sealants';
+import { ACOUSTIC_BATT_PACKAGES } from '../common/acousticBatts';
 import { createRowField } from '../common/fieldBuilders';
 import { calculateSoundproofing } from './calculateSoundproofing';
-import { formatStcRange, SOUND_ASSEMBLIES, type SoundproofingInputs } from './inputs';
+import { formatStcRange, SOUND_ASSEMBLIES, type SoundAssembly, type SoundproofingInputs } from './inputs';
+
+function getAssembly({ assembly = 'channel' }: Partial<SoundproofingInputs>): SoundAssembly {
+  return SOUND_ASSEMBLIES[assembly];
+}
+
+function hasChannel(inputs: Partial<SoundproofingInputs>): boolean {
+  return getAssembly(inputs).decoupling !== undefined;
+}
 
 const SOUNDPROOFING_GROUPS: FieldGroup<SoundproofingInputs>[] = [
   { fields: [{ ...createWallAreaField('Wall'), hint: undefined }, createOpeningsField()] },
@@ -29,7 +40,7 @@ const SOUNDPROOFING_GROUPS: FieldGroup<SoundproofingInputs>[] = [
         kind: 'toggle',
         key: 'hasFarDrywall',
         label: 'The far side keeps its drywall',
-        isVisible: ({ assembly = 'channel' }) => SOUND_ASSEMBLIES[assembly].framing === 'single',
+        isVisible: inputs => getAssembly(inputs).framing === 'single',
       },
       { kind: 'toggle', key: 'isBetweenDwellings', label: 'Between two homes', hint: 'Needs STC 50' },
       createCountField('boxCount', 'Electrical boxes'),
@@ -41,6 +52,10 @@ const SOUNDPROOFING_GROUPS: FieldGroup<SoundproofingInputs>[] = [
     fields: [
       createSpacingField('Stud spacing', '16'),
       {
+        ...createPackageAreaField('packageAreaSqFt', 'Batt area per bag', ['spacing']),
+        getGuidance: ({ spacing = '16' }) => ({ prefill: ACOUSTIC_BATT_PACKAGES[spacing].areaSqFt }),
+      },
+      {
         kind: 'choice',
         key: 'drywallThickness',
         label: 'Drywall',
@@ -48,9 +63,35 @@ const SOUNDPROOFING_GROUPS: FieldGroup<SoundproofingInputs>[] = [
         options: [0.5, 0.625].map(inches => ({ value: String(inches), label: toQuantity(inches, 'fractionIn') })),
       },
       { ...createWasteField(DEFAULT_SHEET_WASTE_PCT), label: 'Drywall waste' },
-      createRowField('channelSpacingIn', 'Channel every', 'in', { defaultValue: 24, min: 12, max: 24 }),
-      createRowField('clipSpacingIn', 'Clip every', 'in', { defaultValue: 48, min: 16, max: 48 }),
-      { ...createCountField('compoundTubesPerSheet', 'Compound tubes per sheet', 2), min: 1, max: 3 },
+      createRowField('channelSpacingIn', 'Channel every', 'in', {
+        defaultValue: 24,
+        min: 12,
+        max: 24,
+        isVisible: hasChannel,
+      }),
+      createRowField('channelLapIn', 'Channel splice lap', 'in', {
+        defaultValue: 6,
+        min: 0,
+        max: 24,
+        isVisible: hasChannel,
+      }),
+      createRowField('clipSpacingIn', 'Clip every', 'in', {
+        defaultValue: 48,
+        min: 16,
+        max: 48,
+        isVisible: inputs => getAssembly(inputs).decoupling === 'clips',
+      }),
+      {
+        ...createCountField('compoundTubesPerSheet', 'Compound tubes per sheet', 2),
+        min: 1,
+        max: 3,
+        isVisible: inputs => getAssembly(inputs).isDamped,
+      },
+      createRowField('sealantYieldFt', 'Bead per tube of sealant', 'ft', {
+        defaultValue: SEALANTS['acoustic-sealant'].yieldFt,
+        min: 10,
+        max: 300,
+      }),
     ],
   },
 ];

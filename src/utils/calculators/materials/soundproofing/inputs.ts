@@ -42,8 +42,12 @@ export interface SoundproofingInputs extends WallAreaInputs {
   drywallThickness: '0.5' | '0.625';
   wastePct: number;
   channelSpacingIn: number;
+  channelLapIn: number;
   clipSpacingIn: number;
   compoundTubesPerSheet: number;
+  sealantYieldFt: number;
+  /** From the bag of batts in hand. */
+  packageAreaSqFt?: number;
 }
 
 export function formatStcRange({ stcRange: [min, max] }: SoundAssembly): string {

@@ -15,7 +15,7 @@ test('a 16 × 8 ft wall on clips', () => {
   expect(getQuantities(calculate({ assembly: 'clips', boxCount: 2 }))).toEqual({
     // 128 ÷ 59.7
     'batt/mineral-wool-acoustic/15.25': 3,
-    // 5 rows × 16 ft ÷ 12
+    // 5 rows × 16 ft ÷ 11.5
     'hat-channel': 7,
     // 5 rows × (16 ÷ 4 + 1)
     'isolation-clip': 25,
@@ -24,6 +24,17 @@ test('a 16 × 8 ft wall on clips', () => {
     // 2 faces × 48 ft ÷ 85
     'acoustic-sealant': 2,
     'putty-pad': 2,
+  });
+});
+
+test('channel allows for its splices: 5 rows × 24 ft ÷ (12 ft − 6 in) is 11 pieces', () => {
+  expect(getQuantities(calculate({ area: [{ lengthFt: 24, widthFt: 8 }] }))['resilient-channel']).toBe(11);
+});
+
+test('typed yields apply: 128 ÷ 32 sq ft is 4 bags, and 96 ÷ 30 ft is 4 tubes', () => {
+  expect(getQuantities(calculate({ packageAreaSqFt: 32, sealantYieldFt: 30 }))).toMatchObject({
+    'batt/mineral-wool-acoustic-32/15.25': 4,
+    'acoustic-sealant': 4,
   });
 });
 

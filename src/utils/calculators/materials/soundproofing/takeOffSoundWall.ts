@@ -39,7 +39,7 @@ export function takeOffSoundWall(
       unit: 'tube',
       note: `${inputs.compoundTubesPerSheet} per sheet of the face layer, both sides`,
     },
-    createSealantLineItem('acoustic-sealant', roundUp(2 * perimeterFt)),
+    createSealantLineItem('acoustic-sealant', roundUp(2 * perimeterFt), inputs.sealantYieldFt),
     {
       productKey: 'putty-pad',
       name: 'Acoustic putty pad',
@@ -64,11 +64,15 @@ function measureWall({ areaSqFt, sections }: Area): WallSize {
   return { lengthFt: areaSqFt / heightFt, heightFt };
 }
 
-function takeOffCavity({ spacing }: SoundproofingInputs, { framing }: SoundAssembly, netSqFt: number): Takeoff {
+function takeOffCavity(
+  { spacing, packageAreaSqFt }: SoundproofingInputs,
+  { framing }: SoundAssembly,
+  netSqFt: number,
+): Takeoff {
   if (framing !== 'double') {
-    return takeOffAcousticBatts(spacing, netSqFt);
+    return takeOffAcousticBatts(spacing, netSqFt, packageAreaSqFt);
   }
-  const { steps, lineItems } = takeOffAcousticBatts(spacing, 2 * netSqFt);
+  const { steps, lineItems } = takeOffAcousticBatts(spacing, 2 * netSqFt, packageAreaSqFt);
   const bothRows = {
     label: 'Both stud rows',
     value: toQuantity(2 * netSqFt, 'sqFt'),
@@ -83,7 +87,10 @@ function takeOffChannel(inputs: SoundproofingInputs, { decoupling }: SoundAssemb
   }
   const length = toQuantity(wall.lengthFt, 'ft');
   const rowCount = roundUp((wall.heightFt * 12) / inputs.channelSpacingIn) + 1;
-  const channels = toQuantity(roundUp((rowCount * wall.lengthFt) / CHANNEL_LENGTH_FT), 'piece');
+  const lapIn = inputs.channelLapIn;
+  const channels = toQuantity(roundUp((rowCount * wall.lengthFt) / (CHANNEL_LENGTH_FT - lapIn / 12)), 'piece');
+  const pieceLength = toQuantity(CHANNEL_LENGTH_FT, 'ft');
+  const netLength = lapIn > 0 ? richText`(${pieceLength} − ${toQuantity(lapIn, 'in')} lap)` : pieceLength;
   const clipsPerRow = roundUp((wall.lengthFt * 12) / inputs.clipSpacingIn) + 1;
   const clipCount = rowCount * clipsPerRow;
   const [productKey, name] =
@@ -98,7 +105,7 @@ function takeOffChannel(inputs: SoundproofingInputs, { decoupling }: SoundAssemb
       {
         label: name,
         value: channels,
-        formula: richText`${rowCount} rows × ${length} ÷ ${toQuantity(CHANNEL_LENGTH_FT, 'ft')} each, rounded up`,
+        formula: richText`${rowCount} rows × ${length} ÷ ${netLength}, rounded up`,
       },
     ],
     lineItems: [{ productKey, name: `${name}, ${CHANNEL_LENGTH_FT} ft`, quantity: channels.value, unit: 'piece' }],
@@ -144,6 +151,7 @@ function takeOffDrywall(
         quantity: count,
         unit: 'sheet',
         packageAreaSqFt: SHEET_AREA_SQ_FT,
+        note: 'Screws, tape and joint compound are not counted',
       },
     ],
   };

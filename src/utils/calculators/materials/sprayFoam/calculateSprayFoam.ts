@@ -16,14 +16,13 @@ import {
   type Suggestion,
 } from '../../estimate';
 import { createTargetStep, getCodeBadge } from '../../shared/codeCheck';
-import { deductFraming } from '../../shared/densePackTakeoff';
 import { createAreaStep } from '../../shared/packages';
-import { getYieldLossPct, takeOffSprayFoam } from '../../shared/sprayFoamTakeoff';
-import { createCostCell } from '../common/costCell';
+import { describeCost } from '../../shared/describeCost';
 import { sumBy } from '../common/sumBy';
 import { getFramingMember, getTargetR, planFoamLayer, THICKNESS_INCREMENT_IN, type FoamLayer } from './foamLayer';
 import { FOAM_LOCATIONS, type SprayFoamInputs } from './inputs';
 import { listFoamNotices } from './listFoamNotices';
+import { takeOffLayer } from './takeOffLayer';
 
 const FOAM_TYPES: FoamType[] = ['open-cell', 'closed-cell'];
 
@@ -47,9 +46,7 @@ export function calculateSprayFoam(
     });
   }
 
-  const cavity = member && inputs.deductsFraming ? deductFraming(area.areaSqFt, Number(inputs.spacing)) : undefined;
-  const sprayedSqFt = cavity?.areaSqFt ?? area.areaSqFt;
-  const takeoff = takeOffLayer(inputs, layer, sprayedSqFt);
+  const takeoff = takeOffLayer(inputs, layer, area.areaSqFt);
   const packages = toQuantity(
     sumBy(takeoff.lineItems, ({ quantity }) => quantity),
     inputs.foamSupply === 'kits' ? 'kit' : 'set',
@@ -69,12 +66,7 @@ export function calculateSprayFoam(
         : getCodeBadge(context, location, cavityR, continuousR),
     },
     synopsis: richText`${rValue} · ${toQuantity(area.areaSqFt, 'sqFt')} · ${boardFt}`,
-    steps: [
-      ...createThicknessSteps(inputs, layer, context),
-      createAreaStep('Area', area),
-      ...(cavity ? [cavity.step] : []),
-      ...takeoff.steps,
-    ],
+    steps: [...createThicknessSteps(inputs, layer, context), createAreaStep('Area', area), ...takeoff.steps],
     totals: [
       { label: 'Foam in place', value: boardFt },
       { label: 'Volume', value: toQuantity(takeoff.boardFt / 12, 'cuFt') },
@@ -83,7 +75,7 @@ export function calculateSprayFoam(
     ],
     lineItems: [...takeoff.lineItems, ...listAccessories(inputs, area.areaSqFt)],
     notices: listFoamNotices(inputs, layer, context),
-    tables: [compareFoamTypes(inputs, sprayedSqFt, context)],
+    tables: [compareFoamTypes(inputs, area.areaSqFt, context)],
     suggestions: suggestions.length > 0 ? { title: 'Worth a look', items: suggestions } : undefined,
     installations: [
       {
@@ -106,21 +98,6 @@ export function calculateSprayFoam(
       covering: inputs.covering,
     },
   };
-}
-
-function takeOffLayer(
-  inputs: SprayFoamInputs,
-  { foamType, thicknessIn }: FoamLayer,
-  areaSqFt: number,
-): ReturnType<typeof takeOffSprayFoam> {
-  return takeOffSprayFoam({
-    foamType,
-    thicknessIn,
-    areaSqFt,
-    supply: inputs.foamSupply,
-    yieldLossPct: getYieldLossPct(inputs),
-    packageBoardFt: foamType === inputs.foamType ? inputs.packageBoardFt : undefined,
-  });
 }
 
 function createThicknessSteps(inputs: SprayFoamInputs, layer: FoamLayer, context: CalculationContext): Step[] {
@@ -189,7 +166,7 @@ function compareFoamTypes(inputs: SprayFoamInputs, areaSqFt: number, context: Ca
           sumBy(lineItems, ({ quantity }) => quantity),
           'number',
         ),
-        createCostCell(lineItems, context),
+        describeCost(lineItems, context),
       ],
     };
   });

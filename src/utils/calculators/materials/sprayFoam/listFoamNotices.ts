@@ -21,11 +21,13 @@ export function listFoamNotices(
       body: 'Open-cell foam soaks up water and lets damp air reach the cold concrete.',
     });
   }
-  if (isOpenCell && location !== 'basement' && (zone === null || getZoneNumber(zone) >= 5)) {
+  // IRC R702.7 includes marine 4 for walls; R806.5 does not for roofs.
+  const needsRetarder = zone === null || getZoneNumber(zone) >= 5 || (zone === '4C' && location === 'wall');
+  if (isOpenCell && location !== 'basement' && needsRetarder) {
     notices.push({
       tone: zone === null ? 'info' : 'warning',
       title: 'Open cell is not a vapor retarder',
-      body: 'In zones 5 to 8, add a Class II retarder, such as vapor-retarder paint, on the heated side.',
+      body: 'In zones 5 to 8, and in marine 4 walls, add a Class II retarder, such as vapor-retarder paint, on the heated side.',
     });
   }
   if (location === 'attic' && zone !== null && layer.rValue < getAirImpermeableMinimumR(zone)) {

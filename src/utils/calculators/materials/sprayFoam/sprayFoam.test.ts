@@ -7,6 +7,7 @@ import {
   getStepValues,
 } from '../../../../../test/support/calculate';
 import { createAreaValue } from '../../../forms/area';
+import { formatText } from '../../../units/format';
 import { sprayFoam } from '.';
 
 function calculate(areaSqFt: number, values = {}, context = {}) {
@@ -60,6 +61,24 @@ test('a roof of 800 sq ft in plan at 9 in 12 is 800 × 1.25 = 1,000 sq ft', () =
 
 test('deducting studs leaves 320 × 14.5 ÷ 16 = 290 sq ft', () => {
   expect(getStepValues(calculate(320, { deductsFraming: true }))['Less framing']).toBe('290 sq ft');
+});
+
+test('foam that buries 2×6 rafters is not reduced for them: 1,000 × 8 = 8,000 board feet', () => {
+  const estimate = calculate(1000, { location: 'attic', thicknessIn: 8, deductsFraming: true });
+  expect(getStepValues(estimate)['Open-cell foam']).toBe('8,000 board ft');
+});
+
+// 69.68 × 140 ÷ 2.36 = 4,134, within the rounding of 139.7 mm.
+test.each([
+  ['us', '750 sq ft × 5½ in'],
+  ['metric', '69.68 m² × 140 mm ÷ 2.36 L per board ft'],
+] as const)('the board feet formula in %s units is %s', (unitSystem, expected) => {
+  const step = calculate(750, { thicknessIn: 5.5 }).steps.find(({ label }) => label === 'Open-cell foam');
+  expect(formatText(step.formula, unitSystem)).toBe(expected);
+});
+
+test('an open-cell wall in marine 4 needs a vapor retarder', () => {
+  expect(getNoticeTitles(calculate(100, {}, { zone: '4C' }))).toContain('Open cell is not a vapor retarder');
 });
 
 test('a target that a 2×4 wall cannot hold offers closed cell and deeper studs', () => {

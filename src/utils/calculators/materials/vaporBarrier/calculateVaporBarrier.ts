@@ -4,7 +4,7 @@ import { createAreaValue } from '../../../forms/area';
 import { richText, toQuantity } from '../../../units/quantity';
 import type { CalculationContext } from '../../context';
 import {
-  createInputError,
+  createEmptyInputError,
   type ComparisonTable,
   type Estimate,
   type InputError,
@@ -16,6 +16,7 @@ import {
 import { getZone } from '../../shared/zoneField';
 import { CLEARANCE_NOTICES } from '../../shared/ceilingAccessories';
 import { createAreaStep } from '../../shared/packages';
+import { compareRollSizes } from './compareRollSizes';
 import { RETARDERS, VAPOR_ASSEMBLIES, type Retarder, type VaporBarrierInputs } from './inputs';
 import { takeOffRetarder } from './takeOffRetarder';
 import { getVaporRule, GROUND_RULE, type VaporRule, type Verdict } from './vaporRules';
@@ -31,7 +32,7 @@ export function calculateVaporBarrier(
   const zone = getZone(inputs, context);
   const rule = assembly === 'ground' ? GROUND_RULE : zone && getVaporRule(inputs, zone, context.codeEdition);
   if (!rule) {
-    return createInputError('zone', 'Choose the climate zone. It decides whether a barrier helps or harms.');
+    return createEmptyInputError('zone', 'Choose the climate zone. It decides whether a barrier helps or harms.');
   }
   const retarder = inputs.retarder === 'recommended' ? rule.recommended : inputs.retarder;
   const verdict = rule.verdicts[retarder];
@@ -64,7 +65,10 @@ export function calculateVaporBarrier(
     totals: [],
     lineItems: takeoff?.lineItems ?? [],
     notices: listVaporNotices(inputs, rule, verdict),
-    tables: assembly === 'ground' ? undefined : [compareRetarders(rule, retarder)],
+    tables: [
+      ...(assembly === 'ground' ? [] : [compareRetarders(rule, retarder)]),
+      ...(takeoff && retarder === 'polyethylene' ? [compareRollSizes(inputs, context)] : []),
+    ],
     suggestions: verdict === 'allowed' ? undefined : suggestRecommended(rule),
     nextSteps: assembly === 'ground' ? [createEncapsulationStep(area.areaSqFt)] : undefined,
     geometry: {
@@ -105,7 +109,7 @@ function suggestRecommended({ recommended }: VaporRule): Estimate['suggestions']
 function createEncapsulationStep(areaSqFt: number): NextStep {
   return {
     label: 'Encapsulate the crawl space',
-    detail: 'Adds the turn-up, piers and wall insulation',
+    detail: 'Adds the piers and wall insulation',
     calculatorKey: 'crawl-encapsulation',
     values: { area: createAreaValue(areaSqFt) },
   };
@@ -153,7 +157,7 @@ function listVaporNotices({ assembly }: VaporBarrierInputs, rule: VaporRule, ver
       ? {
           tone: 'info',
           title: 'Seal it to the walls',
-          body: richText`Tape every lap and run the sheet at least ${toQuantity(6, 'in')} up the walls. Add that strip to the area.`,
+          body: 'Tape every lap, and fasten and seal the turned-up edge to the walls.',
         }
       : {
           tone: 'info',

@@ -1,15 +1,24 @@
 import { drawVaporSection } from '../../../diagrams/vaporSection';
 import type { FieldGroup } from '../../../forms/fields';
+import { richText, toQuantity } from '../../../units/quantity';
 import { defineCalculator } from '../../calculator';
 import { createZoneField } from '../../shared/zoneField';
 import { createFramingOptions, createWasteField } from '../../shared/commonFields';
 import { createLapField, createRollSizeField, DEFAULT_SHEETING_WASTE_PCT } from '../../shared/sheeting';
 import { createNamedOptions, createRowField } from '../common/fieldBuilders';
+import { measurePerimeterFt } from '../common/footprint';
 import { calculateVaporBarrier } from './calculateVaporBarrier';
 import { RETARDERS, VAPOR_ASSEMBLIES, type VaporBarrierInputs } from './inputs';
 
+/** IRC R408.3. */
+const CODE_TURN_UP_IN = 6;
+
 function isWall({ assembly }: Partial<VaporBarrierInputs>): boolean {
   return assembly === 'wall';
+}
+
+function isGround({ assembly }: Partial<VaporBarrierInputs>): boolean {
+  return assembly === 'ground';
 }
 
 function dependsOnZone({ assembly }: Partial<VaporBarrierInputs>): boolean {
@@ -52,7 +61,7 @@ const VAPOR_BARRIER_GROUPS: FieldGroup<VaporBarrierInputs>[] = [
         hint: 'Board over the sheathing',
         defaultValue: 0,
         min: 0,
-        max: 60,
+        max: 100,
         isVisible: isWall,
       }),
       {
@@ -62,6 +71,20 @@ const VAPOR_BARRIER_GROUPS: FieldGroup<VaporBarrierInputs>[] = [
         hint: 'Vinyl siding, brick veneer or a rainscreen',
         isVisible: isWall,
       },
+      createRowField('wallLengthFt', 'Wall length', 'ft', {
+        hint: 'All the way around',
+        isOptional: true,
+        max: 10_000,
+        isVisible: isGround,
+        getGuidance: ({ area }) => ({ prefill: area && measurePerimeterFt(area) }),
+      }),
+      createRowField('turnUpIn', 'Up the walls', 'in', {
+        hint: richText`The IRC asks for ${toQuantity(CODE_TURN_UP_IN, 'in')}`,
+        defaultValue: CODE_TURN_UP_IN,
+        min: 0,
+        max: 96,
+        isVisible: isGround,
+      }),
       createLapField(),
     ],
   },
@@ -93,6 +116,12 @@ const VAPOR_BARRIER_GROUPS: FieldGroup<VaporBarrierInputs>[] = [
         defaultValue: 300,
         min: 50,
         max: 1000,
+        isVisible: dependsOnZone,
+      }),
+      createRowField('stapleSpacingIn', 'Staple every', 'in', {
+        defaultValue: 12,
+        min: 2,
+        max: 36,
         isVisible: dependsOnZone,
       }),
       createWasteField(DEFAULT_SHEETING_WASTE_PCT),

@@ -36,6 +36,10 @@ export interface VaporBarrierInputs extends ZoneInputs {
   membraneRollWidthFt: number;
   membraneRollLengthFt: number;
   paintSqFtPerGallon: number;
+  stapleSpacingIn: number;
+  /** Crawl space ground only. The wall length defaults to the area's perimeter. */
+  wallLengthFt?: number;
+  turnUpIn: number;
   lapIn: number;
   wastePct: number;
 }

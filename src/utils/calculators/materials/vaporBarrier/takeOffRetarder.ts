@@ -1,13 +1,14 @@
 import { richText, toQuantity, type Quantity } from '../../../units/quantity';
-import { roundToDecimals } from '../../../units/rounding';
+import { roundToDecimals, roundUp } from '../../../units/rounding';
+import type { LineItem, Step } from '../../estimate';
 import { addWaste, countPackages, type Takeoff } from '../../shared/packages';
 import { createSheetingTapeLineItem, takeOffPolyethylene, takeOffSheeting } from '../../shared/sheeting';
 import { createStapleLineItem } from '../../shared/staples';
+import { measurePerimeterFt } from '../common/footprint';
 import type { Retarder, VaporBarrierInputs } from './inputs';
 
 /** Not verified. */
 const STAPLED_FRAMING_SPACING_IN = 16;
-const STAPLE_SPACING_IN = 12;
 
 /** Counts the rolls, tape and staples of a sheet, or the cans of a paint. Latex paint is not bought here. */
 export function takeOffRetarder(
@@ -18,7 +19,8 @@ export function takeOffRetarder(
   if (retarder === 'retarder-paint') {
     return takeOffPaint(inputs);
   }
-  const job = { areaSqFt, lapIn: inputs.lapIn, wastePct: inputs.wastePct };
+  const turnUp = inputs.assembly === 'ground' ? addTurnUp(inputs) : undefined;
+  const job = { areaSqFt: turnUp?.areaSqFt ?? areaSqFt, lapIn: inputs.lapIn, wastePct: inputs.wastePct };
   const { steps, lineItems, rollCount, seamFt } =
     retarder === 'polyethylene'
       ? takeOffPolyethylene({ ...job, thicknessMil: Number(inputs.thickness), rollSize: inputs.rollSize })
@@ -31,12 +33,30 @@ export function takeOffRetarder(
             lengthFt: roundToDecimals(inputs.membraneRollLengthFt, 1),
           },
         });
-  const staples = createStapleLineItem(areaSqFt, STAPLED_FRAMING_SPACING_IN, STAPLE_SPACING_IN);
+  const staples = createStapleLineItem(areaSqFt, STAPLED_FRAMING_SPACING_IN, inputs.stapleSpacingIn);
   return {
     packages: toQuantity(rollCount, 'roll'),
-    steps,
-    lineItems: [...lineItems, createSheetingTapeLineItem(seamFt), ...(inputs.assembly === 'ground' ? [] : [staples])],
+    steps: turnUp ? [turnUp.step, ...steps] : steps,
+    lineItems: turnUp
+      ? [...lineItems, createGroundTapeLineItem(seamFt, turnUp.wallLengthFt)]
+      : [...lineItems, createSheetingTapeLineItem(seamFt), staples],
   };
+}
+
+/** IRC R408.3: a ground cover runs up the walls and is sealed to them. */
+function addTurnUp({ area, turnUpIn, wallLengthFt = measurePerimeterFt(area) }: VaporBarrierInputs): {
+  areaSqFt: number;
+  wallLengthFt: number;
+  step: Step;
+} {
+  const areaSqFt = area.areaSqFt + (wallLengthFt * turnUpIn) / 12;
+  const formula = richText`${toQuantity(area.areaSqFt, 'sqFt')} + ${toQuantity(wallLengthFt, 'ft')} of wall × ${toQuantity(turnUpIn, 'in')}`;
+  return { areaSqFt, wallLengthFt, step: { label: 'With the turn-up', value: toQuantity(areaSqFt, 'sqFt'), formula } };
+}
+
+function createGroundTapeLineItem(seamFt: number, wallLengthFt: number): LineItem {
+  const note = richText`${toQuantity(roundUp(seamFt), 'ft')} of seams + ${toQuantity(wallLengthFt, 'ft')} of wall`;
+  return createSheetingTapeLineItem(seamFt + wallLengthFt, note);
 }
 
 function takeOffPaint({ area, wastePct, paintSqFtPerGallon }: VaporBarrierInputs): Takeoff & { packages: Quantity } {

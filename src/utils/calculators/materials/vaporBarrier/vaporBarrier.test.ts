@@ -77,6 +77,21 @@ test('the ground needs Class I without a zone', () => {
   expect(getRequirement({ assembly: 'ground' })).toBe('Class I');
 });
 
-test('a wall without a zone is an error on the zone field', () => {
+test('a ground cover turns up the walls: 38 × 24 + 124 ft × 6 in = 974 sq ft', () => {
+  const estimate = calculate({ assembly: 'ground', area: [{ lengthFt: 38, widthFt: 24 }] });
+  expect(getStepValues(estimate)['With the turn-up']).toBe('974 sq ft');
+});
+
+test('ground tape covers the walls too: 974 ÷ 9.5 + 124 = 227 ft is two rolls', () => {
+  const estimate = calculate({ assembly: 'ground', area: [{ lengthFt: 38, widthFt: 24 }] });
+  expect(getQuantities(estimate)['sheeting-tape']).toBe(2);
+});
+
+test('roll sizes are compared: 960 × 12 ÷ 11.5 + 10% = 1,102 sq ft fits one 12 × 100 ft roll', () => {
+  const row = calculate({ zone: '6A' }).tables[1].rows.find(({ patch }) => patch.rollSize === '12x100');
+  expect(row.cells.map(formatUs)).toEqual(['1', '1,200 sq ft', '—']);
+});
+
+test('a wall without a zone asks for one', () => {
   expect(calculateIssue(vaporBarrier, { area: createAreaValue(960) }).path).toBe('zone');
 });
