@@ -66,6 +66,8 @@ export const MATERIALS_CASES: CalculatorCases = {
     createValues: scale => ({ area: createRectangle(30 * scale, 20) }),
     extremes: {
       large: { area: createAreaValue(999_999), exhaustType: 'box', intakeType: 'strip', hasVaporRetarder: true },
+      wide: { area: createRectangle(50, 40) },
+      strip: { area: createRectangle(70, 24), intakeType: 'strip' },
       existing: { area: createRectangle(6, 4), existingExhaustSqIn: 50, existingIntakeSqIn: 900 },
     },
   },

@@ -3,18 +3,18 @@ import type { RichText } from '../units/quantity';
 import type { UnitSystem } from '../units/units';
 import { createQuantityFormatter, describeCallouts, drawFlowArrow, tracePoints, type Point } from './annotations';
 import { drawCallouts, type Callout } from './callouts';
-import { drawHorizontalDimension } from './dimensionLine';
 import { drawGableRoof, getRoofPoint, layOutGableRoof, ROOF_OVERHANG, type GableRoof } from './gableRoof';
+import { drawRoofVentPlan, layOutRoofPlan, type PlannedVents, type RoofVentPlanGeometry } from './roofVentPlan';
 import { DIAGRAM_WIDTH, type Diagram, type Shape } from './shapes';
 
-interface VentSummary {
+export interface VentSummary extends PlannedVents {
   freeAreaSqIn: number;
   addition: RichText;
 }
 
-export interface AtticAirflowGeometry {
-  spanFt: number;
-  hasRidgeVent: boolean;
+export interface AtticAirflowGeometry extends RoofVentPlanGeometry {
+  /** False when the plan is a square that stands in for a typed area. */
+  isMeasured: boolean;
   hasVaporRetarder: boolean;
   exhaust: VentSummary;
   intake: VentSummary;
@@ -24,15 +24,19 @@ export interface AtticAirflowGeometry {
 const DRAWN_PITCH = 9;
 const ROOF_BOX = { x: ROOF_OVERHANG + 8, y: 30, width: 176, height: 66 };
 const WALL_BOTTOM_Y = 126;
-const SECTION_HEIGHT = 152;
+const PLAN_BOX = { x: ROOF_BOX.x, y: 144, width: ROOF_BOX.width, height: 84 };
+const BARS_Y = PLAN_BOX.y + PLAN_BOX.height + 16;
 const LABEL_X = 232;
 const BAR_X = 54;
 const BAR_WIDTH = 190;
 const BAR_ROW_HEIGHT = 20;
 
-/** Section showing air from the soffits to the ridge, above bars of both free areas to one scale. */
+/** Section showing air from the soffits to the ridge, the roof's plan with its new vents, and bars of both free areas to one scale. */
 export function drawAtticAirflow(geometry: AtticAirflowGeometry, unitSystem: UnitSystem): Diagram {
-  const { exhaust, intake, hasRidgeVent } = geometry;
+  const { exhaust, intake } = geometry;
+  const hasRidgeVent = exhaust.isContinuous;
+  const exhaustName = hasRidgeVent ? 'Ridge vent' : 'Box vents';
+  const plan = layOutRoofPlan(PLAN_BOX, geometry);
   const format = createQuantityFormatter(unitSystem);
   const roof = layOutGableRoof(ROOF_BOX, DRAWN_PITCH);
   const [exhaustX, exhaustY] = getRoofPoint(roof, hasRidgeVent ? 0.1 : 0.3, -10);
@@ -41,7 +45,7 @@ export function drawAtticAirflow(geometry: AtticAirflowGeometry, unitSystem: Uni
     {
       x: exhaustX,
       y: exhaustY,
-      text: hasRidgeVent ? 'Ridge vent' : 'Box vents',
+      text: exhaust.unitCount > 0 ? exhaustName : 'Exhaust',
       detail: formatText(exhaust.addition, unitSystem),
       color: 'warning',
     },
@@ -52,6 +56,14 @@ export function drawAtticAirflow(geometry: AtticAirflowGeometry, unitSystem: Uni
       text: 'Soffit intake',
       detail: formatText(intake.addition, unitSystem),
       color: 'info',
+    },
+    {
+      x: plan.x + plan.width,
+      y: plan.y + plan.height * 0.3,
+      text: 'From above',
+      detail: geometry.isMeasured
+        ? `${format(geometry.lengthFt, 'ft')} × ${format(geometry.spanFt, 'ft')}`
+        : 'Shape assumed',
     },
   ];
   const bars = [
@@ -67,21 +79,15 @@ export function drawAtticAirflow(geometry: AtticAirflowGeometry, unitSystem: Uni
     fill: 'film',
   };
   return {
-    height: SECTION_HEIGHT + 2 * BAR_ROW_HEIGHT + 4,
+    height: BARS_Y + 2 * BAR_ROW_HEIGHT - 4,
     shapes: [
       ...drawGableRoof(roof, WALL_BOTTOM_Y),
       ...(geometry.hasVaporRetarder ? [retarder] : []),
       ...[-1, 1].flatMap(side => drawAirflow(roof, side, hasRidgeVent)),
-      ...drawHorizontalDimension({
-        startX: roof.left,
-        endX: roof.right,
-        y: WALL_BOTTOM_Y + 6,
-        text: `${format(geometry.spanFt, 'ft')} span`,
-        textPosition: 'below',
-      }),
-      ...drawCallouts(callouts, LABEL_X, SECTION_HEIGHT),
+      ...drawRoofVentPlan(plan, geometry),
+      ...drawCallouts(callouts, LABEL_X, BARS_Y),
       ...bars.flatMap(({ name, sqIn, color }, index): Shape[] => {
-        const y = SECTION_HEIGHT + 8 + index * BAR_ROW_HEIGHT;
+        const y = BARS_Y + index * BAR_ROW_HEIGHT;
         const width = Math.max(4, (BAR_WIDTH * sqIn) / intake.freeAreaSqIn);
         return [
           { kind: 'text', x: 0, y: y + 9.5, text: name, color: 'secondaryText' },

@@ -8,9 +8,9 @@ import type { Diagram } from './shapes';
 
 export interface DumpsterGeometry {
   sizeCuYd: number;
+  /** 0 when the user's own truck, of `sizeCuYd`, hauls it. */
   loadCount: number;
-  /** The volume in each load. */
-  fillCuYd: number;
+  haulCuYd: number;
   color: MaterialColor;
 }
 
@@ -18,13 +18,20 @@ const WIDTH = 200;
 /** The height of a 10-yard dumpster's side, and what each further yard adds. */
 const BASE_HEIGHT = 64;
 const HEIGHT_PER_CU_YD = 1.6;
+const MAX_DRAWN_CU_YD = 40;
 
-/** The side of a roll-off dumpster, filled to its share. */
+/** The side of a roll-off dumpster or a truck's bed, filled to its share. */
 export function drawDumpsterFill(
-  { sizeCuYd, loadCount, fillCuYd, color }: DumpsterGeometry,
+  { sizeCuYd, loadCount, haulCuYd, color }: DumpsterGeometry,
   unitSystem: UnitSystem,
 ): Diagram {
-  const body = { x: 2, y: 10, width: WIDTH - 4, height: BASE_HEIGHT + (sizeCuYd - 10) * HEIGHT_PER_CU_YD };
+  const fillCuYd = haulCuYd / Math.max(1, loadCount);
+  const body = {
+    x: 2,
+    y: 10,
+    width: WIDTH - 4,
+    height: BASE_HEIGHT + (Math.min(sizeCuYd, MAX_DRAWN_CU_YD) - 10) * HEIGHT_PER_CU_YD,
+  };
   const floorY = body.y + body.height;
   const fillHeight = Math.max(2, (body.height * fillCuYd) / sizeCuYd);
   const height = floorY + 16;
@@ -33,7 +40,7 @@ export function drawDumpsterFill(
     {
       x: WIDTH,
       y: body.y,
-      text: `${sizeCuYd}-yard dumpster`,
+      text: loadCount > 0 ? `${sizeCuYd}-yard dumpster` : 'Your truck',
       detail: loadCount > 1 ? `× ${loadCount} loads` : undefined,
       color: 'text',
     },

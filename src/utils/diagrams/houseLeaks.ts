@@ -1,7 +1,7 @@
 import { formatText } from '../units/format';
 import type { Quantity } from '../units/quantity';
 import type { UnitSystem } from '../units/units';
-import type { Point } from './annotations';
+import { drawFlowArrow, type Point } from './annotations';
 import { drawGableRoof, layOutGableRoof, ROOF_OVERHANG } from './gableRoof';
 import { drawSolid, drawSpeckled } from './materialFills';
 import { DIAGRAM_WIDTH, type Diagram, type Shape } from './shapes';
@@ -11,22 +11,68 @@ const CEILING_Y = ROOF.floorY + 9.5;
 const FLOOR_Y = CEILING_Y + 68;
 const GROUND_Y = FLOOR_Y + 26;
 
-const SITE_POINTS = {
-  'top-plates': [163, ROOF.floorY - 4],
-  holes: [138, ROOF.floorY - 4],
-  lights: [72, ROOF.floorY - 4],
-  vents: [190, ROOF.floorY - 4],
-  chases: [218, ROOF.floorY - 4],
-  flues: [246, CEILING_Y + 12],
-  hatches: [108, ROOF.floorY - 4],
-  windows: [66, CEILING_Y + 32],
-  doors: [118, CEILING_Y + 42],
-  outlets: [190, FLOOR_Y - 30],
-  baseboards: [274, FLOOR_Y - 12],
-  'rim-joist': [ROOF.left - 8, FLOOR_Y + 4],
-} satisfies Record<string, Point>;
+const ATTIC_MARKER_Y = ROOF.floorY - 4;
+const OUTLINE = { stroke: 'secondaryText', strokeWidth: 1.25 } as const;
 
-export type LeakSite = keyof typeof SITE_POINTS;
+interface LeakSiteDrawing {
+  marker: Point;
+  /** The way the air moves in winter: warm air up into the attic, cold air in below. */
+  flow?: 'up' | 'left' | 'right';
+  /** Draws the part of the house that is shown only when the job seals it. */
+  drawFixture?(): Shape[];
+}
+
+const LEAK_SITES = {
+  'top-plates': { marker: [163, ATTIC_MARKER_Y], flow: 'up' },
+  holes: {
+    marker: [140, ATTIC_MARKER_Y],
+    flow: 'up',
+    drawFixture: () => [{ kind: 'path', data: `M140 ${CEILING_Y}v6q0 6 6 6h14`, ...OUTLINE }],
+  },
+  lights: {
+    marker: [90, ATTIC_MARKER_Y],
+    flow: 'up',
+    drawFixture: () => [{ kind: 'path', data: `M84 ${CEILING_Y}a6 5 0 0 0 12 0Z`, fill: 'sprayFoam' }],
+  },
+  vents: {
+    marker: [188, ATTIC_MARKER_Y],
+    flow: 'up',
+    drawFixture: () => drawSolid({ x: 180, y: CEILING_Y - 1, width: 16, height: 4 }, 'metal'),
+  },
+  chases: {
+    marker: [216, ATTIC_MARKER_Y],
+    flow: 'up',
+    drawFixture: () => [
+      { kind: 'rect', x: 207, y: CEILING_Y, width: 18, height: FLOOR_Y - CEILING_Y, ...OUTLINE, isDashed: true },
+    ],
+  },
+  flues: {
+    marker: [246, CEILING_Y + 12],
+    drawFixture: () => [
+      ...drawSolid({ x: 242, y: 26, width: 8, height: FLOOR_Y - 26 }, 'metal'),
+      ...drawSolid({ x: 238, y: 22, width: 16, height: 4 }, 'metal'),
+    ],
+  },
+  hatches: {
+    marker: [115, ATTIC_MARKER_Y],
+    flow: 'up',
+    drawFixture: () => drawSolid({ x: 103, y: CEILING_Y - 1, width: 24, height: 4 }, 'wood'),
+  },
+  windows: { marker: [66, CEILING_Y + 32], flow: 'right' },
+  doors: { marker: [118, CEILING_Y + 46], flow: 'right' },
+  outlets: {
+    marker: [186, FLOOR_Y - 30],
+    drawFixture: () => [{ kind: 'rect', x: 183, y: FLOOR_Y - 19, width: 6, height: 9, radius: 1, ...OUTLINE }],
+  },
+  baseboards: {
+    marker: [279, FLOOR_Y - 13],
+    flow: 'left',
+    drawFixture: () => drawSolid({ x: 252, y: FLOOR_Y - 4, width: 38, height: 4 }, 'drywall'),
+  },
+  'rim-joist': { marker: [ROOF.left - 2, FLOOR_Y + 12], flow: 'right' },
+} satisfies Record<string, LeakSiteDrawing>;
+
+export type LeakSite = keyof typeof LEAK_SITES;
 
 export interface HouseLeaksGeometry {
   leaks: { site: LeakSite; name: string; amount: Quantity }[];
@@ -37,15 +83,18 @@ const LEGEND_Y = GROUND_Y + 20;
 const LEGEND_ROW_HEIGHT = 21;
 const LEGEND_COLUMN_WIDTH = 172;
 
-/** Section through a typical house, with a numbered marker and a legend entry for each leak of the job. */
+/** Section through a typical house, with the fixture, airflow, numbered marker and legend entry of each leak of the job. */
 export function drawHouseLeaks({ leaks }: HouseLeaksGeometry, unitSystem: UnitSystem): Diagram {
   const labels = leaks.map(({ name, amount }) => `${name}, ${formatText(amount, unitSystem)}`);
   const rowCount = Math.ceil(leaks.length / 2);
   const marks = leaks.flatMap(({ site }, index): Shape[] => {
+    const { marker, flow, drawFixture }: LeakSiteDrawing = LEAK_SITES[site];
     const x = MARKER_RADIUS + 1 + Math.floor(index / rowCount) * LEGEND_COLUMN_WIDTH;
     const y = LEGEND_Y + (index % rowCount) * LEGEND_ROW_HEIGHT;
     return [
-      ...drawMarker(SITE_POINTS[site], index + 1),
+      ...(drawFixture?.() ?? []),
+      ...(flow ? drawAirflow(marker, flow) : []),
+      ...drawMarker(marker, index + 1),
       ...drawMarker([x, y], index + 1),
       { kind: 'text', x: x + MARKER_RADIUS + 5, y: y + 4, text: labels[index] as string, color: 'text', fontSize: 12 },
     ];
@@ -55,6 +104,11 @@ export function drawHouseLeaks({ leaks }: HouseLeaksGeometry, unitSystem: UnitSy
     shapes: [...drawHouse(), ...marks],
     description: `House section with its leaks marked. ${labels.join('. ')}.`,
   };
+}
+
+function drawAirflow([x, y]: Point, flow: 'up' | 'left' | 'right'): Shape[] {
+  const tips: Record<typeof flow, Point> = { up: [x, y - 21], left: [x - 22, y], right: [x + 28, y] };
+  return drawFlowArrow([[x, y], tips[flow]], flow === 'up' ? 'warning' : 'info');
 }
 
 function drawMarker([x, y]: Point, number: number): Shape[] {
@@ -77,7 +131,6 @@ function drawHouse(): Shape[] {
   const { left, right } = ROOF;
   const roomHeight = FLOOR_Y - CEILING_Y;
   const foundation = { y: FLOOR_Y + 8, width: 10, height: GROUND_Y - FLOOR_Y - 8 };
-  const outline = { stroke: 'secondaryText', strokeWidth: 1.25 } as const;
   return [
     { kind: 'rect', x: 0, y: GROUND_Y - 10, width: DIAGRAM_WIDTH, height: 10, radius: 2, fill: 'soil' },
     { kind: 'rect', x: left, y: CEILING_Y, width: right - left, height: GROUND_Y - CEILING_Y - 3, fill: 'control' },
@@ -86,17 +139,8 @@ function drawHouse(): Shape[] {
     ...drawSpeckled({ ...foundation, x: left }, 'concrete'),
     ...drawSpeckled({ ...foundation, x: right - foundation.width }, 'concrete'),
     ...drawSolid({ x: 160, y: CEILING_Y, width: 6, height: roomHeight }, 'drywall'),
-    ...drawSolid({ x: 242, y: 26, width: 8, height: FLOOR_Y - 26 }, 'metal'),
-    ...drawSolid({ x: 238, y: 22, width: 16, height: 4 }, 'metal'),
-    ...drawSolid({ x: 96, y: CEILING_Y - 1, width: 24, height: 3 }, 'wood'),
-    ...drawSolid({ x: 182, y: CEILING_Y - 1, width: 16, height: 4 }, 'metal'),
-    ...drawSolid({ x: 252, y: FLOOR_Y - 4, width: 38, height: 4 }, 'drywall'),
-    { kind: 'rect', x: 209, y: CEILING_Y, width: 18, height: roomHeight, ...outline, isDashed: true },
-    { kind: 'path', data: `M66 ${CEILING_Y}a6 5 0 0 0 12 0Z`, fill: 'sprayFoam' },
-    { kind: 'path', data: `M138 ${CEILING_Y}v6q0 6 6 6h16`, ...outline },
     { kind: 'rect', x: 50, y: CEILING_Y + 16, width: 32, height: 32, fill: 'board' },
     { kind: 'path', data: `M50 ${CEILING_Y + 16}h32v32h-32Zm16 0v32m-16 -16h32`, stroke: 'drywall', strokeWidth: 2 },
-    { kind: 'rect', x: 105, y: FLOOR_Y - 55, width: 26, height: 55, ...outline },
-    { kind: 'rect', x: 187, y: FLOOR_Y - 19, width: 6, height: 9, radius: 1, ...outline },
+    { kind: 'rect', x: 105, y: FLOOR_Y - 55, width: 26, height: 55, ...OUTLINE },
   ];
 }

@@ -9,7 +9,6 @@ export interface BarSegment {
 }
 
 export interface StackedBar {
-  title?: string;
   segments: BarSegment[];
 }
 
@@ -19,17 +18,13 @@ const BAR_GAP = 14;
 const SWATCH_SIZE = 10;
 const MAX_LABEL_LENGTH = 46;
 
-/** Horizontal bars on one scale, each with its title above and its legend below. */
+/** Horizontal bars on one scale, each with its legend below. */
 export function drawStackedBars(bars: StackedBar[]): Diagram {
   const largestTotal = Math.max(...bars.map(({ segments }) => segments.reduce((sum, { amount }) => sum + amount, 0)));
   const scale = largestTotal > 0 ? DIAGRAM_WIDTH / largestTotal : 0;
   const shapes: Shape[] = [];
   let y = 0;
-  for (const { title, segments } of bars) {
-    if (title) {
-      shapes.push({ kind: 'text', x: 0, y: y + 13, text: title, color: 'text', isBold: true });
-      y += TEXT_ROW_HEIGHT;
-    }
+  for (const { segments } of bars) {
     shapes.push({ kind: 'rect', x: 0, y, width: DIAGRAM_WIDTH, height: BAR_HEIGHT, radius: 4, fill: 'control' });
     let x = 0;
     for (const { amount, color } of segments.filter(segment => segment.amount > 0)) {
@@ -51,9 +46,7 @@ export function drawStackedBars(bars: StackedBar[]): Diagram {
   return {
     height: y - BAR_GAP,
     shapes,
-    description: bars
-      .map(({ title, segments }) => `${title ?? 'Bar chart'}: ${segments.map(({ label }) => label).join(', ')}.`)
-      .join(' '),
+    description: bars.map(({ segments }) => `Bar chart: ${segments.map(({ label }) => label).join(', ')}.`).join(' '),
   };
 }
 

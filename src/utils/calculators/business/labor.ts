@@ -141,7 +141,7 @@ function calculateLabor(inputs: LaborInputs, context: CalculationContext): Estim
     summary: {
       value: toDollars(totalCents),
       caption: 'of labor',
-      detail: accessFactor > 1 ? richText`${quantity} at ${factor} × access` : arithmetic,
+      detail: accessFactor > 1 ? richText`${quantity} · access factor ${factor}` : arithmetic,
     },
     synopsis: richText`${arithmetic} × ${factor} access`,
     steps: [

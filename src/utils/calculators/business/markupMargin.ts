@@ -1,8 +1,6 @@
-import { drawStackedBars, type StackedBar } from '../../diagrams/stackedBars';
-import type { Diagram } from '../../diagrams/shapes';
+import { drawMarkupComparison, type MarkupGeometry } from '../../diagrams/markupComparison';
 import type { FieldGroup } from '../../forms/fields';
 import { convertMarkupToMarginPct, getPercentCents } from '../../pricing/markup';
-import { formatCents, formatNumber } from '../../units/format';
 import { richText, toDollars, toQuantity, type RichText } from '../../units/quantity';
 import { convertDollarsToCents, roundToDecimals } from '../../units/rounding';
 import { defineCalculator } from '../calculator';
@@ -14,13 +12,6 @@ interface MarkupInputs {
   markupPct: number;
   marginPct: number;
   priceDollars: number;
-}
-
-interface MarkupGeometry {
-  costCents: number;
-  profitCents: number;
-  markupPct: number;
-  marginPct: number;
 }
 
 const GROUPS: FieldGroup<MarkupInputs>[] = [
@@ -151,31 +142,6 @@ function explainDifference({ costCents, profitCents, markupPct, marginPct }: Mar
   };
 }
 
-function drawMarkupBars({ costCents, profitCents, markupPct, marginPct }: MarkupGeometry): Diagram {
-  const profit = {
-    label: `${profitCents < 0 ? 'Loss' : 'Profit'} ${formatCents(Math.abs(profitCents))}`,
-    amount: Math.abs(profitCents),
-    color: profitCents < 0 ? 'danger' : 'success',
-  } as const;
-  // Each bar is the whole that the profit is measured against, so the profit is drawn as a part of it.
-  const createBar = (title: string, wholeCents: number, wholeName: string, color: 'info' | 'warning'): StackedBar => ({
-    title,
-    segments: [
-      profit,
-      { label: `${wholeName} ${formatCents(wholeCents)}`, amount: Math.max(0, wholeCents - profit.amount), color },
-    ],
-  });
-  return drawStackedBars([
-    createBar(`Markup: ${formatNumber(markupPct, 2)}% of the cost`, costCents, 'against a cost of', 'info'),
-    createBar(
-      `Margin: ${formatNumber(marginPct, 2)}% of the price`,
-      costCents + profitCents,
-      'against a price of',
-      'warning',
-    ),
-  ]);
-}
-
 export const markupMargin = defineCalculator({
   key: 'markup-margin',
   category: 'business',
@@ -186,5 +152,5 @@ export const markupMargin = defineCalculator({
   inputVersion: 1,
   groups: GROUPS,
   calculate: calculateMarkupMargin,
-  drawDiagram: drawMarkupBars,
+  drawDiagram: drawMarkupComparison,
 });

@@ -29,6 +29,20 @@ test('1,350 cu ft, 50 cu yd, takes two 30-yard dumpsters', () => {
   expect(getQuantities(calculateEstimate(removal, createValues(1350, 12)))['dumpster/30']).toBe(2);
 });
 
+test('100 sq ft at 6 in, 50 ÷ 27 = 1.9 cu yd, takes one bag and no dumpster', () => {
+  expect(getQuantities(calculateEstimate(removal, createValues(100, 6)))).toEqual({ 'vacuum-bag': 1 });
+});
+
+test('a truck that hauls 20 cu yd replaces the dumpster for 18.5 cu yd', () => {
+  const estimate = calculateEstimate(removal, { ...createValues(1000, 6), selfHaulCuYd: 20 });
+  expect(getStepValues(estimate).Dumpster).toBe('None');
+});
+
+test('readings are averaged in a step: (5 + 7.5) ÷ 2 = 6.25 in', () => {
+  const values = { area: createAreaValue(1000), existingDepths: [{ depthIn: 5 }, { depthIn: 7.5 }] };
+  expect(getStepValues(calculateEstimate(removal, values))['Average depth']).toBe('6.25 in');
+});
+
 test('a depth of 0 leaves nothing to remove', () => {
   expect(calculateIssue(removal, createValues(1000, 0)).path).toBe('existingDepths.0.depthIn');
 });

@@ -2,10 +2,10 @@ import { EXISTING_INSULATION } from '../../data/existingInsulation';
 import { drawDumpsterFill, type DumpsterGeometry } from '../../diagrams/dumpsterFill';
 import { createAreaValue, type Area } from '../../forms/area';
 import type { FieldGroup } from '../../forms/fields';
-import { richText, toQuantity } from '../../units/quantity';
-import { roundUp } from '../../units/rounding';
+import { joinRichText, richText, toQuantity } from '../../units/quantity';
+import { isAtLeast, roundToDecimals, roundUp } from '../../units/rounding';
 import { defineCalculator } from '../calculator';
-import { createInputError, type Estimate, type InputError, type Notice } from '../estimate';
+import { createInputError, type Estimate, type InputError, type Notice, type Step } from '../estimate';
 import { createExistingInsulationFields, type ExistingInsulationInputs } from '../shared/commonFields';
 import { measureExistingLayer } from '../shared/existingLayer';
 import { createAreaStep } from '../shared/packages';
@@ -16,6 +16,8 @@ interface RemovalInputs extends ExistingInsulationInputs {
   densityLbPerCuFt?: number;
   bagVolumeCuFt?: number;
   rateSqFtPerHour?: number;
+  /** A job up to this volume gets no dumpster. */
+  selfHaulCuYd: number;
 }
 
 /** Trade rules of thumb, not verified. A vacuum bag is 75 cu ft filled to 75%; a contractor bag is 42 gal. */
@@ -99,6 +101,17 @@ const GROUPS: FieldGroup<RemovalInputs>[] = [
         resetsOn: ['method'],
         getGuidance: ({ method = 'vacuum' }) => ({ prefill: METHODS[method].rateSqFtPerHour }),
       },
+      {
+        kind: 'number',
+        key: 'selfHaulCuYd',
+        label: 'Your truck hauls',
+        hint: 'A larger job gets a dumpster',
+        unit: 'cuYd',
+        layout: 'row',
+        defaultValue: 3,
+        min: 0,
+        max: 1000,
+      },
     ],
   },
 ];
@@ -115,14 +128,20 @@ function calculateRemoval(inputs: RemovalInputs): Estimate<DumpsterGeometry> | I
   const bagVolume = toQuantity(inputs.bagVolumeCuFt ?? method.bagVolumeCuFt, 'cuFt');
   const rate = toQuantity(inputs.rateSqFtPerHour ?? method.rateSqFtPerHour, 'sqFtPerHour');
 
-  const volume = toQuantity((area.value * layer.depthIn) / 12, 'cuFt');
+  const depth = toQuantity(layer.depthIn, 'in');
+  // Rounded as the chain shows it, so that the later steps can be checked by hand.
+  const volume = toQuantity(roundUp((area.value * depth.value) / 12, 0.1), 'cuFt');
   const haulVolume = toQuantity(volume.value / CU_FT_PER_CU_YD, 'cuYd');
-  const weight = toQuantity(volume.value * density.value, 'lb');
+  const weight = toQuantity(roundToDecimals(volume.value * density.value, 1), 'lb');
   const bags = toQuantity(roundUp(volume.value / bagVolume.value), 'bag');
   const hours = toQuantity(roundUp(area.value / rate.value, 0.5), 'hour');
-  const loadCount = roundUp(haulVolume.value / LARGE_DUMPSTER_CU_YD);
-  const sizeCuYd = roundUp(haulVolume.value / loadCount, SMALL_DUMPSTER_CU_YD);
-  const dumpsters = `${loadCount > 1 ? `${loadCount} × ` : ''}${sizeCuYd}-yard`;
+  const { sizeCuYd, loadCount, step: dumpsterStep } = planDumpsters(volume.value, inputs.selfHaulCuYd);
+  const readings = inputs.existingDepths.map(({ depthIn }) => toQuantity(depthIn, 'in'));
+  const depthStep: Step = {
+    label: 'Average depth',
+    value: depth,
+    formula: richText`(${joinRichText(readings, ' + ')}) ÷ ${readings.length}`,
+  };
   const battNotice: Notice = {
     tone: 'info',
     title: 'Batts do not vacuum well',
@@ -134,11 +153,12 @@ function calculateRemoval(inputs: RemovalInputs): Estimate<DumpsterGeometry> | I
     synopsis: richText`${area} · ${haulVolume} · ${bags}`,
     steps: [
       createAreaStep('Area', inputs.area),
-      { label: 'Volume', value: volume, formula: richText`${area} × ${toQuantity(layer.depthIn, 'in')} deep` },
+      ...(readings.length > 1 ? [depthStep] : []),
+      { label: 'Volume', value: volume, formula: richText`${area} × ${depth} deep` },
       { label: 'Weight', value: weight, formula: richText`${volume} × ${density}` },
       { label: 'Bags', value: bags, formula: richText`${volume} ÷ ${bagVolume} per bag, rounded up` },
       { label: 'Crew time', value: hours, formula: richText`${area} ÷ ${rate}, up to the half hour` },
-      { label: 'Dumpster', value: dumpsters, formula: richText`The smallest that holds ${haulVolume}` },
+      dumpsterStep,
     ],
     totals: [],
     lineItems: [
@@ -148,7 +168,6 @@ function calculateRemoval(inputs: RemovalInputs): Estimate<DumpsterGeometry> | I
         name: `Dumpster, ${sizeCuYd} yards`,
         quantity: loadCount,
         unit: 'each',
-        note: 'Or haul the bags yourself',
       },
     ],
     notices:
@@ -169,7 +188,28 @@ function calculateRemoval(inputs: RemovalInputs): Estimate<DumpsterGeometry> | I
         values: { area: createAreaValue(area.value) },
       },
     ],
-    geometry: { sizeCuYd, loadCount, fillCuYd: haulVolume.value / loadCount, color: layer.insulation.color },
+    geometry: { sizeCuYd, loadCount, haulCuYd: haulVolume.value, color: layer.insulation.color },
+  };
+}
+
+/** Splits the volume into equal loads of the smallest dumpster that holds one. `loadCount` is 0 for the user's truck. */
+function planDumpsters(volumeCuFt: number, selfHaulCuYd: number): { sizeCuYd: number; loadCount: number; step: Step } {
+  const haulCuYd = volumeCuFt / CU_FT_PER_CU_YD;
+  if (isAtLeast(selfHaulCuYd, haulCuYd)) {
+    const formula = richText`${toQuantity(haulCuYd, 'cuYd')} fits your truck’s ${toQuantity(selfHaulCuYd, 'cuYd')}`;
+    return { sizeCuYd: selfHaulCuYd, loadCount: 0, step: { label: 'Dumpster', value: 'None', formula } };
+  }
+  const loadCount = roundUp(haulCuYd / LARGE_DUMPSTER_CU_YD);
+  const sizeCuYd = roundUp(haulCuYd / loadCount, SMALL_DUMPSTER_CU_YD);
+  const loads = loadCount > 1 ? ` ÷ ${loadCount} loads` : '';
+  return {
+    sizeCuYd,
+    loadCount,
+    step: {
+      label: 'Dumpster',
+      value: `${loadCount > 1 ? `${loadCount} × ` : ''}${sizeCuYd}-yard`,
+      formula: richText`${toQuantity(volumeCuFt, 'cuFt')} ÷ ${toQuantity(CU_FT_PER_CU_YD, 'cuFt')} per yard${loads}, up to the next ${SMALL_DUMPSTER_CU_YD}`,
+    },
   };
 }
 

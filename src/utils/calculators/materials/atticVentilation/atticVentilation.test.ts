@@ -43,7 +43,7 @@ test('exhaust never exceeds intake', () => {
   const existingArea = fc.integer({ min: 0, max: 3000 });
   const values = fc.record({
     area: fc.integer({ min: 1, max: 9000 }).map(createAreaValue),
-    exhaustType: fc.constantFrom('ridge', 'box'),
+    exhaustType: fc.constantFrom('best', 'ridge', 'box'),
     intakeType: fc.constantFrom(...Object.keys(INTAKE_VENTS)),
     hasVaporRetarder: fc.boolean(),
     existingExhaustSqIn: existingArea,
@@ -56,8 +56,13 @@ test('exhaust never exceeds intake', () => {
   fc.assert(property, { seed: 1, numRuns: 300 });
 });
 
-test('a ridge too short for its vent is an error that offers box vents', () => {
-  expect(calculateIssue(atticVentilation, { area, ridgeLengthFt: 10 })).toMatchObject({
+test('50 × 40 ft needs 960 ÷ 18 = 54 ft of ridge vent, so the default is 960 ÷ 50 = 20 box vents', () => {
+  const estimate = calculateEstimate(atticVentilation, { area: [{ lengthFt: 50, widthFt: 40 }] });
+  expect(getQuantities(estimate)).toEqual({ 'vent/box': 20, 'vent/soffit-8x16': 20, 'baffle/24/1': 50 });
+});
+
+test('a chosen ridge vent longer than the ridge is an error that offers box vents', () => {
+  expect(calculateIssue(atticVentilation, { area, exhaustType: 'ridge', ridgeLengthFt: 10 })).toMatchObject({
     path: 'ridgeLengthFt',
     message: 'This attic needs 16 ft of ridge vent, but the ridge is 10 ft',
     fix: { patch: { exhaustType: 'box' } },

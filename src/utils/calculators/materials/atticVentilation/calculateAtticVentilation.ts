@@ -1,5 +1,5 @@
 import { getZoneNumber } from '../../../data/climateZones';
-import type { AtticAirflowGeometry } from '../../../diagrams/atticAirflow';
+import type { AtticAirflowGeometry, VentSummary } from '../../../diagrams/atticAirflow';
 import { formatCount } from '../../../units/format';
 import { richText, toQuantity, type Quantity, type RichText } from '../../../units/quantity';
 import { roundToDecimals, roundUp } from '../../../units/rounding';
@@ -8,9 +8,9 @@ import type { ComparisonTable, Estimate, InputError, LineItem, Notice, Step } fr
 import { CLEARANCE_NOTICES, createBaffleLineItem, MIN_VENT_GAP_IN } from '../../shared/ceilingAccessories';
 import { countBays, createAreaStep } from '../../shared/packages';
 import { getFootprint } from '../common/footprint';
-import { checkVentsFit, fitsEaves } from './checkVentsFit';
+import { checkVentsFit, describeRidgeShortfall, fitsEaves } from './checkVentsFit';
 import { INTAKE_VENTS, switchIntake, type AtticVentilationInputs, type IntakeType } from './inputs';
-import { planVents, type VentPlan, type VentSide } from './ventPlan';
+import { planVents, SQ_IN_PER_SQ_FT, type VentPlan, type VentSide } from './ventPlan';
 
 const BALANCE_NOTICE: Notice = {
   tone: 'info',
@@ -53,7 +53,7 @@ export function calculateAtticVentilation(
       {
         label: 'Net free area',
         value: total,
-        formula: richText`${toQuantity(area.areaSqFt, 'sqFt')} ÷ ${ratio} = ${totalSqFt}`,
+        formula: richText`${toQuantity(area.areaSqFt, 'sqFt')} ÷ ${ratio} × ${toQuantity(SQ_IN_PER_SQ_FT, 'sqInPerSqFt')}`,
       },
       { label: 'Exhaust at the ridge', value: half, formula: richText`50% of ${total}` },
       createVentStep(exhaust),
@@ -76,18 +76,17 @@ export function calculateAtticVentilation(
       { label: 'Intake when done', value: toQuantity(intake.providedSqIn, 'sqIn') },
     ],
     lineItems: [
-      createVentLineItem(inputs.exhaustType, exhaust),
+      createVentLineItem(plan.exhaustType, exhaust),
       createVentLineItem(inputs.intakeType, intake),
       createBaffleLineItem(baffleCount, spacingIn, MIN_VENT_GAP_IN, 'One per bay at the eaves'),
     ],
     notices: [...listVentNotices(inputs, plan, context), BALANCE_NOTICE, ...CLEARANCE_NOTICES],
     tables: intake.unitCount > 0 ? [compareIntakeVents(inputs)] : undefined,
     geometry: {
-      spanFt: footprint.spanFt,
-      hasRidgeVent: inputs.exhaustType === 'ridge',
+      ...footprint,
       hasVaporRetarder: inputs.hasVaporRetarder,
-      exhaust: { freeAreaSqIn: exhaust.providedSqIn, addition: describeAddition(exhaust) },
-      intake: { freeAreaSqIn: intake.providedSqIn, addition: describeAddition(intake) },
+      exhaust: summarizeVents(exhaust),
+      intake: summarizeVents(intake),
     },
   };
 }
@@ -98,6 +97,15 @@ function getUnitArea({ vent }: VentSide): Quantity {
 
 function getUnits({ vent, unitCount }: VentSide): Quantity {
   return toQuantity(unitCount, vent.pieceLengthFt ? 'ft' : 'number');
+}
+
+function summarizeVents(side: VentSide): VentSummary {
+  return {
+    freeAreaSqIn: side.providedSqIn,
+    addition: describeAddition(side),
+    isContinuous: side.vent.pieceLengthFt !== undefined,
+    unitCount: side.unitCount,
+  };
 }
 
 function describeAddition(side: VentSide): RichText {
@@ -122,11 +130,12 @@ function createVentStep(side: VentSide): Step {
   if (side.unitCount === 0) {
     return { label: side.vent.name, value: 'None', formula: richText`The existing ${existing} covers ${required}` };
   }
+  const rounding = side.vent.pieceLengthFt ? richText`up to the next ${toQuantity(1, 'ft')}` : 'rounded up';
   const shortfall = side.existingSqIn > 0 ? richText`(${required} − ${existing} existing)` : required;
   return {
     label: side.vent.name,
     value: getUnits(side),
-    formula: richText`${shortfall} ÷ ${getUnitArea(side)}, rounded up`,
+    formula: richText`${shortfall} ÷ ${getUnitArea(side)}, ${rounding}`,
   };
 }
 
@@ -154,10 +163,19 @@ function compareIntakeVents(inputs: AtticVentilationInputs): ComparisonTable {
 
 function listVentNotices(
   inputs: AtticVentilationInputs,
-  { exhaust }: VentPlan,
+  plan: VentPlan,
   { zone, codeEdition }: CalculationContext,
 ): Notice[] {
+  const { exhaust } = plan;
   const notices: Notice[] = [];
+  const ridgeShortfall = describeRidgeShortfall(plan);
+  if (inputs.exhaustType === 'best' && ridgeShortfall) {
+    notices.push({
+      tone: 'info',
+      title: 'The ridge is too short for a ridge vent',
+      body: richText`${ridgeShortfall}, so this uses box vents. Set them high, and do not add a ridge vent beside them.`,
+    });
+  }
   const confirmation = codeEdition < 2018 ? ' Confirm with your code office.' : '';
   if (inputs.hasVaporRetarder) {
     notices.push({

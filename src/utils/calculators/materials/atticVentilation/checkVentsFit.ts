@@ -1,4 +1,4 @@
-import { richText, toQuantity } from '../../../units/quantity';
+import { richText, toQuantity, type RichText } from '../../../units/quantity';
 import { isAtLeast } from '../../../units/rounding';
 import { createInputError, type InputError } from '../../estimate';
 import { countBays } from '../../shared/packages';
@@ -7,14 +7,15 @@ import { planVents, type VentPlan } from './ventPlan';
 
 /** Refuses more ridge vent than ridge, more strip than eave, or more soffit vents than rafter bays. */
 export function checkVentsFit(inputs: AtticVentilationInputs, plan: VentPlan): InputError | undefined {
-  const { exhaust, intake, ridgeLengthFt = Infinity, eaveLengthFt = 0 } = plan;
-  if (inputs.exhaustType === 'ridge' && !isAtLeast(ridgeLengthFt, exhaust.unitCount)) {
-    const boxVentCount = planVents({ ...inputs, exhaustType: 'box', ridgeSqInPerFt: undefined }).exhaust.unitCount;
-    return createInputError(
-      'ridgeLengthFt',
-      richText`This attic needs ${toQuantity(exhaust.unitCount, 'ft')} of ridge vent, but the ridge is ${toQuantity(ridgeLengthFt, 'ft')}`,
-      { label: 'Use box vents', detail: `${boxVentCount} give the same area`, patch: { exhaustType: 'box' } },
-    );
+  const { intake, eaveLengthFt = 0 } = plan;
+  const ridgeShortfall = describeRidgeShortfall(plan);
+  if (inputs.exhaustType === 'ridge' && ridgeShortfall) {
+    const boxVentCount = planVents({ ...inputs, exhaustType: 'box' }).exhaust.unitCount;
+    return createInputError('ridgeLengthFt', ridgeShortfall, {
+      label: 'Use box vents',
+      detail: `${boxVentCount} give the same area`,
+      patch: { exhaustType: 'box' },
+    });
   }
   if (fitsEaves(inputs, plan)) {
     return undefined;
@@ -34,6 +35,13 @@ export function checkVentsFit(inputs: AtticVentilationInputs, plan: VentPlan): I
     richText`${toQuantity(eaveLengthFt, 'ft')} of eave cannot hold ${needed}. Use vents with more free area.`,
     fitsEaves(largestInputs, largestPlan) ? fix : undefined,
   );
+}
+
+/** Returns undefined when the ridge holds the ridge vent that the attic needs. */
+export function describeRidgeShortfall({ oversizedRidgeVentFt, ridgeLengthFt = 0 }: VentPlan): RichText | undefined {
+  return oversizedRidgeVentFt === undefined
+    ? undefined
+    : richText`This attic needs ${toQuantity(oversizedRidgeVentFt, 'ft')} of ridge vent, but the ridge is ${toQuantity(ridgeLengthFt, 'ft')}`;
 }
 
 export function fitsEaves(

@@ -4,32 +4,23 @@ import { defineCalculator } from '../../calculator';
 import { createSpacingField } from '../../shared/commonFields';
 import { createNamedOptions, createRowField } from '../common/fieldBuilders';
 import { calculateAtticVentilation } from './calculateAtticVentilation';
-import { EXHAUST_VENTS, INTAKE_VENTS, type AtticVentilationInputs, type Vent } from './inputs';
+import { EXHAUST_VENTS, INTAKE_VENTS, type AtticVentilationInputs } from './inputs';
 import { getRoofLengths } from './ventPlan';
 
-type VentTypeKey = 'exhaustType' | 'intakeType';
-
-function getSelectedVent(inputs: Partial<AtticVentilationInputs>, typeKey: VentTypeKey): Vent {
-  return typeKey === 'exhaustType'
-    ? EXHAUST_VENTS[inputs.exhaustType ?? 'ridge']
-    : INTAKE_VENTS[inputs.intakeType ?? 'soffit-8x16'];
-}
-
-/** A label's net free area, shown while the selected vent is rated in `unit`. */
-function createFreeAreaField(
+/** The selected intake vent's net free area, shown while that vent is rated in `unit`. */
+function createIntakeAreaField(
   key: keyof AtticVentilationInputs,
   label: string,
   unit: 'sqIn' | 'sqInPerFt',
-  typeKey: VentTypeKey,
 ): NumberField<AtticVentilationInputs> {
   const isContinuous = unit === 'sqInPerFt';
   return createRowField(key, label, unit, {
     isOptional: true,
     min: 1,
     max: isContinuous ? 50 : 500,
-    resetsOn: [typeKey],
-    isVisible: inputs => isContinuous === 'pieceLengthFt' in getSelectedVent(inputs, typeKey),
-    getGuidance: inputs => ({ prefill: getSelectedVent(inputs, typeKey).freeAreaSqIn }),
+    resetsOn: ['intakeType'],
+    isVisible: ({ intakeType }) => isContinuous === (intakeType === 'strip'),
+    getGuidance: ({ intakeType = 'soffit-8x16' }) => ({ prefill: INTAKE_VENTS[intakeType].freeAreaSqIn }),
   });
 }
 
@@ -54,13 +45,13 @@ const ATTIC_VENTILATION_GROUPS: FieldGroup<AtticVentilationInputs>[] = [
         kind: 'choice',
         key: 'exhaustType',
         label: 'Exhaust',
-        defaultValue: 'ridge',
-        options: createNamedOptions(EXHAUST_VENTS),
+        defaultValue: 'best',
+        options: [{ value: 'best', label: 'Best fit' }, ...createNamedOptions(EXHAUST_VENTS)],
       },
       createRowField('ridgeLengthFt', 'Ridge length', 'ft', {
         hint: 'Shorter on a hip roof',
         isOptional: true,
-        isVisible: inputs => inputs.exhaustType === 'ridge',
+        isVisible: inputs => inputs.exhaustType !== 'box',
         getGuidance: ({ area }) => ({ prefill: getRoofLengths({ area }).ridgeLengthFt }),
       }),
       {
@@ -95,10 +86,20 @@ const ATTIC_VENTILATION_GROUPS: FieldGroup<AtticVentilationInputs>[] = [
     isAdvanced: true,
     title: 'Net free area and framing',
     fields: [
-      createFreeAreaField('ridgeSqInPerFt', 'Ridge vent rating', 'sqInPerFt', 'exhaustType'),
-      createFreeAreaField('boxVentSqIn', 'Each box vent', 'sqIn', 'exhaustType'),
-      createFreeAreaField('stripSqInPerFt', 'Soffit strip rating', 'sqInPerFt', 'intakeType'),
-      createFreeAreaField('soffitVentSqIn', 'Each soffit vent', 'sqIn', 'intakeType'),
+      createRowField('ridgeSqInPerFt', 'Ridge vent rating', 'sqInPerFt', {
+        defaultValue: EXHAUST_VENTS.ridge.freeAreaSqIn,
+        min: 1,
+        max: 50,
+        isVisible: inputs => inputs.exhaustType !== 'box',
+      }),
+      createRowField('boxVentSqIn', 'Each box vent', 'sqIn', {
+        defaultValue: EXHAUST_VENTS.box.freeAreaSqIn,
+        min: 1,
+        max: 500,
+        isVisible: inputs => inputs.exhaustType !== 'ridge',
+      }),
+      createIntakeAreaField('stripSqInPerFt', 'Soffit strip rating', 'sqInPerFt'),
+      createIntakeAreaField('soffitVentSqIn', 'Each soffit vent', 'sqIn'),
       createSpacingField('Rafter spacing', '24'),
     ],
   },

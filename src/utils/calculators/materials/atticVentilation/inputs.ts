@@ -24,21 +24,23 @@ export const INTAKE_VENTS = {
   strip: { name: 'Soffit strip', productName: 'Continuous soffit vent, 8 ft', freeAreaSqIn: 9, pieceLengthFt: 8 },
 } satisfies Record<string, Vent>;
 
+export type ExhaustType = keyof typeof EXHAUST_VENTS;
 export type IntakeType = keyof typeof INTAKE_VENTS;
 
 export interface AtticVentilationInputs {
   area: Area;
   hasVaporRetarder: boolean;
-  exhaustType: keyof typeof EXHAUST_VENTS;
+  /** "best" is a ridge vent, or box vents where the ridge is too short for one. */
+  exhaustType: ExhaustType | 'best';
   intakeType: IntakeType;
   /** Both default to the attic floor's dimensions. */
   ridgeLengthFt?: number;
   eaveLengthFt?: number;
   existingExhaustSqIn: number;
   existingIntakeSqIn: number;
-  /** Overrides from the vent's label. */
-  ridgeSqInPerFt?: number;
-  boxVentSqIn?: number;
+  ridgeSqInPerFt: number;
+  boxVentSqIn: number;
+  /** Overrides from the intake vent's label. */
   stripSqInPerFt?: number;
   soffitVentSqIn?: number;
   spacing: Spacing;

@@ -1,8 +1,8 @@
-import { roundToDecimals, roundUp } from '../../../units/rounding';
+import { isAtLeast, roundToDecimals, roundUp } from '../../../units/rounding';
 import { getFootprint } from '../common/footprint';
-import { EXHAUST_VENTS, INTAKE_VENTS, type AtticVentilationInputs, type Vent } from './inputs';
+import { EXHAUST_VENTS, INTAKE_VENTS, type AtticVentilationInputs, type ExhaustType, type Vent } from './inputs';
 
-const SQ_IN_PER_SQ_FT = 144;
+export const SQ_IN_PER_SQ_FT = 144;
 
 /** The vents at the top or at the bottom of the attic. */
 export interface VentSide {
@@ -19,7 +19,10 @@ export interface VentPlan {
   /** Square feet of attic floor per square foot of vent. */
   ratio: 150 | 300;
   totalSqIn: number;
+  exhaustType: ExhaustType;
   exhaust: VentSide;
+  /** The ridge vent that the attic would need, set when the ridge is shorter. */
+  oversizedRidgeVentFt?: number;
   intake: VentSide;
   /** Undefined when the attic was entered as an area and the length was not typed. */
   ridgeLengthFt?: number;
@@ -30,17 +33,21 @@ export interface VentPlan {
 export function planVents(inputs: AtticVentilationInputs): VentPlan {
   const ratio = inputs.hasVaporRetarder ? 300 : 150;
   const totalSqIn = (inputs.area.areaSqFt * SQ_IN_PER_SQ_FT) / ratio;
-  const exhaust = sizeSide(
-    overrideFreeArea(EXHAUST_VENTS[inputs.exhaustType], inputs.ridgeSqInPerFt ?? inputs.boxVentSqIn),
-    totalSqIn / 2,
-    inputs.existingExhaustSqIn,
-  );
+  const roofLengths = getRoofLengths(inputs);
+  const sizeExhaust = (vent: Vent, freeAreaSqIn: number): VentSide =>
+    sizeSide(overrideFreeArea(vent, freeAreaSqIn), totalSqIn / 2, inputs.existingExhaustSqIn);
+  const ridge = sizeExhaust(EXHAUST_VENTS.ridge, inputs.ridgeSqInPerFt);
+  const fitsRidge = isAtLeast(roofLengths.ridgeLengthFt ?? Infinity, ridge.unitCount);
+  const bestType = fitsRidge ? 'ridge' : 'box';
+  const exhaustType = inputs.exhaustType === 'best' ? bestType : inputs.exhaustType;
+  const exhaust = exhaustType === 'ridge' ? ridge : sizeExhaust(EXHAUST_VENTS.box, inputs.boxVentSqIn);
   const intake = sizeSide(
     overrideFreeArea(INTAKE_VENTS[inputs.intakeType], inputs.stripSqInPerFt ?? inputs.soffitVentSqIn),
     exhaust.providedSqIn,
     inputs.existingIntakeSqIn,
   );
-  return { ratio, totalSqIn, exhaust, intake, ...getRoofLengths(inputs) };
+  const oversizedRidgeVentFt = fitsRidge ? undefined : ridge.unitCount;
+  return { ratio, totalSqIn, exhaustType, exhaust, oversizedRidgeVentFt, intake, ...roofLengths };
 }
 
 export function getRoofLengths({
