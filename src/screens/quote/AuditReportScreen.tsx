@@ -37,7 +37,7 @@ export function AuditReportScreen({ project }: ProjectScreenProps): ReactNode {
         <EmptyState
           illustration={<DocumentDrawing />}
           title="Start the audit"
-          message="Run these and save each one to this project. The report builds itself from them."
+          message="Save each of these to this project, and the report builds itself. For a whole house, start with Heat loss: it fills in the others."
         >
           <ListCard style={styles.calculators}>
             {missingCalculators.map(calculator => (

@@ -83,3 +83,9 @@ test('no calculator’s recommended work shows a dollar amount', () => {
   );
   expect(getDocumentText(buildReport(listRecommendedWork(calculations))).match(/.{0,60}\$.{0,20}/g)).toBeNull();
 });
+
+test('an unsure hazard is stated with the findings, even from a calculation that the report omits', () => {
+  const removal = { ...ATTIC, calculatorKey: 'removal', hazardAnswers: { vermiculite: 'unsure' as const } };
+  const [findings] = buildReport([EXISTING_R, removal]).split('<section>');
+  expect(findings).toContain(HAZARD_TEXT.vermiculite.unsureTitle);
+});

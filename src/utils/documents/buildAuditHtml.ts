@@ -28,7 +28,7 @@ const CHAIN_COLUMNS: Column[] = [
   { heading: 'Result', isNumeric: true, widthPt: 116 },
 ];
 
-/** Returns the audit report as a complete HTML document: a page of findings, then a page per calculation. */
+/** Returns the audit report as a complete HTML document: the findings, then from a new page every calculation. */
 export function buildAuditHtml(
   project: Project,
   calculationContext: CalculationContext,
@@ -44,7 +44,7 @@ export function buildAuditHtml(
   const sections = entries.map(({ title, calculation, isWork }, index) => {
     const details = recomputeDetails(calculation, calculationContext, unitSystem);
     const printedDetails = details && isWork ? removeCosts(details) : details;
-    return html`<section>${renderSection(`${index + 1}. ${title}`, calculation, printedDetails, unitSystem)}</section>`;
+    return renderSection(`${index + 1}. ${title}`, calculation, printedDetails, unitSystem);
   });
   return renderDocument(project, context, {
     title: 'Insulation audit',
@@ -57,13 +57,15 @@ export function buildAuditHtml(
         work.length > 0 &&
         html`<h2>Recommended work</h2>
           ${renderScopeOfWork(work, unitSystem)}`
-      }
-      <h2>In this report</h2>
-      <p class="muted">Each section shows its measurements, its assumptions and every step of the math.</p>
+      }`,
+    appendix: html`<section>
+      <h2>How these figures were worked out</h2>
+      <p class="muted">Each part shows its measurements, its assumptions and every step of the math.</p>
       <ol class="contents spaced">
         ${entries.map(({ title }) => html`<li>${title}</li>`)}
-      </ol>`,
-    appendix: sections,
+      </ol>
+      ${sections}
+    </section>`,
   });
 }
 

@@ -67,7 +67,7 @@ td { border-bottom: 0.5pt solid ${border}; }
 footer { margin-top: 14pt; padding-top: 6pt; border-top: 0.5pt solid ${border}; font-size: 8pt; color: ${secondaryText}; }
 
 section { break-before: page; page-break-before: always; }
-.section-title { margin: 0 0 10pt; padding-bottom: 4pt; border-bottom: 2pt solid ${accent}; font-size: 14pt; }
+.section-title { margin: 24pt 0 10pt; padding-bottom: 4pt; border-bottom: 2pt solid ${accent}; font-size: 14pt; }
 .diagram { display: block; width: 260pt; overflow: visible; }
 .findings { gap: 8pt; margin-top: 8pt; }
 .contents { padding-left: 16pt; }

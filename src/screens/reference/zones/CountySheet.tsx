@@ -103,7 +103,9 @@ function listCountyRows(stateCode: StateCode, query: string): PickerRow[] {
   const defaultRow = {
     title: 'Any other county',
     subtitle:
-      namedRows.length > 0 ? 'Only the exceptions are listed by name' : 'No exception matches. Check the spelling.',
+      namedRows.length > 0
+        ? 'Only counties in another zone are listed'
+        : `“${query.trim()}” belongs here, if it is spelled right`,
     stateCode,
     county: { stateCode, name: OTHER_COUNTIES },
   };

@@ -21,7 +21,7 @@ export function createZoneField<Inputs extends ZoneInputs>(): ChoiceField<Inputs
     label: 'Climate zone',
     defaultValue: 'remembered',
     getOptions: (_inputs, { zone }) => [
-      { value: 'remembered', label: zone ? `My zone, ${zone}` : 'Not chosen yet' },
+      { value: 'remembered', label: zone ? `Zone ${zone} (default)` : 'Not chosen yet' },
       ...ZONE_OPTIONS,
     ],
   };

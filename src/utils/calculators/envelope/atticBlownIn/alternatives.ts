@@ -47,9 +47,9 @@ export function compareTargets(
   const isCoverageTyped = (inputs.coverageSqFtPerBag ?? inputs.bagsPerThousandSqFt) !== undefined;
   return {
     title: 'Compare targets',
-    columns: ['Bags', existingLayer ? 'Added depth' : 'Depth', 'Bag cost'],
+    columns: ['Bags', existingLayer ? 'Added depth' : 'Depth', 'Cost'],
     rows,
-    footnote: `Tap a target to switch.${isCoverageTyped ? ' The other targets use the chart, not the coverage you typed.' : ''}`,
+    footnote: `Tap a target to switch. Costs are for the bags only.${isCoverageTyped ? ' The other targets use the chart, not the coverage you typed.' : ''}`,
   };
 }
 

@@ -112,7 +112,7 @@ export function checkCeiling(
   const sagNotice: Notice = {
     tone: 'warning',
     title: 'The ceiling may sag',
-    body: richText`${load}${existingLayer ? ', old insulation included,' : ''} exceeds the ${limit} limit for ${drywall} drywall at ${toQuantity(Number(inputs.spacing), 'in')} o.c. Check the ceiling under More options, or use a lighter material.`,
+    body: richText`${load}${existingLayer ? ', old insulation included,' : ''} exceeds the ${limit} limit for ${drywall} drywall at ${toQuantity(Number(inputs.spacing), 'in')} o.c. Confirm the drywall and the joist spacing, or use a lighter material.`,
   };
   return {
     totals: [

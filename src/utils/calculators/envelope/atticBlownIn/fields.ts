@@ -49,7 +49,7 @@ function getCoverageGuidance(inputs: Partial<AtticInputs>, context: CalculationC
     return rToAdd > 0 ? { hint: richText`Type your bag’s figure at ${toQuantity(rToAdd, 'r')}` } : {};
   }
   return {
-    hint: richText`Or type your bag’s ${toQuantity(row.rValue, 'r')} row`,
+    hint: richText`${toQuantity(row.rValue, 'r')} row of the label`,
     prefill: inputs.usesBagsPerThousand ? 1000 / row.sqFtPerBag : row.sqFtPerBag,
   };
 }

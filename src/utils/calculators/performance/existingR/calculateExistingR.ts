@@ -72,7 +72,7 @@ export function calculateExistingR(
     ],
     totals: [
       { label: 'Average depth', value: toQuantity(layer?.depthIn ?? 0, 'depthIn') },
-      { label: 'Whole ceiling', value: toQuantity(1 / (effective.rValue + inputs.bareR), 'u') },
+      { label: 'Ceiling, without framing', value: toQuantity(1 / (effective.rValue + inputs.bareR), 'u') },
     ],
     lineItems: [],
     notices: [

@@ -3,6 +3,7 @@ import { createAreaValue } from '../../../forms/area';
 import type { FormValues } from '../../../forms/fields';
 import { cathedralCeiling } from '../../envelope/cathedralCeiling';
 import { densePack } from '../../envelope/densePack';
+import { wallBatts } from '../../envelope/wallBatts';
 import { savingsPayback } from '../savingsPayback';
 import { heatLoss } from '.';
 
@@ -86,6 +87,29 @@ describe('whole house', () => {
   test('empty walls continue into dense-pack with their net area', () => {
     const { values } = estimateInZone5(cape).nextSteps!.find(({ calculatorKey }) => calculatorKey === 'dense-pack')!;
     expect(calculateEstimate(densePack, values).installations![0].areaSqFt).toBeCloseTo(1033.6, 2);
+  });
+
+  const getNextValues = (values: FormValues, key: string) =>
+    estimateInZone5(values).nextSteps!.find(({ calculatorKey }) => calculatorKey === key)!.values;
+
+  test('the savings of empty walls claim no more R than dense-pack gives', () => {
+    const { rValue } = calculateEstimate(densePack, getNextValues(cape, 'dense-pack')).installations![0];
+    const { values } = estimateInZone5(cape).nextSteps!.find(({ label }) => label === 'Savings: Walls')!;
+    expect(values.afterR).toBe(Math.floor(rValue));
+  });
+
+  test('bare knee walls continue into wall batts with 2 × 34 × 4 = 272 sq ft', () => {
+    const { installations } = calculateEstimate(wallBatts, getNextValues(cape, 'wall-batts'));
+    expect(installations![0]).toMatchObject({ areaSqFt: 272, rValue: 13 });
+  });
+
+  test('the slopes take the ceiling minimum of zone 5 as their target', () => {
+    expect(getNextValues(cape, 'cathedral-ceiling').targetR).toBe(60);
+  });
+
+  test('an attic measured by depth continues into existing R with its readings', () => {
+    const layer = { existingType: 'rock-wool', existingDepths: [{ depthIn: 5 }] };
+    expect(getNextValues({ ...cape, ...layer }, 'existing-r')).toMatchObject(layer);
   });
 
   test('solid brick walls are not offered dense-pack', () => {

@@ -116,7 +116,7 @@ export function calculateHeatLoss(
       ...(isHouse && inputs.foundation === 'slab' ? [SLAB_NOTICE] : []),
     ],
     suggestions: isHouse ? suggestSurfaceRows(envelope.surfaces) : undefined,
-    nextSteps: [...listSavingsSteps(rankedSurfaces, inputs, context), ...listTakeoffSteps(envelope, inputs)],
+    nextSteps: [...listSavingsSteps(rankedSurfaces, inputs, context), ...listTakeoffSteps(envelope, inputs, context)],
     geometry: {
       house: envelope.outline && {
         ...envelope.outline,

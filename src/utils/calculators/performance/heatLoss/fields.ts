@@ -53,7 +53,7 @@ export const HEAT_LOSS_GROUPS: FieldGroup<HeatLossInputs>[] = [
       {
         kind: 'choice',
         key: 'mode',
-        label: 'Describe it',
+        label: 'Measure',
         defaultValue: 'surfaces',
         options: [
           { value: 'surfaces', label: 'By surface' },

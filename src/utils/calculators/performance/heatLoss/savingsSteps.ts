@@ -13,7 +13,9 @@ import type { HeatLossInputs } from './inputs';
 import { getReferenceR, getSurfaceR, isAssembly, type Surface } from './surfaces';
 
 const MAX_SAVINGS_STEP_COUNT = 3;
-const FILLED_WALL_R = { '2x4': 13, '2x6': 19 };
+export const WALL_BATT_R = { '2x4': 13, '2x6': 19 };
+/** The dense-pack calculator's cellulose, rounded down to a whole R. */
+const DENSE_PACK_R = { '2x4': 12, '2x6': 19 };
 const MASONRY_BOARD_R = 10;
 /** The targets while no zone is chosen. */
 const DEFAULT_TARGET_R = { attic: 49, floor: 19 };
@@ -33,15 +35,20 @@ export function listSavingsSteps(
       if (!isAssembly(surfaceType) || surface.outsideF !== undefined) {
         return [];
       }
-      const afterR = chooseUpgradeR(surfaceType, inputs, context);
+      const afterR = chooseUpgradeR(surface, surfaceType, inputs, context);
       const isImprovement = getReferenceR(surfaceType, afterR) > getSurfaceR(surface);
       return isImprovement ? [createSavingsStep(surface, surfaceType, afterR, inputs)] : [];
     })
     .slice(0, MAX_SAVINGS_STEP_COUNT);
 }
 
-/** A cavity takes what fits it; an attic or a floor takes the code minimum. */
-function chooseUpgradeR(assemblyType: AssemblyType, inputs: HeatLossInputs, context: CalculationContext): number {
+/** A cavity takes what fits it, which is dense-pack for a whole house's closed walls; an attic or a floor takes the code minimum. */
+function chooseUpgradeR(
+  surface: Surface,
+  assemblyType: AssemblyType,
+  inputs: HeatLossInputs,
+  context: CalculationContext,
+): number {
   if (assemblyType === 'roof') {
     return findBestBatt('fiberglass', FRAMING_MEMBERS[inputs.rafterSize].depthIn - MIN_VENT_GAP_IN, false)?.rValue ?? 0;
   }
@@ -51,7 +58,10 @@ function chooseUpgradeR(assemblyType: AssemblyType, inputs: HeatLossInputs, cont
     return minimum?.cavityR ?? DEFAULT_TARGET_R[assemblyType];
   }
   const { ratings }: Assembly = ASSEMBLIES[assemblyType];
-  return ratings.length > 0 ? FILLED_WALL_R[inputs.studSize] : MASONRY_BOARD_R;
+  if (ratings.length === 0) {
+    return MASONRY_BOARD_R;
+  }
+  return (surface.part === 'walls' ? DENSE_PACK_R : WALL_BATT_R)[inputs.studSize];
 }
 
 /** The savings calculation starts from the same whole-assembly R as the heat loss. */

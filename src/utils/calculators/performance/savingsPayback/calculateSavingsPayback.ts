@@ -134,7 +134,7 @@ function describePayback(savingDollars: number, netCostDollars?: number): Paybac
   }
   if (netCostDollars === undefined) {
     return {
-      summary: { value: saving, caption: 'saved a year', detail: 'Add the job cost for payback' },
+      summary: { value: saving, caption: 'saved a year', detail: 'Payback needs the job cost' },
       synopsis: richText`saves ${saving} a year`,
       steps: [],
     };
