@@ -16,9 +16,10 @@ if (fontScale !== 1) {
   imitateFontScale(fontScale);
 }
 
-// On a phone a toolbar key leaves the focus in the text input; in a browser a mouse press would take it.
+// On a phone a button leaves the focus in the text input. In a browser a mouse press would take it, which removes
+// the toolbar and so moves a sheet's buttons from under the pointer.
 document.addEventListener('mousedown', event => {
-  if ((event.target as Element).closest('[data-testid="keyboard-toolbar"]')) {
+  if ((event.target as Element).closest('[data-testid="keyboard-toolbar"], [data-testid="sheet"] [role]')) {
     event.preventDefault();
   }
 });

@@ -35,8 +35,14 @@ export function OptionSheet<Value extends string>({
   const matches = normalizedQuery
     ? options.filter(({ label }) => label.toLowerCase().includes(normalizedQuery))
     : options;
+
+  function clearQuery(): void {
+    setQuery('');
+    sheet.props.onHidden();
+  }
+
   return (
-    <Sheet {...sheet.props} title={title} isScrollable={false}>
+    <Sheet {...sheet.props} onHidden={clearQuery} title={title} isScrollable={false}>
       {options.length > MAX_UNSEARCHED_OPTION_COUNT && <SearchInput label="Search" query={query} onChange={setQuery} />}
       <FlatList
         role="radiogroup"
@@ -46,6 +52,7 @@ export function OptionSheet<Value extends string>({
         extraData={value}
         initialNumToRender={20}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         keyExtractor={option => option.value}
         ItemSeparatorComponent={Divider}
         renderItem={({ item: option }) => (

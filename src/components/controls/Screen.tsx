@@ -1,12 +1,14 @@
 import { HeaderHeightContext } from '@react-navigation/elements';
 import { useIsFocused } from '@react-navigation/native';
 import { useContext, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { StyleSheet, View, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createUseStyles } from '../../context/theme/ThemeContext';
 import { MAX_COLUMN_WIDTH, SPACING } from '../../context/theme/tokens';
 import { KeyboardToolbar } from '../fields/KeyboardToolbar';
 import { KeyboardToolbarProvider, useFocusedInput } from '../fields/KeyboardToolbarContext';
+import { FormScrollView } from './FormScrollView';
+import { KeyboardAvoidingFrame, useBottomInset } from './KeyboardAvoidingFrame';
 import { ToastOutlet } from './Toast';
 
 interface ScreenProps {
@@ -22,51 +24,58 @@ interface ScreenProps {
 }
 
 /** Owns the insets, the keyboard, scrolling, the bottom bar and the toast for every screen. */
-export function Screen({
-  children,
-  footer,
-  isScrollable = true,
-  isWide = false,
-  scrollRef,
-  scrollProps,
-}: ScreenProps): ReactNode {
+export function Screen({ footer, ...props }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
-  const isFocused = useIsFocused();
-  const bottomInset = footer ? 0 : insets.bottom;
-  const column = [styles.content, !isWide && styles.column];
   return (
     <KeyboardToolbarProvider>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={headerHeight}
+      <KeyboardAvoidingFrame
+        testID="screen"
+        topOffset={headerHeight}
         style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
       >
-        <View style={styles.body}>
-          {isScrollable ? (
-            <ScrollView
-              ref={scrollRef}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[column, styles.growing, { paddingBottom: bottomInset + SPACING.lg }]}
-              {...scrollProps}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[column, styles.body, { paddingBottom: bottomInset }]}>{children}</View>
-          )}
-          {isFocused && <ToastOutlet bottomInset={bottomInset} />}
-        </View>
-        <BottomBar isWide={isWide}>{footer}</BottomBar>
-      </KeyboardAvoidingView>
+        <Body hasFooter={Boolean(footer)} {...props} />
+        <BottomBar isWide={props.isWide}>{footer}</BottomBar>
+      </KeyboardAvoidingFrame>
     </KeyboardToolbarProvider>
   );
 }
 
-function BottomBar({ isWide, children }: { isWide: boolean; children: ReactNode }): ReactNode {
+function Body({
+  children,
+  hasFooter,
+  isScrollable = true,
+  isWide,
+  scrollRef,
+  scrollProps,
+}: Omit<ScreenProps, 'footer'> & { hasFooter: boolean }): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const frameInset = useBottomInset();
+  const bottomInset = hasFooter ? 0 : frameInset;
+  const column = [styles.content, !isWide && styles.column];
+  return (
+    <View style={styles.body}>
+      {isScrollable ? (
+        <FormScrollView
+          ref={scrollRef}
+          contentContainerStyle={[column, styles.growing, { paddingBottom: bottomInset + SPACING.lg }]}
+          {...scrollProps}
+        >
+          {children}
+        </FormScrollView>
+      ) : (
+        <View style={[column, styles.body, { paddingBottom: bottomInset }]}>{children}</View>
+      )}
+      {isFocused && <ToastOutlet bottomInset={bottomInset} />}
+    </View>
+  );
+}
+
+function BottomBar({ isWide, children }: Pick<ScreenProps, 'isWide' | 'children'>): ReactNode {
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
   const focusedInput = useFocusedInput();
   if (!children && !focusedInput) {
     return null;
@@ -77,7 +86,7 @@ function BottomBar({ isWide, children }: { isWide: boolean; children: ReactNode 
         style={[
           styles.bottomBarContent,
           !isWide && styles.column,
-          { paddingBottom: focusedInput ? SPACING.md : Math.max(insets.bottom, SPACING.md) },
+          { paddingBottom: Math.max(bottomInset, SPACING.md) },
         ]}
       >
         {focusedInput && <KeyboardToolbar input={focusedInput} />}

@@ -1,11 +1,13 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useContext, type ReactNode } from 'react';
+import { useContext, useRef, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import { ColorSchemeContext, createUseStyles, useColors } from '../../context/theme/ThemeContext';
 import { FONTS, MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../context/theme/tokens';
 import { MAX_NAME_LENGTH } from '../../utils/limits';
+import { useAutoFocus } from './AutoFocusContext';
 import { IconButton } from './Button';
+import { useRevealInput } from './FormScrollView';
 import { Icon } from './Icon';
 
 interface SearchInputProps {
@@ -18,18 +20,24 @@ interface SearchInputProps {
 export function SearchInput({ label, query, onChange, autoFocus }: SearchInputProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const scheme = useContext(ColorSchemeContext);
+  const inputRef = useRef<TextInput>(null);
+  const canAutoFocus = useAutoFocus(inputRef, autoFocus);
+  const revealInput = useRevealInput();
   return (
     <View style={styles.box}>
       <Icon glyph={Search} color="secondaryText" />
       <TextInput
+        ref={inputRef}
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.secondaryText}
-        keyboardAppearance={useContext(ColorSchemeContext)}
+        keyboardAppearance={scheme}
         cursorColor={colors.accentText}
         value={query}
         onChangeText={onChange}
-        autoFocus={autoFocus}
+        autoFocus={canAutoFocus}
+        onFocus={() => revealInput(inputRef.current)}
         autoCorrect={false}
         autoCapitalize="none"
         returnKeyType="search"

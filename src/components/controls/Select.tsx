@@ -23,7 +23,12 @@ export function Select<Value extends string>({ label, options, value, onChange }
   const selected = options.find(option => option.value === value);
   return (
     <>
-      <Touchable aria-label={label} accessibilityHint={selected?.label} onPress={sheet.open} style={styles.select}>
+      <Touchable
+        aria-label={label}
+        accessibilityValue={{ text: selected?.label ?? 'Not chosen' }}
+        onPress={sheet.open}
+        style={styles.select}
+      >
         {selected?.color && <Swatch color={selected.color} />}
         <Text variant="label" color={selected ? 'text' : 'secondaryText'} style={styles.value}>
           {selected?.label ?? 'Choose'}

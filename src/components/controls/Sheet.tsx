@@ -1,10 +1,15 @@
-import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import { useEffect, useReducer, useRef, useState, type ReactNode } from 'react';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createUseStyles } from '../../context/theme/ThemeContext';
 import { SPACING } from '../../context/theme/tokens';
 import { useReducedMotion } from '../../context/theme/useReducedMotion';
+import { KeyboardToolbar } from '../fields/KeyboardToolbar';
+import { KeyboardToolbarProvider, useFocusedInput } from '../fields/KeyboardToolbarContext';
+import { CanAutoFocusContext } from './AutoFocusContext';
+import { FormScrollView } from './FormScrollView';
+import { KeyboardAvoidingFrame, useBottomInset } from './KeyboardAvoidingFrame';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -31,15 +36,19 @@ export function Sheet(props: SheetProps): ReactNode {
   return hasOpened && <SheetModal {...props} />;
 }
 
-function SheetModal({ isVisible, title, onClose, onHidden, isScrollable = true, children }: SheetProps): ReactNode {
+function SheetModal({ onHidden, ...props }: SheetProps): ReactNode {
+  const { isVisible, onClose } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const animationMs = useReducedMotion() ? 1 : ANIMATION_MS;
+  const [isShown, setIsShown] = useState(false);
+  const reportUnmount = useHiddenCallback(onHidden);
   return (
     <Modal
       isVisible={isVisible}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      onModalShow={() => setIsShown(true)}
+      onModalHide={() => setIsShown(false)}
       animationInTiming={animationMs}
       animationOutTiming={animationMs}
       backdropTransitionInTiming={animationMs}
@@ -50,27 +59,67 @@ function SheetModal({ isVisible, title, onClose, onHidden, isScrollable = true, 
       customBackdrop={<Pressable role="button" aria-label="Dismiss" onPress={onClose} style={styles.backdrop} />}
       style={styles.modal}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        pointerEvents="box-none"
+      <KeyboardAvoidingFrame
+        // A second tap on a closing sheet must not repeat its action.
+        pointerEvents={isVisible ? 'box-none' : 'none'}
         style={[styles.frame, { paddingTop: insets.top + SPACING.xl }]}
       >
-        <View onAccessibilityEscape={onClose} style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-          {title ? (
-            <Text variant="heading" role="heading" style={styles.title}>
-              {title}
-            </Text>
-          ) : null}
-          {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.content, styles.shrinking]}>{children}</View>
-          )}
-        </View>
-      </KeyboardAvoidingView>
+        <CanAutoFocusContext value={isShown || Platform.OS !== 'android'}>
+          <KeyboardToolbarProvider>
+            <SheetContent {...props} onUnmount={reportUnmount} />
+          </KeyboardToolbarProvider>
+        </CanAutoFocusContext>
+      </KeyboardAvoidingFrame>
     </Modal>
+  );
+}
+
+/**
+ * Returns the function that reports the unmounting of the modal's content, after which `onHidden` runs. The content
+ * stays mounted until iOS has dismissed the modal; `onModalHide` comes earlier, while iOS still refuses another.
+ * Nothing runs when the whole sheet unmounts.
+ */
+function useHiddenCallback(onHidden: SheetProps['onHidden']): () => void {
+  const [unmountCount, reportUnmount] = useReducer((count: number) => count + 1, 0);
+  const latestOnHidden = useRef(onHidden);
+  latestOnHidden.current = onHidden;
+  useEffect(() => {
+    if (unmountCount > 0) {
+      latestOnHidden.current?.();
+    }
+  }, [unmountCount]);
+  return reportUnmount;
+}
+
+function SheetContent({
+  title,
+  onClose,
+  onUnmount,
+  isScrollable = true,
+  children,
+}: SheetProps & { onUnmount(): void }): ReactNode {
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+  const focusedInput = useFocusedInput();
+  useEffect(() => onUnmount, [onUnmount]);
+  return (
+    <View testID="sheet" onAccessibilityEscape={onClose} style={[styles.sheet, { paddingBottom: bottomInset }]}>
+      {title ? (
+        <Text variant="heading" role="heading" style={styles.title}>
+          {title}
+        </Text>
+      ) : null}
+      {isScrollable ? (
+        <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
+      ) : (
+        <View style={[styles.content, styles.shrinking]}>{children}</View>
+      )}
+      {focusedInput && (
+        <View style={styles.toolbar}>
+          <KeyboardToolbar input={focusedInput} />
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -89,5 +138,11 @@ const useStyles = createUseStyles(colors => ({
   },
   title: { paddingHorizontal: 20, paddingBottom: SPACING.md },
   content: { paddingHorizontal: 20, paddingBottom: SPACING.lg, gap: SPACING.md },
+  toolbar: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+  },
   shrinking: { flexShrink: 1 },
 }));

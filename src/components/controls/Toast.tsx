@@ -1,7 +1,7 @@
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { createUseStyles } from '../../context/theme/ThemeContext';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../context/theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../context/theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -49,7 +49,13 @@ export function ToastOutlet({ bottomInset }: { bottomInset: number }): ReactNode
   return (
     <View pointerEvents="box-none" style={[styles.frame, { bottom: bottomInset + SPACING.md }]}>
       <View role="status" style={styles.toast}>
-        <Text variant="label" color="background" numberOfLines={3} style={styles.message}>
+        <Text
+          variant="label"
+          color="background"
+          numberOfLines={4}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.message}
+        >
           {message}
         </Text>
         {action && (
@@ -60,7 +66,12 @@ export function ToastOutlet({ bottomInset }: { bottomInset: number }): ReactNode
               action.onPress();
             }}
           >
-            <Text variant="strong" color="background" style={styles.actionLabel}>
+            <Text
+              variant="strong"
+              color="background"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              style={styles.actionLabel}
+            >
               {action.label}
             </Text>
           </Touchable>

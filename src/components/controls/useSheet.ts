@@ -1,6 +1,8 @@
 import { useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 export interface SheetController {
+  /** Dismisses the keyboard and opens the sheet. */
   open(): void;
   /** Closes the sheet, and runs `afterHidden` once it has left the screen. */
   close(afterHidden?: () => void): void;
@@ -13,7 +15,10 @@ export function useSheet(): SheetController {
   const pendingAction = useRef<(() => void) | undefined>(undefined);
   return useMemo(
     () => ({
-      open: () => setIsVisible(true),
+      open: () => {
+        Keyboard.dismiss();
+        setIsVisible(true);
+      },
       close: afterHidden => {
         pendingAction.current = afterHidden;
         setIsVisible(false);

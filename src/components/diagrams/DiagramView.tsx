@@ -9,15 +9,13 @@ import { DIAGRAM_WIDTH, LABEL_FONT_SIZE, type Diagram, type Shape } from '../../
 export function DiagramView({ diagram }: { diagram: Diagram }): ReactNode {
   const colors = useColors();
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={diagram.description}
-      style={[styles.frame, { aspectRatio: DIAGRAM_WIDTH / diagram.height }]}
-    >
-      <Svg width="100%" height="100%" viewBox={`0 0 ${DIAGRAM_WIDTH} ${diagram.height}`}>
-        {diagram.shapes.map((shape, index) => renderShape(shape, index, colors))}
-      </Svg>
+    <View accessible role="img" aria-label={diagram.description} style={styles.frame}>
+      {/* Yoga applies aspectRatio before maxWidth, so on one view the drawing would be too tall on a tablet. */}
+      <View style={{ aspectRatio: DIAGRAM_WIDTH / diagram.height }}>
+        <Svg width="100%" height="100%" viewBox={`0 0 ${DIAGRAM_WIDTH} ${diagram.height}`}>
+          {diagram.shapes.map((shape, index) => renderShape(shape, index, colors))}
+        </Svg>
+      </View>
     </View>
   );
 }

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../context/theme/tokens';
 import { Text } from '../controls/Text';
 
@@ -24,7 +24,13 @@ export function FieldTitle({
   );
 }
 
+/** Announces its message, which `role="alert"` alone does not on a phone. */
 export function FieldError({ message }: { message?: string }): ReactNode {
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
   return message ? (
     <Text role="alert" variant="caption" color="danger">
       {message}

@@ -1,4 +1,4 @@
-import { useContext, useState, type ReactNode, type Ref } from 'react';
+import { useContext, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { ColorSchemeContext, createUseStyles, useColors } from '../../context/theme/ThemeContext';
 import {
@@ -9,10 +9,12 @@ import {
   RADIUS,
   SPACING,
 } from '../../context/theme/tokens';
+import { useAutoFocus } from '../controls/AutoFocusContext';
+import { useRevealInput } from '../controls/FormScrollView';
 import { Text } from '../controls/Text';
 
 interface InputBoxProps extends TextInputProps {
-  ref?: Ref<TextInput>;
+  ref?: RefObject<TextInput | null>;
   label: string;
   prefix?: string;
   suffix?: string;
@@ -21,10 +23,12 @@ interface InputBoxProps extends TextInputProps {
 
 /** The bordered box around every text input, with its focus and error states. */
 export function InputBox({
+  ref,
   label,
   prefix,
   suffix,
   hasError,
+  autoFocus,
   onFocus,
   onBlur,
   style,
@@ -34,17 +38,24 @@ export function InputBox({
   const colors = useColors();
   const scheme = useContext(ColorSchemeContext);
   const [isFocused, setIsFocused] = useState(false);
+  const ownRef = useRef<TextInput>(null);
+  const inputRef = ref ?? ownRef;
+  const canAutoFocus = useAutoFocus(inputRef, autoFocus);
+  const revealInput = useRevealInput();
   return (
     <View style={[styles.box, isFocused && styles.focused, hasError && styles.invalid]}>
       {prefix ? <Text color="secondaryText">{prefix}</Text> : null}
       <TextInput
+        ref={inputRef}
         aria-label={label}
+        autoFocus={canAutoFocus}
         keyboardAppearance={scheme}
         placeholderTextColor={colors.secondaryText}
         cursorColor={colors.accentText}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         onFocus={event => {
           setIsFocused(true);
+          revealInput(inputRef.current);
           onFocus?.(event);
         }}
         onBlur={event => {

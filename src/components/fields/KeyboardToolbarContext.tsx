@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
 /** What the toolbar needs from the number input that has focus. */
@@ -21,17 +21,28 @@ interface InputRegistry {
 const InputRegistryContext = createContext<InputRegistry | null>(null);
 const FocusedInputContext = createContext<FocusedInput | null>(null);
 
-/** Null outside a `Screen`. */
+/** Null outside a `Screen` or a `Sheet`. */
 export function useInputRegistry(): InputRegistry | null {
   return useContext(InputRegistryContext);
 }
 
+/** Null while no number input has focus, and while the keyboard is hidden. */
 export function useFocusedInput(): FocusedInput | null {
   return useContext(FocusedInputContext);
 }
 
 export function KeyboardToolbarProvider({ children }: { children: ReactNode }): ReactNode {
   const [focusedInput, setFocusedInput] = useState<FocusedInput | null>(null);
+  // Android's back button hides the keyboard and leaves the input focused; a tap on it shows the keyboard again.
+  const [isKeyboardHidden, setIsKeyboardHidden] = useState(false);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidHide', () => setIsKeyboardHidden(true)),
+      Keyboard.addListener('keyboardDidShow', () => setIsKeyboardHidden(false)),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
+  }, []);
+
   const registry = useMemo((): InputRegistry => {
     const elements = new Set<TextInput>();
     const reportBlur = (element: TextInput): void =>
@@ -44,7 +55,10 @@ export function KeyboardToolbarProvider({ children }: { children: ReactNode }): 
           reportBlur(element);
         };
       },
-      reportFocus: setFocusedInput,
+      reportFocus: input => {
+        setFocusedInput(input);
+        setIsKeyboardHidden(false);
+      },
       reportBlur,
       focusNext: async element => {
         const orderedElements = await sortByPosition([...elements]);
@@ -59,7 +73,7 @@ export function KeyboardToolbarProvider({ children }: { children: ReactNode }): 
   }, []);
   return (
     <InputRegistryContext value={registry}>
-      <FocusedInputContext value={focusedInput}>{children}</FocusedInputContext>
+      <FocusedInputContext value={isKeyboardHidden ? null : focusedInput}>{children}</FocusedInputContext>
     </InputRegistryContext>
   );
 }

@@ -66,7 +66,7 @@ const ResultDiagram = memoizeByContent(function ResultDiagram({
 });
 
 const styles = StyleSheet.create({
-  headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
+  headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 2 },
   detailRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
