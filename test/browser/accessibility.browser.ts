@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import axe from 'axe-core';
 import type { Page } from 'playwright-core';
-import { loadScenes, openScene, VARIANTS } from '../screenshots/openScene';
-import { startPreview, type Preview } from './support/preview';
+import { loadScenes, openScene, waitUntilStable } from '../screenshots/openScene';
+import type { Scene } from '../screenshots/scene';
+import { scenes as calculatorScenes } from '../screenshots/scenes/calculators';
+import { startPreview, VIEWPORTS, type Preview } from './support/preview';
 
 const MIN_TOUCH_SIZE = 48;
 
@@ -21,6 +23,7 @@ async function listViolations(page: Page) {
   const options = {
     runOnly: ['wcag2a', 'wcag2aa'],
     iframes: false,
+    resultTypes: ['violations' as const],
     rules: Object.fromEntries(WEB_ONLY_RULES.map(id => [id, { enabled: false }])),
   };
   const { violations } = await page.evaluate(runOptions => window.axe.run(runOptions), options);
@@ -37,7 +40,7 @@ function listSmallTargets(page: Page) {
   return page.evaluate(minSize => {
     const controls = [
       ...document.querySelectorAll<HTMLElement>(
-        '[role=button], [role=radio], [role=switch], [role=checkbox], input[type=text], textarea',
+        '[role=button], [role=radio], [role=switch], [role=checkbox], input, textarea',
       ),
     ];
     return controls
@@ -53,15 +56,24 @@ function listSmallTargets(page: Page) {
   }, MIN_TOUCH_SIZE);
 }
 
+/** A calculator's "typical" scene holds its whole form and result. Its other scenes differ only in numbers. */
+function isRedundant({ name }: Scene) {
+  return !name.endsWith('-typical') && calculatorScenes.some(scene => scene.name === name);
+}
+
+async function listProblems(page: Page, colorScheme: 'dark' | 'light') {
+  await page.emulateMedia({ colorScheme });
+  await waitUntilStable(page);
+  const problems = [...(await listViolations(page)), ...(await listSmallTargets(page))];
+  return problems.map(problem => `${colorScheme}: ${problem}`);
+}
+
 describe('roles, labels, contrast and touch targets', { concurrency: 3 }, async () => {
-  for (const scene of await loadScenes()) {
-    for (const variantName of ['dark', 'light']) {
-      test(`${scene.name}, ${variantName}`, async () => {
-        const page = await openScene(preview, scene, VARIANTS[variantName]);
-        const problems = [...(await listViolations(page)), ...(await listSmallTargets(page))];
-        await page.context().close();
-        assert.deepEqual(problems, []);
-      });
-    }
+  for (const scene of (await loadScenes()).filter(candidate => !isRedundant(candidate))) {
+    test(scene.name, async context => {
+      const page = await openScene(preview, scene, { viewport: VIEWPORTS.phone, settings: { theme: 'system' } });
+      context.after(() => page.context().close());
+      assert.deepEqual([...(await listProblems(page, 'light')), ...(await listProblems(page, 'dark'))], []);
+    });
   }
 });

@@ -7,6 +7,8 @@ import type { Scene } from './scene';
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
 
+const STABLE_FRAME_COUNT = 12;
+
 interface Variant {
   viewport: { width: number; height: number };
   settings?: object;
@@ -46,7 +48,7 @@ export async function openScene(
     deviceScaleFactor,
   });
   await scene.prepare?.(page);
-  await page.waitForTimeout(350);
+  await waitUntilStable(page);
   if (scene.isFullLength) {
     const overflowHeight = await page.evaluate(() =>
       Math.max(
@@ -57,7 +59,20 @@ export async function openScene(
       ),
     );
     await page.setViewportSize({ width: viewport.width, height: viewport.height + overflowHeight });
-    await page.waitForTimeout(150);
+    await waitUntilStable(page);
   }
   return page;
+}
+
+/** Resolves once the DOM has not changed for `STABLE_FRAME_COUNT` frames, however long the machine takes. */
+export function waitUntilStable(page: Page) {
+  return page.evaluate(async stableFrameCount => {
+    let frameCount = 0;
+    const observer = new MutationObserver(() => (frameCount = 0));
+    observer.observe(document.body, { attributes: true, characterData: true, childList: true, subtree: true });
+    while (frameCount++ < stableFrameCount) {
+      await new Promise(requestAnimationFrame);
+    }
+    observer.disconnect();
+  }, STABLE_FRAME_COUNT);
 }
