@@ -6,6 +6,9 @@ export const BATT_MATERIAL_NAMES: Record<BattMaterial, string> = {
   'mineral-wool': 'Mineral wool',
 };
 
+/** For the load on a ceiling. Not verified. */
+export const BATT_DENSITIES_LB_PER_CU_FT: Record<BattMaterial, number> = { fiberglass: 0.75, 'mineral-wool': 2 };
+
 export type BattFacing = 'kraft' | 'unfaced';
 
 export interface BattPackage {

@@ -3,6 +3,7 @@ import { FRAMING_THICKNESS_IN } from '../data/framing';
 import { formatText } from '../units/format';
 import { toQuantity } from '../units/quantity';
 import type { UnitSystem } from '../units/units';
+import { describeCallouts } from './annotations';
 import { drawCallouts, type Callout } from './callouts';
 import { drawBatt, drawLooseFill, drawSolid, drawSpeckled } from './materialFills';
 import type { Box, Diagram, Shape } from './shapes';
@@ -16,17 +17,19 @@ export interface RafterBayGeometry {
   gapIn: number;
   deckFoamIn: number;
   roomIn: number;
-  fill: { depthIn: number; rValue: number; color: MaterialColor; isBatt: boolean };
+  fill: { name: string; depthIn: number; rValue: number; color: MaterialColor; isBatt: boolean };
   board?: { name: string; thicknessIn: number };
 }
 
 const MAX_SECTION_WIDTH = 200;
 const MAX_SECTION_HEIGHT = 180;
 const LABEL_X = MAX_SECTION_WIDTH + 18;
-const CALLOUT_ROW_HEIGHT = 24;
+const CALLOUT_LINE_HEIGHT = 19;
 const ROOFING_IN = 0.5;
 const DECK_IN = 0.625;
 const DRYWALL_IN = 0.5;
+/** A smaller space is closed by the loft of a batt or the overspray of foam. */
+const MIN_LABELED_VOID_IN = 0.5;
 
 /** Section across one rafter bay: roofing, deck, vent channel or deck foam, insulation, board and drywall. */
 export function drawRafterBay(geometry: RafterBayGeometry, unitSystem: UnitSystem): Diagram {
@@ -67,7 +70,7 @@ export function drawRafterBay(geometry: RafterBayGeometry, unitSystem: UnitSyste
       { kind: 'rect', ...box, fill: 'info', opacity: 0.25 },
       { kind: 'rect', ...box, y: box.y + box.height - 2, height: 2, fill: 'info' },
     );
-    callouts.push({ ...pointAt(box), text: `${formatDepth(gapIn)} vent gap`, color: 'info' });
+    callouts.push({ ...pointAt(box), text: `${formatDepth(gapIn)} vent gap`, detail: 'above a baffle', color: 'info' });
   }
   if (deckFoamIn > 0) {
     const box = getBayLayer(0, deckFoamIn);
@@ -76,12 +79,18 @@ export function drawRafterBay(geometry: RafterBayGeometry, unitSystem: UnitSyste
   }
 
   // A batt rests on the ceiling in a vented bay; every other fill starts at the layer above it.
-  const fillTopIn = fill.isBatt && gapIn > 0 ? bayDepthIn - fill.depthIn : gapIn + deckFoamIn;
+  const restsOnCeiling = fill.isBatt && gapIn > 0;
+  const fillTopIn = restsOnCeiling ? bayDepthIn - fill.depthIn : gapIn + deckFoamIn;
   const fillBox = getBayLayer(fillTopIn, fill.depthIn);
   if (fill.depthIn > 0) {
     shapes.push(...drawFill(fillBox, fill));
     const text = `${formatText(toQuantity(fill.rValue, 'r'), unitSystem)}, ${formatDepth(fill.depthIn)}`;
-    callouts.push({ ...pointAt(fillBox), text, detail: `${formatDepth(roomIn)} of room`, color: 'accentText' });
+    callouts.push({ ...pointAt(fillBox), text, detail: fill.name, color: 'accentText' });
+    const voidIn = roomIn - fill.depthIn;
+    if (voidIn >= MIN_LABELED_VOID_IN) {
+      const voidBox = getBayLayer(restsOnCeiling ? gapIn : fillTopIn + fill.depthIn, voidIn);
+      callouts.push({ ...pointAt(voidBox), text: `${formatDepth(voidIn)} empty` });
+    }
   } else {
     callouts.push({
       ...pointAt(getBayLayer(gapIn + deckFoamIn, roomIn)),
@@ -113,11 +122,12 @@ export function drawRafterBay(geometry: RafterBayGeometry, unitSystem: UnitSyste
     callouts.push({ ...pointAt(box), text: `${formatDepth(boardIn)} ${board.name}`, color: 'text' });
   }
 
-  const height = Math.max(totalDepthIn * scale + 8, (callouts.length + 0.5) * CALLOUT_ROW_HEIGHT);
+  const lineCount = callouts.reduce((sum, { detail }) => sum + (detail ? 2 : 1), 0);
+  const height = Math.max(totalDepthIn * scale + 8, lineCount * CALLOUT_LINE_HEIGHT);
   return {
     height,
     shapes: [...shapes, ...drawCallouts(callouts, LABEL_X, height)],
-    description: `Rafter bay section. ${callouts.map(({ text }) => text).join('. ')}.`,
+    description: describeCallouts('Rafter bay section', callouts),
   };
 }
 

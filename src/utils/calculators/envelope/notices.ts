@@ -25,3 +25,15 @@ export const WATER_NOTICE: Notice = {
   title: 'Fix water first',
   body: 'Insulation hides a leak without stopping it. Repair gutters, grading and drains before you cover the foundation.',
 };
+
+export const KRAFT_FACING_NOTICE: Notice = {
+  tone: 'warning',
+  title: 'Kraft facing burns',
+  body: richText`Cover it with drywall, and strip it back ${toQuantity(3, 'in')} or more from flues, chimneys and anything else hot.`,
+};
+
+export const FLOOR_FACING_NOTICE: Notice = {
+  tone: 'warning',
+  title: 'The facing goes up, toward the heated side',
+  body: 'Press it against the subfloor. Facing down, it traps moisture in the floor and leaves paper exposed to fire.',
+};

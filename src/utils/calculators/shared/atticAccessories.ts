@@ -1,5 +1,5 @@
 import { FLUES, type FlueType } from '../../data/flues';
-import type { FieldGroup } from '../../forms/fields';
+import type { FieldGroup, NumberField } from '../../forms/fields';
 import { richText, toQuantity } from '../../units/quantity';
 import type { LineItem } from '../estimate';
 import {
@@ -22,6 +22,29 @@ export interface AtticAccessoryInputs {
 /** The widest spacing that the baffle for 16 in on center still spans. */
 const MAX_NARROW_BAFFLE_SPACING_IN = 16.5;
 
+export function createEaveLengthField<Inputs>(): NumberField<Inputs> {
+  return {
+    kind: 'number',
+    key: 'eaveLengthFt',
+    label: 'Vented eave length',
+    hint: 'All eaves together',
+    unit: 'ft',
+    layout: 'row',
+    isOptional: true,
+    min: 0,
+  };
+}
+
+export function createEaveBaffleLineItem(eaveLengthFt: number, spacingIn: number): LineItem {
+  const baffleSpacingIn = spacingIn > MAX_NARROW_BAFFLE_SPACING_IN ? 24 : 16;
+  return createBaffleLineItem(
+    countBays(eaveLengthFt, spacingIn),
+    baffleSpacingIn,
+    MIN_VENT_GAP_IN,
+    'One per bay at the eaves',
+  );
+}
+
 export function createAtticAccessoryGroup<Inputs extends AtticAccessoryInputs>(): FieldGroup<Inputs> {
   const flueOptions = Object.entries(FLUES).map(([value, { name, clearanceIn }]) => ({
     value,
@@ -32,16 +55,7 @@ export function createAtticAccessoryGroup<Inputs extends AtticAccessoryInputs>()
     isAdvanced: true,
     title: 'Baffles, lights and flues',
     fields: [
-      {
-        kind: 'number',
-        key: 'eaveLengthFt',
-        label: 'Vented eave length',
-        hint: 'All eaves together',
-        unit: 'ft',
-        layout: 'row',
-        isOptional: true,
-        min: 0,
-      },
+      createEaveLengthField(),
       createCountField('lightCount', 'Non-IC lights'),
       createCountField('hatchCount', 'Attic hatches'),
       {
@@ -61,14 +75,8 @@ export function createAtticAccessoryGroup<Inputs extends AtticAccessoryInputs>()
 export function listAtticAccessories(inputs: AtticAccessoryInputs, spacingIn: number): LineItem[] {
   const { eaveLengthFt = 0, flues } = inputs;
   const flueClearanceIn = Math.max(0, ...flues.map(({ flueType }) => FLUES[flueType].clearanceIn));
-  const baffleSpacingIn = spacingIn > MAX_NARROW_BAFFLE_SPACING_IN ? 24 : 16;
   return [
-    createBaffleLineItem(
-      countBays(eaveLengthFt, spacingIn),
-      baffleSpacingIn,
-      MIN_VENT_GAP_IN,
-      'One per bay at the eaves',
-    ),
+    createEaveBaffleLineItem(eaveLengthFt, spacingIn),
     createLightCoverLineItem(inputs.lightCount),
     createFlueDamLineItem(
       flues.length,

@@ -1,6 +1,6 @@
-import { BATT_MATERIAL_NAMES, BATT_MATERIALS, type BattFacing } from '../../data/batts';
+import { BATT_MATERIAL_NAMES, BATT_MATERIALS, type Batt, type BattFacing } from '../../data/batts';
 import { FIBER_COLORS } from '../../data/looseFillMaterials';
-import type { ChoiceField, ChoiceOption, NumberField } from '../../forms/fields';
+import type { ChoiceField, ChoiceOption, FieldGuidance, NumberField } from '../../forms/fields';
 import { richText, toQuantity } from '../../units/quantity';
 import { AUTOMATIC_BATT, listStockBatts, selectBatt, type BattInputs, type CavityKind } from './battChoice';
 import { fitBatt, getBattPackage } from './battFit';
@@ -77,6 +77,10 @@ export function createPackageAreaField<Inputs>(key: string, label: string, reset
     max: 1000,
     resetsOn,
   };
+}
+
+export function getPackageGuidance(batt: Batt | undefined, spacingIn: number): FieldGuidance {
+  return batt ? { prefill: getBattPackage(batt, spacingIn).areaSqFt } : { hint: 'This job has no such layer' };
 }
 
 /** Prefilled from the selected batt, and reset by whatever selects it. */

@@ -1,4 +1,11 @@
-import { BATTS, type Batt, type BattMaterial, type BattPackage } from '../../data/batts';
+import {
+  BATTS,
+  UNFACED_BATTS,
+  type Batt,
+  type BattFacing,
+  type BattMaterial,
+  type BattPackage,
+} from '../../data/batts';
 import { FRAMING_THICKNESS_IN } from '../../data/framing';
 import { formatText } from '../../units/format';
 import { richText, toQuantity } from '../../units/quantity';
@@ -36,9 +43,10 @@ export function findBestBatt(
   material: BattMaterial,
   cavityDepthIn: number,
   allowsCompression: boolean,
+  facing: BattFacing = 'kraft',
 ): FittedBatt | undefined {
   let best: FittedBatt | undefined;
-  for (const batt of BATTS) {
+  for (const batt of facing === 'kraft' ? BATTS : UNFACED_BATTS) {
     const isCandidate = batt.material === material && (allowsCompression || batt.thicknessIn <= cavityDepthIn);
     const fitted = isCandidate ? fitBatt(batt, cavityDepthIn) : undefined;
     if (fitted && fitted.rValue > (best?.rValue ?? 0)) {

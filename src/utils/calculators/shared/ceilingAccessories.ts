@@ -1,4 +1,5 @@
 import { FIXTURE_CLEARANCE_IN, FLUES, type FlueType } from '../../data/flues';
+import type { NumberField } from '../../forms/fields';
 import { formatText } from '../../units/format';
 import { richText, toQuantity, type RichText } from '../../units/quantity';
 import type { LineItem, Notice } from '../estimate';
@@ -25,11 +26,31 @@ export const CLEARANCE_NOTICES: Notice[] = [
   },
 ];
 
-export function createBaffleLineItem(count: number, spacingIn: number, depthIn: number, note: RichText): LineItem {
+export function createVentGapField<Inputs>(): NumberField<Inputs> {
+  return {
+    kind: 'number',
+    key: 'ventGapIn',
+    label: 'Vent gap',
+    hint: 'Air under the roof deck',
+    unit: 'in',
+    layout: 'row',
+    defaultValue: MIN_VENT_GAP_IN,
+    min: MIN_VENT_GAP_IN,
+    minMessage: richText`Code needs at least ${toQuantity(MIN_VENT_GAP_IN, 'in')} of air under the deck`,
+  };
+}
+
+export function createBaffleLineItem(
+  count: number,
+  spacingIn: number,
+  depthIn: number,
+  note: RichText,
+  type: 'standard' | 'rigid' = 'standard',
+): LineItem {
   const depth = formatText(toQuantity(depthIn, 'fractionIn'), 'us');
   return {
-    productKey: `baffle/${spacingIn}/${depthIn}`,
-    name: `Vent baffle, ${depth} deep, for ${spacingIn} in o.c.`,
+    productKey: `${type === 'rigid' ? 'rigid-baffle' : 'baffle'}/${spacingIn}/${depthIn}`,
+    name: `${type === 'rigid' ? 'Rigid vent' : 'Vent'} baffle, ${depth} deep, for ${spacingIn} in o.c.`,
     quantity: count,
     unit: 'each',
     note,

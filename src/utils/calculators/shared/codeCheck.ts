@@ -1,5 +1,10 @@
 import { getZoneName } from '../../data/climateZones';
-import { getCodeAlternatives, type CodeAlternative, type CodeAssembly } from '../../data/codeMinimums';
+import {
+  getCodeAlternatives,
+  type CodeAlternative,
+  type CodeAssembly,
+  type CodeEdition,
+} from '../../data/codeMinimums';
 import { joinRichText, richText, toQuantity, type RichText } from '../../units/quantity';
 import { isAtLeast } from '../../units/rounding';
 import type { CalculationContext } from '../context';
@@ -25,20 +30,29 @@ export function meetsAlternative(alternative: CodeAlternative, cavityR: number, 
   );
 }
 
+/** Through 2018 a floor also complies when its insulation fills the joist cavity at R-19 or more. */
+function isFullFloorAllowed(codeEdition: CodeEdition, cavityR: number): boolean {
+  return codeEdition <= 2018 && isAtLeast(cavityR, 19);
+}
+
 /** Says whether the insulation meets the minimum of the user's zone. Undefined while no zone is set. */
 export function getCodeBadge(
   { zone, codeEdition }: CalculationContext,
   assembly: CodeAssembly,
   cavityR: number,
   continuousR = 0,
+  isCavityFull = false,
 ): Badge | undefined {
   if (zone === null) {
     return undefined;
   }
   const requirement = `${getZoneName(zone)}, ${codeEdition} IECC`;
-  return getCodeAlternatives(zone, assembly, codeEdition).some(alternative =>
-    meetsAlternative(alternative, cavityR, continuousR),
-  )
+  const meetsMinimum =
+    getCodeAlternatives(zone, assembly, codeEdition).some(alternative =>
+      meetsAlternative(alternative, cavityR, continuousR),
+    ) ||
+    (assembly === 'floor' && isCavityFull && isFullFloorAllowed(codeEdition, cavityR));
+  return meetsMinimum
     ? { tone: 'success', text: `Meets ${requirement}` }
     : { tone: 'warning', text: `Below ${requirement}` };
 }

@@ -64,6 +64,7 @@ export function createOpeningsField<Inputs>(): ListField<Inputs> {
       { label: 'Door', values: { widthFt: 3, heightFt: DOOR_HEIGHT_FT } },
       { label: 'Patio door', values: { widthFt: 6, heightFt: DOOR_HEIGHT_FT } },
       { label: 'Garage door', values: { widthFt: 9, heightFt: 7 } },
+      { label: 'Double garage door', values: { widthFt: 16, heightFt: 7 } },
     ],
   };
 }

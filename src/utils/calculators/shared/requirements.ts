@@ -1,6 +1,6 @@
 import type { CodeAssembly } from '../../data/codeMinimums';
 import type { NumberField } from '../../forms/fields';
-import { richText, toQuantity, type RichText } from '../../units/quantity';
+import { joinRichText, richText, toQuantity, type RichText } from '../../units/quantity';
 import { isAtLeast } from '../../units/rounding';
 import type { CalculationContext } from '../context';
 import type { Badge, Estimate, Step, Suggestion } from '../estimate';
@@ -16,6 +16,8 @@ export interface Requirements {
 export interface InstalledR {
   cavityR: number;
   continuousR: number;
+  /** Matters only to a floor's code check. */
+  isCavityFull?: boolean;
 }
 
 export interface RequirementCheck {
@@ -25,7 +27,8 @@ export interface RequirementCheck {
   /** The code verdict, or the shortfall while no zone is set. */
   badge?: Badge;
   targetSteps: Step[];
-  achievedStep: Step;
+  /** The sum of cavity and continuous R when both are installed, then any shortfall. */
+  achievedSteps: Step[];
 }
 
 export function createContinuousTargetField<Inputs>(defaultValue = 0): NumberField<Inputs> {
@@ -78,7 +81,7 @@ export function checkRequirements(
   installed: InstalledR,
 ): RequirementCheck {
   const isMet = meetsRequirements(requirements, installed);
-  const shortfall = isMet ? undefined : describeShortfall(requirements, installed);
+  const shortfall = isMet ? undefined : measureShortfall(requirements, installed);
   const targetStep = createTargetStep(context, assembly, requirements.targetR);
   const continuousStep: Step = {
     label: 'Continuous target',
@@ -87,17 +90,16 @@ export function checkRequirements(
   };
   return {
     isMet,
-    shortfall,
+    shortfall: shortfall?.text,
     badge:
-      getCodeBadge(context, assembly, installed.cavityR, installed.continuousR) ??
-      (shortfall === undefined ? undefined : { tone: 'warning', text: shortfall }),
+      getCodeBadge(context, assembly, installed.cavityR, installed.continuousR, installed.isCavityFull) ??
+      (shortfall && { tone: 'warning', text: shortfall.text }),
     targetSteps:
       requirements.continuousTargetR > 0 ? [{ ...targetStep, label: 'Cavity target' }, continuousStep] : [targetStep],
-    achievedStep: {
-      label: 'R achieved',
-      value: toQuantity(installed.cavityR + installed.continuousR, 'r'),
-      formula: richText`${describeInstalledR(installed)}: ${shortfall ?? 'reaches the target'}`,
-    },
+    achievedSteps: [
+      ...createSumSteps([installed.cavityR, installed.continuousR]),
+      ...(shortfall ? [shortfall.step] : []),
+    ],
   };
 }
 
@@ -107,10 +109,33 @@ export function createWaysToTarget(requirements: Requirements, items: Suggestion
   return items.length > 0 ? { title: richText`Ways to reach ${target}`, items } : undefined;
 }
 
-function describeShortfall({ targetR, continuousTargetR }: Requirements, installed: InstalledR): RichText {
-  const totalShortR = targetR + continuousTargetR - installed.cavityR - installed.continuousR;
-  const continuousShortR = continuousTargetR - installed.continuousR;
-  return isAtLeast(continuousShortR, totalShortR)
-    ? richText`Needs ${toQuantity(continuousShortR, 'r')} more continuous`
-    : richText`${toQuantity(totalShortR, 'r')} short of target`;
+/** Adds up the layers. Empty for one layer, whose own step already shows the R achieved. */
+export function createSumSteps(layerRValues: number[]): Step[] {
+  const terms = layerRValues.filter(rValue => rValue > 0).map(rValue => toQuantity(rValue, 'r'));
+  const total = toQuantity(
+    terms.reduce((sum, { value }) => sum + value, 0),
+    'r',
+  );
+  return terms.length > 1 ? [{ label: 'R achieved', value: total, formula: joinRichText(terms, ' + ') }] : [];
+}
+
+export function createShortfallStep(targetR: number, achievedR: number, label = 'Short of target'): Step {
+  return {
+    label,
+    value: toQuantity(targetR - achievedR, 'r'),
+    formula: richText`${toQuantity(targetR, 'r')} target − ${toQuantity(achievedR, 'r')}`,
+  };
+}
+
+/** Returns the larger of the total and the continuous shortfall. */
+function measureShortfall(
+  { targetR, continuousTargetR }: Requirements,
+  { cavityR, continuousR }: InstalledR,
+): { text: RichText; step: Step } {
+  if (isAtLeast(cavityR, targetR)) {
+    const step = createShortfallStep(continuousTargetR, continuousR, 'Continuous R missing');
+    return { step, text: richText`Needs ${step.value} more continuous` };
+  }
+  const step = createShortfallStep(targetR + continuousTargetR, cavityR + continuousR);
+  return { step, text: richText`${step.value} short of target` };
 }

@@ -11,7 +11,7 @@ const DRYWALL_IN = 0.5;
 /** From the top: crosswise layers, old insulation above the joists, the joist bays, and the ceiling. */
 export function createAtticBattSection(
   inputs: AtticBattInputs,
-  { first, crosswise }: Partial<AtticLayers>,
+  { first, crosswise, levelingIn }: Partial<AtticLayers>,
   existing?: ExistingLayer,
 ): LayeredSection {
   const joistDepthIn = getFramingMember(inputs).depthIn;
@@ -31,7 +31,14 @@ export function createAtticBattSection(
       }))
     : [];
   const bayLayers: SectionLayer[] = [
-    { thicknessIn: joistDepthIn - existingDepthIn - (first?.depthIn ?? 0) },
+    levelingIn
+      ? {
+          thicknessIn: levelingIn,
+          color: 'cellulose',
+          texture: 'loose',
+          label: richText`${toQuantity(levelingIn, 'fractionIn')} to level`,
+        }
+      : { thicknessIn: joistDepthIn - existingDepthIn - (first?.depthIn ?? 0) },
     {
       thicknessIn: first?.depthIn ?? 0,
       color: first && FIBER_COLORS[first.batt.material],

@@ -75,6 +75,10 @@ describe('existing insulation', () => {
     expect(getNoticeTitles(calculate(createExisting('fiberglass-batts', 3.5)))).toContain('Level the bays first');
   });
 
+  test('leveling those 2 in takes 937.5 sq ft × 2 in × 1.27 = 198 lb of cellulose, or 8 bags', () => {
+    expect(getQuantities(calculate(createExisting('fiberglass-batts', 3.5)))['loose-fill/cellulose/25']).toBe(8);
+  });
+
   test('20 in of loose fiberglass is R-50, so nothing is bought', () => {
     expect(calculate(createExisting('loose-fiberglass', 20)).lineItems).toEqual([]);
   });
@@ -82,6 +86,20 @@ describe('existing insulation', () => {
   test('vermiculite is a hard stop', () => {
     const values = { area: createAreaValue(1000), ...createExisting('vermiculite', 4) };
     expect(evaluateCalculator(atticBatts, values, createContext()).result.kind).toBe('hard-stop');
+  });
+});
+
+describe('ceiling load', () => {
+  test('15 in of fiberglass at 0.75 lb per cu ft is 0.94 lb per sq ft', () => {
+    expect(formatUs(calculate().totals.find(({ label }) => label === 'Ceiling load')?.value)).toBe('0.94 lb per sq ft');
+  });
+
+  test.each([
+    ['half-inch', true],
+    ['five-eighths', false],
+  ])('12¾ in of mineral wool is 2.13 lb per sq ft; on %s drywall at 24 in, sagging is %s', (drywall, isOverLimit) => {
+    const titles = getNoticeTitles(calculate({ material: 'mineral-wool', drywall }));
+    expect(titles.includes('The ceiling may sag')).toBe(isOverLimit);
   });
 });
 

@@ -1,4 +1,4 @@
-import type { BattFacing } from '../../../data/batts';
+import { BATT_DENSITIES_LB_PER_CU_FT, type Batt, type BattFacing } from '../../../data/batts';
 import type { LayeredSection } from '../../../diagrams/layeredSection';
 import { createAreaValue, type Area } from '../../../forms/area';
 import { joinRichText, richText, toQuantity } from '../../../units/quantity';
@@ -6,21 +6,18 @@ import type { CalculationContext } from '../../context';
 import type { Estimate, NextStep, Notice, Step } from '../../estimate';
 import { listAtticAccessories, type AtticAccessoryInputs } from '../../shared/atticAccessories';
 import { CLEARANCE_NOTICES } from '../../shared/ceilingAccessories';
+import { checkCeilingLoad, type Drywall } from '../../shared/ceilingLoad';
 import { createTargetStep, getCodeBadge } from '../../shared/codeCheck';
 import type { ExistingInsulationInputs } from '../../shared/commonFields';
 import { measureExistingLayer, type ExistingLayer } from '../../shared/existingLayer';
 import { getFramingMember, type FramingInputs } from '../../shared/framingFields';
 import { mergeLineItems } from '../../shared/mergeLineItems';
 import { createAreaStep } from '../../shared/packages';
+import { createSumSteps } from '../../shared/requirements';
 import { getRToAdd } from '../atticBlownIn/blowPlan';
 import { createAtticBattSection } from './atticBattSection';
-import {
-  MAX_VOID_IN,
-  planAtticLayers,
-  type AtticLayerJob,
-  type AtticLayers,
-  type AtticProduct,
-} from './planAtticLayers';
+import { LEVELING_LB_PER_CU_FT, takeOffLeveling } from './levelBays';
+import { planAtticLayers, type AtticLayerJob, type AtticLayers, type AtticProduct } from './planAtticLayers';
 import {
   createLayerSteps,
   listAtticInstallations,
@@ -33,6 +30,7 @@ export interface AtticBattInputs extends FramingInputs, ExistingInsulationInputs
   targetR: number;
   material: AtticProduct;
   facing: BattFacing;
+  drywall: Drywall;
 }
 
 export function createAtticLayerJob(inputs: AtticBattInputs, existing?: ExistingLayer): AtticLayerJob {
@@ -69,15 +67,21 @@ export function calculateAtticBatts(inputs: AtticBattInputs, context: Calculatio
     ' + ',
   );
   const layerCount = (first ? 1 : 0) + (crosswise?.layerCount ?? 0);
-  const layerSteps = createLayerSteps(layers);
-  const rTerms = [...(existing ? [existing.step] : []), ...layerSteps].map(({ value }) => value);
+  const layerRValues = [existing?.rValue ?? 0, first?.rValue ?? 0, layers.addedR - (first?.rValue ?? 0)];
+  const [sumStep] = createSumSteps(layerRValues);
+  const leveling = takeOffLeveling(layers, area.areaSqFt, inputs.spacingIn, context);
+  const load = checkCeilingLoad({
+    drywall: inputs.drywall,
+    spacingIn: inputs.spacingIn,
+    addedLbPerSqFt: getWeightLbPerSqFt(layers),
+    existingLbPerSqFt: existing?.weightLbPerSqFt,
+  });
   return {
     kind: 'estimate',
     summary: {
       value: packages,
       caption: layerCount === 1 ? 'in one layer' : `in ${layerCount} layers`,
-      detail:
-        rTerms.length > 1 ? richText`${joinRichText(rTerms, ' + ')} = ${totalR}` : richText`${totalR} in the attic`,
+      detail: sumStep ? richText`${sumStep.formula} = ${totalR}` : richText`${totalR} in the attic`,
       badge: getCodeBadge(context, 'attic', totalR.value),
     },
     synopsis: richText`${existing ? 'Top-up to ' : ''}${totalR} · ${toQuantity(area.areaSqFt, 'sqFt')} · ${packages}`,
@@ -85,8 +89,8 @@ export function calculateAtticBatts(inputs: AtticBattInputs, context: Calculatio
       createTargetStep(context, 'attic', targetR),
       ...(existing ? [existing.step] : []),
       createRoomStep(inputs, job.roomIn, existing),
-      ...layerSteps,
-      { label: 'R achieved', value: totalR, formula: richText`${joinRichText(rTerms, ' + ')}: reaches the target` },
+      ...createLayerSteps(layers),
+      ...(sumStep ? [sumStep] : []),
       createAreaStep('Area', area),
       ...takeoff.steps,
       ...(first && crosswise ? [{ label: 'Both layers', value: packages, formula: packageSum }] : []),
@@ -94,9 +98,14 @@ export function calculateAtticBatts(inputs: AtticBattInputs, context: Calculatio
     totals: [
       { label: 'Finished R-value', value: totalR },
       { label: 'Finished depth', value: toQuantity(bayDepthIn + crosswiseDepthIn, 'fractionIn') },
+      ...load.totals,
     ],
-    lineItems: mergeLineItems([...takeoff.lineItems, ...listAtticAccessories(inputs, inputs.spacingIn)]),
-    notices: [...listLayerNotices(layers, job.roomIn), ...CLEARANCE_NOTICES],
+    lineItems: mergeLineItems([
+      ...takeoff.lineItems,
+      ...leveling.lineItems,
+      ...listAtticAccessories(inputs, inputs.spacingIn),
+    ]),
+    notices: [...load.notices, ...leveling.notices, ...listLayerNotices(layers), ...CLEARANCE_NOTICES],
     nextSteps: [createBlownInStep(inputs, existing)],
     installations: listAtticInstallations('Attic', layers, area.areaSqFt),
     geometry: createAtticBattSection(inputs, layers, existing),
@@ -147,16 +156,19 @@ function createRoomStep(inputs: AtticBattInputs, roomIn: number, existing?: Exis
   };
 }
 
-function listLayerNotices({ first, crosswise }: AtticLayers, roomIn: number): Notice[] {
-  const voidIn = roomIn - (first?.depthIn ?? 0);
+/** Counts the crosswise layer in full, although the joists carry part of it. */
+function getWeightLbPerSqFt({ first, crosswise, levelingIn }: AtticLayers): number {
+  const weighBatt = ({ material, thicknessIn }: Batt): number =>
+    (BATT_DENSITIES_LB_PER_CU_FT[material] * thicknessIn) / 12;
+  return (
+    (first ? weighBatt(first.batt) : 0) +
+    (crosswise ? weighBatt(crosswise.batt) * crosswise.layerCount : 0) +
+    (LEVELING_LB_PER_CU_FT * levelingIn) / 12
+  );
+}
+
+function listLayerNotices({ first, crosswise }: AtticLayers): Notice[] {
   const notices: Notice[] = [];
-  if (crosswise && voidIn > MAX_VOID_IN) {
-    notices.push({
-      tone: 'warning',
-      title: 'Level the bays first',
-      body: richText`${toQuantity(voidIn, 'fractionIn')} stays empty under the crosswise layer, and cold air can run through it. Fill it with loose insulation.`,
-    });
-  }
   if (first?.batt.facing === 'kraft') {
     notices.push({
       tone: 'warning',

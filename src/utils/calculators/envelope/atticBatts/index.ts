@@ -1,10 +1,9 @@
-import type { Batt } from '../../../data/batts';
 import { drawLayeredSection } from '../../../diagrams/layeredSection';
-import type { FieldGuidance, NumberField } from '../../../forms/fields';
+import type { NumberField } from '../../../forms/fields';
 import { defineCalculator } from '../../calculator';
 import { createAtticAccessoryGroup } from '../../shared/atticAccessories';
-import { createFacingField, createPackageAreaField } from '../../shared/battFields';
-import { getBattPackage } from '../../shared/battFit';
+import { createFacingField, createPackageAreaField, getPackageGuidance } from '../../shared/battFields';
+import { createDrywallField } from '../../shared/ceilingLoad';
 import { createExistingInsulationFields, createTargetField, createWasteField } from '../../shared/commonFields';
 import { measureExistingLayer } from '../../shared/existingLayer';
 import { createFramingFields } from '../../shared/framingFields';
@@ -33,18 +32,15 @@ function previewLayers(inputs: Partial<AtticBattInputs>): AtticLayers | undefine
   return job.rToAdd > 0 ? planAtticLayers(job) : undefined;
 }
 
-function getPackageGuidance(batt: Batt | undefined, spacingIn = CROSSWISE_SPACING_IN): FieldGuidance {
-  return batt ? { prefill: getBattPackage(batt, spacingIn).areaSqFt } : { hint: 'This job has no such layer' };
-}
-
 const PACKAGE_FIELDS: NumberField<AtticBattInputs>[] = [
   {
     ...createPackageAreaField<AtticBattInputs>('firstPackageAreaSqFt', 'First layer package', LAYER_KEYS),
-    getGuidance: inputs => getPackageGuidance(previewLayers(inputs)?.first?.batt, inputs.spacingIn),
+    getGuidance: inputs =>
+      getPackageGuidance(previewLayers(inputs)?.first?.batt, inputs.spacingIn ?? CROSSWISE_SPACING_IN),
   },
   {
     ...createPackageAreaField<AtticBattInputs>('crosswisePackageAreaSqFt', 'Crosswise package', LAYER_KEYS),
-    getGuidance: inputs => getPackageGuidance(previewLayers(inputs)?.crosswise?.batt),
+    getGuidance: inputs => getPackageGuidance(previewLayers(inputs)?.crosswise?.batt, CROSSWISE_SPACING_IN),
   },
 ];
 
@@ -89,6 +85,7 @@ export const atticBatts = defineCalculator({
       }),
     },
     { isAdvanced: true, title: 'Packages', fields: [...PACKAGE_FIELDS, createWasteField(0)] },
+    { isAdvanced: true, fields: [createDrywallField()] },
     createAtticAccessoryGroup<AtticBattInputs>(),
   ],
   asksHazards: true,

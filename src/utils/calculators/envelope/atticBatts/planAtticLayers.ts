@@ -21,10 +21,12 @@ export interface AtticLayers {
   /** Undefined when the first layer reaches the target. */
   crosswise?: { batt: Batt; layerCount: number };
   addedR: number;
+  /** The depth of loose fill that levels the bays under the crosswise layer, or 0. */
+  levelingIn: number;
 }
 
 /** A first layer that stops further below the joist tops leaves an air channel under the crosswise layer. */
-export const MAX_VOID_IN = 1;
+const MAX_VOID_IN = 1;
 
 /** Returns the layers that reach `rToAdd` with the least label R, which stands in for cost. */
 export function planAtticLayers({ product, facing, roomIn, rToAdd }: AtticLayerJob): AtticLayers {
@@ -36,10 +38,12 @@ export function planAtticLayers({ product, facing, roomIn, rToAdd }: AtticLayerJ
   const createPlan = (fit?: FittedBatt): AtticLayers => {
     const firstR = fit?.rValue ?? 0;
     const crosswise = isAtLeast(firstR, rToAdd) ? undefined : chooseCrosswise(unfacedBatts, rToAdd - firstR);
+    const voidIn = roomIn - (fit?.batt.thicknessIn ?? 0);
     return {
       first: fit && { kind: 'batt', ...fit, depthIn: Math.min(roomIn, fit.batt.thicknessIn) },
       crosswise,
       addedR: firstR + (crosswise ? crosswise.batt.rValue * crosswise.layerCount : 0),
+      levelingIn: crosswise && voidIn > MAX_VOID_IN ? voidIn : 0,
     };
   };
   const soleFit = fits.find(({ rValue }) => isAtLeast(rValue, rToAdd));

@@ -18,10 +18,13 @@ test('120 ft × 8 ft less 12 sq ft is 948 sq ft', () => {
     'board/xps/2': 33, // 948 × 1.1 ÷ 32 = 32.6
     'board-adhesive': 33,
     'board-tape': 3, // 33 × 12 ft ÷ 165
-    'lumber/2x4/8': 118, // 90 bays + 1 + 4 × 2 + 2 × 2 studs, and 15 top plates
+    'lumber/2x4/8': 120, // 90 bays + 1 + 4 × 2 + 2 × 2 = 103 studs, 15 top plates, and 2 × 6 ft ÷ 8 ft of headers
     'treated-lumber/2x4/8': 15,
+    'concrete-anchors': 1, // 15 × 4 ÷ 100
+    'framing-nails': 3, // 103 × 6 ÷ 250
     'batt/fiberglass-r13-unfaced/15': 8, // 948 ÷ 125.94 = 7.5
     'drywall/0.5': 33,
+    'drywall-screws': 2, // 33 × 32 ÷ 1,000
   });
 });
 

@@ -21,7 +21,6 @@ import {
   type Board,
 } from '../../shared/continuousBoard';
 import { getFramingMember } from '../../shared/framingFields';
-import { mergeLineItems } from '../../shared/mergeLineItems';
 import { measureNetWall } from '../../shared/openings';
 import type { Takeoff } from '../../shared/packages';
 import {
@@ -34,7 +33,7 @@ import { createBoardAdhesiveLineItem, createBoardTapeLineItem, takeOffSheets } f
 import { THERMAL_BARRIER_NOTICE } from '../../shared/sprayFoamTakeoff';
 import { WATER_NOTICE } from '../notices';
 import { BASEMENT_STUD_SIZES, type BasementInputs } from './fields';
-import { createDrywallLineItem, takeOffFraming } from './takeOffFraming';
+import { listDrywallLineItems, takeOffFraming } from './takeOffFraming';
 
 interface FramedWall extends Takeoff {
   kind: 'framed-wall';
@@ -53,7 +52,7 @@ const NO_POLYETHYLENE_NOTICE: Notice = {
 const FIRE_BLOCKING_NOTICE: Notice = {
   tone: 'info',
   title: 'Block the top of the wall',
-  body: 'Close the space between the top plate and the concrete so that fire cannot reach the joists. Confirm with your code office.',
+  body: 'Close the space between the top plate and the concrete with drywall or lumber offcuts, so that fire cannot reach the joists. Confirm with your code office.',
 };
 
 /** Continuous board glued to the concrete, and optionally a framed wall with unfaced batts inside it. */
@@ -90,7 +89,7 @@ export function calculateBasementWalls(
       ...check.targetSteps,
       createBoardStep('Board on the concrete', board),
       ...(selected ? [createBattStep('Batt in the studs', selected)] : []),
-      check.achievedStep,
+      ...check.achievedSteps,
       ...wall.steps,
       ...sheets.steps,
       ...(framed?.steps ?? []),
@@ -99,12 +98,12 @@ export function calculateBasementWalls(
       { label: 'Net area', value: toQuantity(wall.areaSqFt, 'sqFt') },
       { label: 'Room lost per wall', value: toQuantity(board.thicknessIn + framedDepthIn, 'fractionIn') },
     ],
-    lineItems: mergeLineItems([
+    lineItems: [
       ...sheets.lineItems,
       createBoardAdhesiveLineItem(sheets.sheetCount),
       createBoardTapeLineItem(sheets.sheetCount),
       ...(framed?.lineItems ?? []),
-    ]),
+    ],
     notices: [
       NO_POLYETHYLENE_NOTICE,
       WATER_NOTICE,
@@ -144,7 +143,7 @@ function planFramedWall(inputs: BasementInputs, board: Board, areaSqFt: number):
     return framing;
   }
   const batts = takeOffBattPackages(selected.batt, areaSqFt, inputs);
-  const drywall = inputs.hasDrywall ? [createDrywallLineItem(areaSqFt, inputs.boardWastePct)] : [];
+  const drywall = inputs.hasDrywall ? listDrywallLineItems(areaSqFt, inputs.boardWastePct) : [];
   return {
     kind: 'framed-wall',
     cavity: { inputs, cavityKind: 'wall', selected, continuousR: board.rValue },

@@ -1,8 +1,9 @@
 import { SHEET_AREA_SQ_FT } from '../../../data/boards';
 import { FRAMING_MEMBERS, FRAMING_THICKNESS_IN, type FramingSize } from '../../../data/framing';
+import { formatNumber } from '../../../units/format';
 import { joinRichText, richText, toQuantity } from '../../../units/quantity';
 import { roundUp } from '../../../units/rounding';
-import { createInputError, type InputError, type LineItem } from '../../estimate';
+import { createInputError, type InputError, type LineItem, type Step } from '../../estimate';
 import { addWaste, countBays, type Takeoff } from '../../shared/packages';
 import { measureWallRun } from '../../shared/wallRuns';
 import type { BasementInputs } from './fields';
@@ -12,8 +13,15 @@ const MAX_LUMBER_FT = 20;
 const LUMBER_INCREMENT_FT = 2;
 const STUDS_PER_CORNER = 2;
 const STUDS_PER_OPENING = 2;
+/** The fastener rates and box sizes are not verified. Two nails at each end of a stud, and two more into the joists. */
+const NAILS_PER_STUD = 6;
+const NAILS_PER_BOX = 250;
+const ANCHORS_PER_PLATE = 4;
+const ANCHORS_PER_BOX = 100;
+const SCREWS_PER_SHEET = 32;
+const SCREWS_PER_BOX = 1000;
 
-/** Studs, one top plate and a treated bottom plate for a wall that carries no load. */
+/** Studs, one top plate, a treated bottom plate, headers, sills and fasteners for a wall that carries no load. */
 export function takeOffFraming(inputs: BasementInputs): (Takeoff & { kind: 'framing' }) | InputError {
   const { framingSize, spacingIn, cornerCount } = inputs;
   const run = measureWallRun(inputs);
@@ -38,6 +46,31 @@ export function takeOffFraming(inputs: BasementInputs): (Takeoff & { kind: 'fram
     ...(openingCount > 0 ? [`${openingCount} × ${STUDS_PER_OPENING} at openings`] : []),
   ];
   const plateCount = roundUp(run.lengthFt / MIN_LUMBER_FT);
+  const openingsWidth = toQuantity(
+    inputs.openings.reduce((sum, { widthFt, count }) => sum + widthFt * count, 0),
+    'ft',
+  );
+  const headerCount = roundUp((2 * openingsWidth.value) / MIN_LUMBER_FT);
+  const headerStep: Step = {
+    label: 'Headers and sills',
+    value: toQuantity(headerCount, 'piece'),
+    formula: richText`2 × ${openingsWidth} of openings ÷ ${toQuantity(MIN_LUMBER_FT, 'ft')}, rounded up`,
+  };
+  const plateNote = `${plateCount} for the top plate${headerCount > 0 ? ` + ${headerCount} for headers and sills` : ''}`;
+  const lumber =
+    studLengthFt === MIN_LUMBER_FT
+      ? [
+          createLumberLineItem(
+            framingSize,
+            MIN_LUMBER_FT,
+            studCount + plateCount + headerCount,
+            `${studCount} studs + ${plateNote}`,
+          ),
+        ]
+      : [
+          createLumberLineItem(framingSize, studLengthFt, studCount, 'Studs'),
+          createLumberLineItem(framingSize, MIN_LUMBER_FT, plateCount + headerCount, plateNote),
+        ];
   return {
     kind: 'framing',
     steps: [
@@ -53,10 +86,10 @@ export function takeOffFraming(inputs: BasementInputs): (Takeoff & { kind: 'fram
         value: toQuantity(plateCount, 'piece'),
         formula: richText`${length} ÷ ${toQuantity(MIN_LUMBER_FT, 'ft')}, rounded up; the bottom one treated`,
       },
+      ...(headerCount > 0 ? [headerStep] : []),
     ],
     lineItems: [
-      { ...createLumberLineItem(framingSize, studLengthFt, studCount), note: 'Studs' },
-      { ...createLumberLineItem(framingSize, MIN_LUMBER_FT, plateCount), note: 'Top plate' },
+      ...lumber,
       {
         productKey: `treated-lumber/${framingSize}/${MIN_LUMBER_FT}`,
         name: `${FRAMING_MEMBERS[framingSize].name} pressure-treated, ${MIN_LUMBER_FT} ft`,
@@ -64,27 +97,52 @@ export function takeOffFraming(inputs: BasementInputs): (Takeoff & { kind: 'fram
         unit: 'piece',
         note: 'Bottom plate, on the slab',
       },
+      {
+        ...createBoxLineItem('concrete-anchors', 'Concrete anchors', plateCount * ANCHORS_PER_PLATE, ANCHORS_PER_BOX),
+        note: `${ANCHORS_PER_PLATE} per piece of bottom plate`,
+      },
+      {
+        ...createBoxLineItem('framing-nails', 'Galvanized framing nails', studCount * NAILS_PER_STUD, NAILS_PER_BOX),
+        note: `${NAILS_PER_STUD} per stud; plain steel corrodes in treated wood`,
+      },
     ],
   };
 }
 
-function createLumberLineItem(size: FramingSize, lengthFt: number, quantity: number): LineItem {
+function createLumberLineItem(size: FramingSize, lengthFt: number, quantity: number, note: string): LineItem {
   return {
     productKey: `lumber/${size}/${lengthFt}`,
     name: `${FRAMING_MEMBERS[size].name} lumber, ${lengthFt} ft`,
     quantity,
     unit: 'piece',
+    note,
   };
 }
 
-export function createDrywallLineItem(areaSqFt: number, wastePct: number): LineItem {
-  const withWaste = toQuantity(addWaste(areaSqFt, wastePct).areaSqFt, 'sqFt');
+function createBoxLineItem(productKey: string, name: string, count: number, countPerBox: number): LineItem {
   return {
-    productKey: 'drywall/0.5',
-    name: 'Drywall, ½ in, 4×8',
-    quantity: roundUp(withWaste.value / SHEET_AREA_SQ_FT),
-    unit: 'sheet',
-    packageAreaSqFt: SHEET_AREA_SQ_FT,
-    note: richText`${withWaste} ÷ ${toQuantity(SHEET_AREA_SQ_FT, 'sqFt')} per sheet`,
+    productKey,
+    name: `${name}, box of ${formatNumber(countPerBox, 0)}`,
+    quantity: roundUp(count / countPerBox),
+    unit: 'box',
   };
+}
+
+export function listDrywallLineItems(areaSqFt: number, wastePct: number): LineItem[] {
+  const withWaste = toQuantity(addWaste(areaSqFt, wastePct).areaSqFt, 'sqFt');
+  const sheetCount = roundUp(withWaste.value / SHEET_AREA_SQ_FT);
+  return [
+    {
+      productKey: 'drywall/0.5',
+      name: 'Drywall, ½ in, 4×8',
+      quantity: sheetCount,
+      unit: 'sheet',
+      packageAreaSqFt: SHEET_AREA_SQ_FT,
+      note: richText`${withWaste} ÷ ${toQuantity(SHEET_AREA_SQ_FT, 'sqFt')} per sheet`,
+    },
+    {
+      ...createBoxLineItem('drywall-screws', 'Drywall screws', sheetCount * SCREWS_PER_SHEET, SCREWS_PER_BOX),
+      note: `${SCREWS_PER_SHEET} per sheet`,
+    },
+  ];
 }

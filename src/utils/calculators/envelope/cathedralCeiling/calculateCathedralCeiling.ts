@@ -1,20 +1,23 @@
 import type { MaterialColor } from '../../../colors';
 import { BOARDS } from '../../../data/boards';
+import { getCeilingMinimumR } from '../../../data/codeMinimums';
 import { FRAMING_MEMBERS } from '../../../data/framing';
-import { SPRAY_FOAMS } from '../../../data/sprayFoams';
 import type { RafterBayGeometry } from '../../../diagrams/rafterBay';
 import { joinRichText, richText, toQuantity, type RichText } from '../../../units/quantity';
 import { isAtLeast } from '../../../units/rounding';
 import type { CalculationContext } from '../../context';
 import type { Estimate, InputError, Step } from '../../estimate';
-import { getBattName } from '../../shared/battFit';
-import { createTargetStep, getCodeBadge } from '../../shared/codeCheck';
+import { describeBatt } from '../../shared/battChoice';
+import { getCodeBadge } from '../../shared/codeCheck';
+import { createBoardStep } from '../../shared/continuousBoard';
+import { createShortfallStep, createSumSteps } from '../../shared/requirements';
+import { getFoamRPerInch } from '../foamProduct';
 import { fillBay, type Bay } from './fillBay';
 import { MATERIAL_NAMES, type CathedralInputs, type CathedralMaterial } from './inputs';
 import { listCeilingNotices } from './listCeilingNotices';
 import { measureCeiling } from './measureCeiling';
 import { listInstallations, takeOffCeiling } from './takeOffCeiling';
-import { listWaysToTarget } from './waysToTarget';
+import { listWaysToTarget, suggestLessFoam } from './waysToTarget';
 
 const MATERIAL_COLOR_NAMES: Record<CathedralMaterial, MaterialColor> = {
   fiberglass: 'fiberglass',
@@ -39,18 +42,23 @@ export function calculateCathedralCeiling(
   }
 
   const { targetR } = inputs;
+  const { zone, codeEdition } = context;
+  const target = toQuantity(targetR, 'r');
   const totalR = toQuantity(bay.totalR, 'r');
   const area = toQuantity(ceiling.areaSqFt, 'sqFt');
   const reachesTarget = isAtLeast(bay.totalR, targetR);
   const shortfall = richText`${toQuantity(targetR - bay.totalR, 'r')} short of target`;
-  const ways = reachesTarget ? [] : listWaysToTarget({ inputs, bay, targetR, zone: context.zone });
+  const job = { inputs, bay, targetR, zone };
+  const suggestions = reachesTarget
+    ? { title: richText`Enough for ${target}`, items: suggestLessFoam(job) }
+    : { title: richText`Ways to reach ${target}`, items: listWaysToTarget(job) };
   const takeoff = takeOffCeiling(inputs, bay, ceiling, context);
   return {
     kind: 'estimate',
     summary: {
       value: bay.totalR > 0 ? totalR : 'Nothing',
       caption: 'fits',
-      detail: reachesTarget ? richText`Reaches your ${toQuantity(targetR, 'r')} target` : shortfall,
+      detail: reachesTarget ? richText`Reaches your ${target} target` : shortfall,
       badge:
         getCodeBadge(context, 'attic', bay.totalR) ??
         (reachesTarget ? undefined : { tone: 'warning', text: shortfall }),
@@ -58,19 +66,22 @@ export function calculateCathedralCeiling(
     synopsis: richText`${totalR} · ${area} · ${inputs.roofType}`,
     steps: [
       ...createBaySteps(inputs, bay),
-      createTargetStep(context, 'attic', targetR),
-      createAchievedStep(bay, reachesTarget ? 'reaches the target' : shortfall),
+      ...createSumSteps([bay.deckFoamR, bay.fillR, bay.board?.rValue ?? 0]),
+      reachesTarget
+        ? { label: 'Target reached', value: target, formula: richText`${totalR} is ${target} or more` }
+        : createShortfallStep(targetR, bay.totalR),
       ...ceiling.steps,
       ...takeoff.steps,
     ],
     totals: [
-      { label: 'Sloped area', value: area },
+      zone === null
+        ? { label: 'Sloped area', value: area }
+        : { label: 'Code minimum', value: toQuantity(getCeilingMinimumR(zone, codeEdition), 'r') },
       { label: 'Headroom lost', value: toQuantity(inputs.furringIn + (bay.board?.thicknessIn ?? 0), 'fractionIn') },
     ],
     lineItems: takeoff.lineItems,
     notices: listCeilingNotices(inputs, bay, context),
-    suggestions:
-      ways.length > 0 ? { title: richText`Ways to reach ${toQuantity(targetR, 'r')}`, items: ways } : undefined,
+    suggestions: suggestions.items.length > 0 ? suggestions : undefined,
     installations: listInstallations(inputs, bay, ceiling),
     geometry: {
       rafterName: inputs.rafterSize === 'measured' ? undefined : FRAMING_MEMBERS[inputs.rafterSize].name,
@@ -81,6 +92,7 @@ export function calculateCathedralCeiling(
       deckFoamIn: bay.deckFoamIn,
       roomIn: bay.roomIn,
       fill: {
+        name: MATERIAL_NAMES[inputs.material],
         depthIn: bay.fillDepthIn,
         rValue: bay.fillR,
         color: MATERIAL_COLOR_NAMES[inputs.material],
@@ -123,16 +135,12 @@ function createBaySteps(inputs: CathedralInputs, bay: Bay): Step[] {
     steps.push({
       label: 'Closed-cell on the deck',
       value: toQuantity(bay.deckFoamR, 'r'),
-      formula: richText`${deckFoam} × ${toQuantity(SPRAY_FOAMS['closed-cell'].rPerInch, 'rPerIn')}, rounded down`,
+      formula: richText`${deckFoam} × ${toQuantity(getFoamRPerInch(inputs, 'closed-cell'), 'rPerIn')}, rounded down`,
     });
   }
   steps.push(createFillStep(inputs.material, bay));
   if (bay.board) {
-    steps.push({
-      label: 'Board under the rafters',
-      value: toQuantity(bay.board.rValue, 'r'),
-      formula: richText`${BOARDS[bay.board.type].name}, ${toQuantity(bay.board.thicknessIn, 'fractionIn')}, label R`,
-    });
+    steps.push(createBoardStep('Board under the rafters', bay.board));
   }
   return steps;
 }
@@ -150,22 +158,10 @@ function createFillStep(material: CathedralMaterial, { fillR, fillDepthIn, fillR
   if (!fittedBatt) {
     return { label: 'Best batt that fits', value: 'None', formula: 'Every stock batt is thicker' };
   }
-  const product = richText`${getBattName(fittedBatt.batt)}, ${toQuantity(fittedBatt.batt.thicknessIn, 'fractionIn')}`;
+  const product = describeBatt(fittedBatt.batt);
   return {
     label: 'Best batt that fits',
     value,
-    formula: fittedBatt.isCompressed ? richText`${product} compressed to ${depth}` : product,
+    formula: fittedBatt.isCompressed ? richText`${product}, compressed to ${depth}` : product,
   };
-}
-
-function createAchievedStep(bay: Bay, verdict: RichText): Step {
-  const layerRValues = [bay.deckFoamR, bay.fillR, bay.board?.rValue ?? 0].filter(rValue => rValue > 0);
-  const sum =
-    layerRValues.length > 0
-      ? joinRichText(
-          layerRValues.map(rValue => toQuantity(rValue, 'r')),
-          ' + ',
-        )
-      : 'An empty bay';
-  return { label: 'R achieved', value: toQuantity(bay.totalR, 'r'), formula: richText`${sum}: ${verdict}` };
 }

@@ -60,7 +60,56 @@ describe('what fits', () => {
   });
 });
 
+describe('the chain', () => {
+  test('one layer goes from the batt straight to the shortfall', () => {
+    expect(
+      calculate()
+        .steps.slice(2, 4)
+        .map(({ label, value, formula }) => [label, value, formula].map(formatUs)),
+    ).toEqual([
+      ['Best batt that fits', 'R-30', 'R-30 high-density fiberglass batts, 8¼ in'],
+      ['Short of target', 'R-19', 'R-49 target − R-30'],
+    ]);
+  });
+
+  test('two layers are added first: R-49 − (R-30 + R-6) is R-13', () => {
+    expect(getStepValues(calculate({ boardType: 'polyiso' }))).toMatchObject({
+      'R achieved': 'R-36',
+      'Short of target': 'R-13',
+    });
+  });
+});
+
+describe('the diagram', () => {
+  const describeDiagram = (values = {}) => cathedralCeiling.drawDiagram(calculate(values).geometry, 'us').description;
+
+  test('a 5½ in batt in 6¼ in of room leaves ¾ in empty', () => {
+    expect(describeDiagram({ rafterSize: '2x8' })).toContain('R-21, 5½ in, Fiberglass. ¾ in empty');
+  });
+
+  test('3 in of vented foam hangs below the baffle and leaves 5¼ in empty', () => {
+    expect(describeDiagram({ material: 'open-cell', foamDepthIn: 3 })).toContain(
+      '1 in vent gap, above a baffle. R-11.1, 3 in, Open-cell foam. 5¼ in empty',
+    );
+  });
+});
+
 describe('quantities', () => {
+  test('a typed package area replaces the stock one: 480 ÷ 40 is 12 bags', () => {
+    expect(getStepValues(calculate({ packageAreaSqFt: 40 }))['Batts to buy']).toBe('12 bags');
+  });
+
+  test('6 ft baffles take 2 per bay in 30 bays', () => {
+    expect(getQuantities(calculate({ baffleLengthFt: 6 }))['baffle/16/1']).toBe(60);
+  });
+
+  test('dense-pack buys rigid baffles, and 435 sq ft × 8¼ in × 4 lb per cu ft ÷ 30 lb is 40 bags', () => {
+    expect(getQuantities(calculate({ material: 'dense-pack', densityLbPerCuFt: 4, bagWeightLb: 30 }))).toEqual({
+      'loose-fill/cellulose/30': 40,
+      'rigid-baffle/16/1': 90,
+    });
+  });
+
   test('480 sq ft takes 480 ÷ 56.83 = 9 bags, and 30 bays take 3 baffles each', () => {
     expect(getQuantities(calculate())).toEqual({ 'batt/fiberglass-r30c/15.5': 9, 'baffle/16/1': 90 });
   });
@@ -119,6 +168,24 @@ describe('unvented roofs', () => {
     expect(calculateR({ ...UNVENTED, deckFoamIn: 3.5 }, ZONE_5)).toBe('R-43.7');
   });
 
+  test('of a kit at 6.2 R per inch need 25 ÷ 6.2 = 4.5 in for zone 6', () => {
+    expect(getIssue({ ...UNVENTED, deckFoamIn: 4, foamRPerInch: 6.2 }, { zone: '6A' }).fix.patch).toEqual({
+      deckFoamIn: 4.5,
+    });
+  });
+
+  test('take unfaced batts below the foam', () => {
+    expect(getQuantities(calculate({ ...UNVENTED, deckFoamIn: 3.5 }, ZONE_5))).toHaveProperty([
+      'batt/fiberglass-r21-unfaced/15',
+    ]);
+  });
+
+  test('with a 5½ in batt in 7¾ in of room say to hold it against the foam', () => {
+    expect(getNoticeTitles(calculate({ ...UNVENTED, rafterSize: '2x12', deckFoamIn: 3.5 }, ZONE_5))).toContain(
+      'Hold the batts against the foam',
+    );
+  });
+
   test('refuse a foil-faced board', () => {
     expect(getIssue({ ...UNVENTED, deckFoamIn: 3.5, boardType: 'polyiso' }, ZONE_5).path).toBe('boardType');
   });
@@ -144,6 +211,12 @@ describe('ways to reach the target', () => {
     expect(calculate({ rafterSize: '2x6', targetR: 60 }).suggestions.items.map(({ label }) => label)).toContain(
       'Deepen the rafters and add board',
     );
+  });
+
+  test('a bay full of closed-cell foam offers the 38 ÷ 6.5 = 6 in that R-38 needs', () => {
+    expect(calculate({ material: 'closed-cell', targetR: 38 }).suggestions.items).toMatchObject([
+      { patch: { foamDepthIn: 6 } },
+    ]);
   });
 
   test('every offered way reaches the target when applied', () => {

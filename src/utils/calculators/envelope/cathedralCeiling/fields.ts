@@ -1,26 +1,19 @@
-import { BOARD_TYPES, BOARDS } from '../../../data/boards';
 import { getAirImpermeableMinimumR, getZoneName } from '../../../data/climateZones';
 import { I_JOIST_SIZES, LUMBER_SIZES } from '../../../data/framing';
-import { DEFAULT_YIELD_LOSS_PCT } from '../../../data/sprayFoams';
 import type { FieldGroup } from '../../../forms/fields';
 import { richText, toQuantity } from '../../../units/quantity';
-import { MIN_VENT_GAP_IN } from '../../shared/ceilingAccessories';
+import { createFacingField } from '../../shared/battFields';
+import { createVentGapField } from '../../shared/ceilingAccessories';
 import {
   createCountField,
   createFramingOptions,
   createSpacingField,
   createTargetField,
-  createWasteField,
 } from '../../shared/commonFields';
-import { DEFAULT_SHEET_WASTE_PCT, getBoardThicknessOptions } from '../../shared/rigidBoard';
-import { isFoam, MATERIAL_NAMES, type CathedralInputs } from './inputs';
+import { createOptionalBoardFields } from '../../shared/continuousBoard';
+import { ADVANCED_FIELDS } from './advancedFields';
+import { isFoam, isVented, MATERIAL_NAMES, type CathedralInputs } from './inputs';
 import { MAX_FURRING_IN } from './waysToTarget';
-
-type PartialInputs = Partial<CathedralInputs>;
-
-const isVented = (inputs: PartialInputs): boolean => inputs.roofType === 'vented';
-const hasBoard = (inputs: PartialInputs): boolean => inputs.boardType !== 'none';
-const usesSprayFoam = (inputs: PartialInputs): boolean => isFoam(inputs.material) || !isVented(inputs);
 
 export const CATHEDRAL_GROUPS: FieldGroup<CathedralInputs>[] = [
   {
@@ -128,18 +121,7 @@ export const CATHEDRAL_GROUPS: FieldGroup<CathedralInputs>[] = [
           { value: 'unvented', label: 'Unvented' },
         ],
       },
-      {
-        kind: 'number',
-        key: 'ventGapIn',
-        label: 'Vent gap',
-        hint: 'Air under the roof deck',
-        unit: 'in',
-        layout: 'row',
-        defaultValue: MIN_VENT_GAP_IN,
-        min: MIN_VENT_GAP_IN,
-        minMessage: richText`Code needs at least ${toQuantity(MIN_VENT_GAP_IN, 'in')} of air under the deck`,
-        isVisible: isVented,
-      },
+      { ...createVentGapField<CathedralInputs>(), isVisible: isVented },
     ],
   },
   {
@@ -168,6 +150,10 @@ export const CATHEDRAL_GROUPS: FieldGroup<CathedralInputs>[] = [
           { value: 'open-cell', label: MATERIAL_NAMES['open-cell'], description: 'Sprayed', color: 'sprayFoam' },
           { value: 'closed-cell', label: MATERIAL_NAMES['closed-cell'], description: 'Sprayed', color: 'sprayFoam' },
         ],
+      },
+      {
+        ...createFacingField<CathedralInputs>('kraft'),
+        isVisible: inputs => inputs.material === 'fiberglass' && isVented(inputs),
       },
       {
         kind: 'number',
@@ -213,76 +199,8 @@ export const CATHEDRAL_GROUPS: FieldGroup<CathedralInputs>[] = [
         min: 0,
         max: MAX_FURRING_IN,
       },
-      {
-        kind: 'choice',
-        key: 'boardType',
-        label: 'Board under the rafters',
-        defaultValue: 'none',
-        options: [
-          { value: 'none', label: 'None' },
-          ...BOARD_TYPES.map(type => ({
-            value: type,
-            label: BOARDS[type].name,
-            color: 'board' as const,
-            description: toQuantity(BOARDS[type].rPerInch, 'rPerIn'),
-          })),
-        ],
-      },
-      {
-        kind: 'choice',
-        key: 'boardThickness',
-        label: 'Board thickness',
-        defaultValue: '1',
-        isVisible: hasBoard,
-        getOptions: ({ boardType }) =>
-          getBoardThicknessOptions(!boardType || boardType === 'none' ? 'polyiso' : boardType),
-      },
+      ...createOptionalBoardFields<CathedralInputs>('Board under the rafters'),
     ],
   },
-  {
-    isAdvanced: true,
-    fields: [
-      {
-        kind: 'number',
-        key: 'baffleDepthIn',
-        label: 'Baffle depth',
-        hint: 'A deeper baffle widens the gap',
-        unit: 'in',
-        layout: 'row',
-        defaultValue: MIN_VENT_GAP_IN,
-        max: 6,
-        isVisible: isVented,
-      },
-      { ...createWasteField<CathedralInputs>(0), isVisible: inputs => !isFoam(inputs.material) },
-      {
-        ...createWasteField<CathedralInputs>(DEFAULT_SHEET_WASTE_PCT),
-        key: 'boardWastePct',
-        label: 'Board waste',
-        isVisible: hasBoard,
-      },
-      {
-        kind: 'choice',
-        key: 'foamSupply',
-        label: 'Foam comes in',
-        defaultValue: 'kits',
-        isVisible: usesSprayFoam,
-        options: [
-          { value: 'kits', label: 'Kits' },
-          { value: 'drums', label: 'Drum sets' },
-        ],
-      },
-      {
-        kind: 'number',
-        key: 'yieldLossPct',
-        label: 'Yield loss',
-        unit: 'percent',
-        layout: 'row',
-        isOptional: true,
-        min: 0,
-        max: 60,
-        isVisible: usesSprayFoam,
-        getGuidance: inputs => ({ prefill: DEFAULT_YIELD_LOSS_PCT[inputs.foamSupply ?? 'kits'] }),
-      },
-    ],
-  },
+  { isAdvanced: true, fields: ADVANCED_FIELDS },
 ];

@@ -1,16 +1,14 @@
-import { BOARDS, type BoardType, type StockBoard } from '../../../data/boards';
+import { BOARDS } from '../../../data/boards';
 import { getAirImpermeableMinimumR, getZoneName, type ClimateZone } from '../../../data/climateZones';
 import { FRAMING_MEMBERS } from '../../../data/framing';
-import { SPRAY_FOAMS } from '../../../data/sprayFoams';
 import { richText, toQuantity } from '../../../units/quantity';
 import { isAtLeast, removeFloatError, roundDown, roundUp } from '../../../units/rounding';
 import { createInputError, type InputError } from '../../estimate';
 import { findBestBatt, type FittedBatt } from '../../shared/battFit';
-import { getStockBoard } from '../../shared/rigidBoard';
+import { getOptionalBoard, type Board } from '../../shared/continuousBoard';
+import { getDensePackRPerInch } from '../../shared/densePackFields';
+import { getFoamRPerInch } from '../foamProduct';
 import { isFoam, type BayInputs } from './inputs';
-
-const DENSE_PACK_R_PER_INCH = 3.5;
-const DECK_FOAM_R_PER_INCH = SPRAY_FOAMS['closed-cell'].rPerInch;
 
 /** The layers of one rafter bay, from the deck down. */
 export interface Bay {
@@ -28,17 +26,17 @@ export interface Bay {
   /** Set for the materials that fill a depth; batts have `fittedBatt` instead. */
   fillRPerInch?: number;
   fittedBatt?: FittedBatt;
-  board?: StockBoard & { type: BoardType };
+  board?: Board;
   totalR: number;
 }
 
-export function getRafterDepthIn({ rafterSize, measuredDepthIn }: BayInputs): number {
+function getRafterDepthIn({ rafterSize, measuredDepthIn }: BayInputs): number {
   return rafterSize === 'measured' ? measuredDepthIn : FRAMING_MEMBERS[rafterSize].depthIn;
 }
 
 /** Returns the closed-cell depth, in half inches, that meets the zone's air-impermeable minimum. */
-export function getMinimumDeckFoamIn(zone: ClimateZone): number {
-  return roundUp(getAirImpermeableMinimumR(zone) / DECK_FOAM_R_PER_INCH, 0.5);
+export function getMinimumDeckFoamIn(zone: ClimateZone, rPerInch: number): number {
+  return roundUp(getAirImpermeableMinimumR(zone) / rPerInch, 0.5);
 }
 
 /** Fills the bay with the best product that fits, and refuses assemblies that cannot be built or would rot the deck. */
@@ -63,11 +61,8 @@ export function fillBay(inputs: BayInputs, zone: ClimateZone | null): Bay | Inpu
   }
 
   const { fillDepthIn, fillR, fillRPerInch, fittedBatt } = chooseFill(inputs, roomIn);
-  const deckFoamR = roundDown(deckFoamIn * DECK_FOAM_R_PER_INCH, 0.1);
-  const board =
-    inputs.boardType === 'none'
-      ? undefined
-      : { type: inputs.boardType, ...getStockBoard(inputs.boardType, Number(inputs.boardThickness)) };
+  const deckFoamR = roundDown(deckFoamIn * getFoamRPerInch(inputs, 'closed-cell'), 0.1);
+  const board = getOptionalBoard(inputs);
   const totalR = removeFloatError(deckFoamR + fillR + (board?.rValue ?? 0));
   const bay: Bay = {
     kind: 'bay',
@@ -86,26 +81,34 @@ export function fillBay(inputs: BayInputs, zone: ClimateZone | null): Bay | Inpu
   return (roofType === 'unvented' && checkUnventedRoof(inputs, bay, zone)) || bay;
 }
 
+/** Dense-pack, spray foam and a compressed batt press on the baffles. */
+export function needsRigidBaffles({ gapIn, fittedBatt, fillRPerInch }: Bay): boolean {
+  return gapIn > 0 && (fittedBatt?.isCompressed === true || fillRPerInch !== undefined);
+}
+
 function chooseFill(
   inputs: BayInputs,
   roomIn: number,
 ): Pick<Bay, 'fillDepthIn' | 'fillR' | 'fillRPerInch' | 'fittedBatt'> {
   const { material } = inputs;
   if (material === 'fiberglass' || material === 'mineral-wool') {
-    const fittedBatt = findBestBatt(material, roomIn, inputs.allowsCompression);
+    // A facing below closed-cell foam would enclose the batt between two vapor retarders.
+    const facing = inputs.roofType === 'unvented' ? 'unfaced' : inputs.facing;
+    const fittedBatt = findBestBatt(material, roomIn, inputs.allowsCompression, facing);
     return {
       fittedBatt,
       fillDepthIn: Math.min(fittedBatt?.batt.thicknessIn ?? 0, roomIn),
       fillR: fittedBatt?.rValue ?? 0,
     };
   }
-  const fillRPerInch = isFoam(material) ? SPRAY_FOAMS[material].rPerInch : DENSE_PACK_R_PER_INCH;
+  const fillRPerInch = isFoam(material) ? getFoamRPerInch(inputs, material) : getDensePackRPerInch(inputs);
   const fillDepthIn = isFoam(material) ? (inputs.foamDepthIn ?? roomIn) : roomIn;
   return { fillRPerInch, fillDepthIn, fillR: roundDown(fillDepthIn * fillRPerInch, 0.1) };
 }
 
 /** IRC R806.5. */
-function checkUnventedRoof({ material }: BayInputs, bay: Bay, zone: ClimateZone | null): InputError | undefined {
+function checkUnventedRoof(inputs: BayInputs, bay: Bay, zone: ClimateZone | null): InputError | undefined {
+  const { material } = inputs;
   if (zone === null) {
     return createInputError(
       'roofType',
@@ -127,7 +130,7 @@ function checkUnventedRoof({ material }: BayInputs, bay: Bay, zone: ClimateZone 
   if (isFoam(material)) {
     return createInputError('foamDepthIn', richText`${requirement}; this gives ${toQuantity(bay.fillR, 'r')}.`);
   }
-  const deckFoamIn = getMinimumDeckFoamIn(zone);
+  const deckFoamIn = getMinimumDeckFoamIn(zone, getFoamRPerInch(inputs, 'closed-cell'));
   const hasRoom = deckFoamIn < bay.roomIn + bay.deckFoamIn;
   return createInputError(
     'deckFoamIn',

@@ -1,8 +1,10 @@
-import type { BattMaterial } from '../../../data/batts';
-import type { BoardType } from '../../../data/boards';
+import type { BattFacing, BattMaterial } from '../../../data/batts';
 import type { FramingSize } from '../../../data/framing';
-import type { FoamSupply, FoamType } from '../../../data/sprayFoams';
+import type { FoamType } from '../../../data/sprayFoams';
 import type { Spacing } from '../../shared/commonFields';
+import type { OptionalBoardInputs } from '../../shared/continuousBoard';
+import type { DensePackProductInputs } from '../../shared/densePackFields';
+import type { FoamProductInputs } from '../foamProduct';
 
 export type CathedralMaterial = BattMaterial | 'dense-pack' | FoamType;
 
@@ -18,8 +20,20 @@ export function isFoam(material?: CathedralMaterial): material is FoamType {
   return material === 'open-cell' || material === 'closed-cell';
 }
 
+export function isVented({ roofType }: Partial<BayInputs>): boolean {
+  return roofType === 'vented';
+}
+
+/** Returns the foam that the roof uses, as its fill or against the deck. */
+export function getFoamType({ material, roofType }: Partial<BayInputs>): FoamType | undefined {
+  if (isFoam(material)) {
+    return material;
+  }
+  return roofType === 'unvented' ? 'closed-cell' : undefined;
+}
+
 /** The inputs that decide the R-value of a bay. */
-export interface BayInputs {
+export interface BayInputs extends OptionalBoardInputs, DensePackProductInputs, FoamProductInputs {
   rafterSize: FramingSize | 'measured';
   measuredDepthIn: number;
   furringIn: number;
@@ -27,14 +41,13 @@ export interface BayInputs {
   ventGapIn: number;
   baffleDepthIn: number;
   material: CathedralMaterial;
+  /** Ignored in an unvented roof, whose batts are unfaced. */
+  facing: BattFacing;
   allowsCompression: boolean;
   /** Spray foam as the material; undefined fills the bay. */
   foamDepthIn?: number;
   /** Closed-cell foam against the deck, under fiber, in an unvented roof. */
   deckFoamIn: number;
-  boardType: BoardType | 'none';
-  /** A stock thickness in inches. */
-  boardThickness: string;
 }
 
 export interface CathedralInputs extends BayInputs {
@@ -48,7 +61,7 @@ export interface CathedralInputs extends BayInputs {
   spacing: Spacing;
   targetR: number;
   wastePct: number;
-  boardWastePct: number;
-  foamSupply: FoamSupply;
-  yieldLossPct?: number;
+  baffleLengthFt: number;
+  /** From the package of batts in hand. */
+  packageAreaSqFt?: number;
 }

@@ -3,10 +3,13 @@ import { getCeilingMinimumR } from '../../../data/codeMinimums';
 import { richText, toQuantity } from '../../../units/quantity';
 import type { CalculationContext } from '../../context';
 import type { Notice } from '../../estimate';
+import { leavesVoid } from '../../shared/battChoice';
 import { CLEARANCE_NOTICES } from '../../shared/ceilingAccessories';
-import { FOAM_REENTRY_NOTICE, THERMAL_BARRIER_NOTICE } from '../../shared/sprayFoamTakeoff';
-import type { Bay } from './fillBay';
-import { isFoam, type CathedralInputs } from './inputs';
+import { THERMAL_BARRIER_NOTICE } from '../../shared/sprayFoamTakeoff';
+import { listSprayingNotices } from '../foamProduct';
+import { KRAFT_FACING_NOTICE } from '../notices';
+import { needsRigidBaffles, type Bay } from './fillBay';
+import { getFoamType, isFoam, type CathedralInputs } from './inputs';
 
 const ALLOWANCE_R = 30;
 
@@ -23,7 +26,7 @@ export function listCeilingNotices(
 ): Notice[] {
   const isShortOfTarget = bay.totalR < inputs.targetR;
   const isVented = inputs.roofType === 'vented';
-  const usesSprayFoam = isFoam(inputs.material) || bay.deckFoamIn > 0;
+  const foamType = getFoamType(inputs);
   const notices: Notice[] = [];
   if (bay.fillR === 0) {
     notices.push({
@@ -42,11 +45,13 @@ export function listCeilingNotices(
   if (zone === null ? isShortOfTarget : bay.totalR < getCeilingMinimumR(zone, codeEdition)) {
     notices.push(ALLOWANCE_NOTICE);
   }
-  if (isVented && (bay.fittedBatt?.isCompressed || bay.fillRPerInch !== undefined)) {
+  if (needsRigidBaffles(bay)) {
     notices.push({
       tone: 'warning',
       title: 'Use rigid baffles',
-      body: 'This fill presses on the baffles. Thin foam ones collapse and close the vent gap.',
+      body: isFoam(inputs.material)
+        ? 'The foam is sprayed onto the baffles, not the deck. Seal their joints first, or it expands into the vent gap.'
+        : 'This fill presses on the baffles. Thin foam ones collapse and close the vent gap.',
     });
   }
   if (!isVented) {
@@ -59,6 +64,16 @@ export function listCeilingNotices(
       body: `An unvented roof must dry inward, so no Class I retarder goes below it.${needsCoating ? ' In zones 5 to 8, open-cell foam needs vapor-retarder paint.' : ''}`,
     });
   }
+  if (!isVented && bay.fittedBatt && leavesVoid(bay.fittedBatt.batt, bay.roomIn)) {
+    notices.push({
+      tone: 'warning',
+      title: 'Hold the batts against the foam',
+      body: richText`They leave ${toQuantity(bay.roomIn - bay.fillDepthIn, 'fractionIn')} of the bay empty, and code wants them directly below the foam. Use support wires, or spray deeper.`,
+    });
+  }
+  if (bay.fittedBatt?.batt.facing === 'kraft') {
+    notices.push(KRAFT_FACING_NOTICE);
+  }
   if (inputs.rafterSize.startsWith('i-') && bay.fittedBatt) {
     notices.push({
       tone: 'info',
@@ -66,11 +81,11 @@ export function listCeilingNotices(
       body: 'Buy full-width batts that reach the webs, or the edges stay open.',
     });
   }
-  if (usesSprayFoam || bay.board) {
+  if (foamType || bay.board) {
     notices.push(THERMAL_BARRIER_NOTICE);
   }
-  if (usesSprayFoam) {
-    notices.push(FOAM_REENTRY_NOTICE);
+  if (foamType) {
+    notices.push(...listSprayingNotices(foamType, bay.deckFoamIn || bay.fillDepthIn));
   }
   return [...notices, ...CLEARANCE_NOTICES];
 }

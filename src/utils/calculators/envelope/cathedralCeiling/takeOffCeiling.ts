@@ -1,22 +1,18 @@
-import { DEFAULT_YIELD_LOSS_PCT, SPRAY_FOAMS, type FoamType } from '../../../data/sprayFoams';
+import { SPRAY_FOAMS } from '../../../data/sprayFoams';
 import { formatText } from '../../../units/format';
 import { richText, toQuantity } from '../../../units/quantity';
 import { roundUp } from '../../../units/rounding';
 import type { CalculationContext } from '../../context';
 import type { Installation } from '../../estimate';
-import { getBattName, takeOffBatts } from '../../shared/battFit';
-import { BAFFLE_LENGTH_FT, createBaffleLineItem } from '../../shared/ceilingAccessories';
-import { deductFraming, DENSE_PACK_CELLULOSE_LB_PER_CU_FT, takeOffDensePack } from '../../shared/densePackTakeoff';
-import { getMaterial } from '../../shared/looseFill';
+import { takeOffBattPackages } from '../../shared/battChoice';
+import { getBattName } from '../../shared/battFit';
+import { createBaffleLineItem } from '../../shared/ceilingAccessories';
+import { createBoardInstallation, takeOffBoardOnFraming } from '../../shared/continuousBoard';
+import { getDensePackDensity, getDensePackMaterial } from '../../shared/densePackFields';
+import { deductFraming, takeOffDensePack } from '../../shared/densePackTakeoff';
 import { addWaste, type Takeoff } from '../../shared/packages';
-import {
-  createBoardTapeLineItem,
-  createCapFastenerLineItem,
-  getBoardName,
-  takeOffSheets,
-} from '../../shared/rigidBoard';
-import { takeOffSprayFoam } from '../../shared/sprayFoamTakeoff';
-import type { Bay } from './fillBay';
+import { takeOffFoamProduct } from '../foamProduct';
+import { needsRigidBaffles, type Bay } from './fillBay';
 import { isFoam, MATERIAL_NAMES, type CathedralInputs } from './inputs';
 import type { Ceiling } from './measureCeiling';
 
@@ -31,50 +27,30 @@ export function takeOffCeiling(
 ): Takeoff {
   const spacingIn = Number(inputs.spacing);
   const cavity = deductFraming(ceiling.areaSqFt, spacingIn);
-  const takeOffFoam = (foamType: FoamType, thicknessIn: number): Takeoff =>
-    takeOffSprayFoam({
-      foamType,
-      thicknessIn,
-      supply: inputs.foamSupply,
-      areaSqFt: cavity.areaSqFt,
-      yieldLossPct: inputs.yieldLossPct ?? DEFAULT_YIELD_LOSS_PCT[inputs.foamSupply],
-    });
-
   const parts: Takeoff[] = [];
   if (bay.deckFoamIn > 0 || bay.fillRPerInch !== undefined) {
     parts.push({ steps: [cavity.step], lineItems: [] });
   }
   if (bay.deckFoamIn > 0) {
-    parts.push(takeOffFoam('closed-cell', bay.deckFoamIn));
+    parts.push(takeOffFoamProduct(inputs, 'closed-cell', cavity.areaSqFt, bay.deckFoamIn));
   }
   if (isFoam(inputs.material)) {
-    parts.push(takeOffFoam(inputs.material, bay.fillDepthIn));
+    parts.push(takeOffFoamProduct(inputs, inputs.material, cavity.areaSqFt, bay.fillDepthIn));
   } else if (inputs.material === 'dense-pack') {
     const waste = addWaste(cavity.areaSqFt, inputs.wastePct);
     const densePack = takeOffDensePack(
-      getMaterial(context, 'cellulose'),
+      getDensePackMaterial(inputs, context),
       waste.areaSqFt,
       bay.fillDepthIn,
-      DENSE_PACK_CELLULOSE_LB_PER_CU_FT,
+      getDensePackDensity(inputs),
     );
     parts.push({ steps: [...waste.steps, ...densePack.steps], lineItems: densePack.lineItems });
   } else if (bay.fittedBatt) {
-    parts.push(takeOffBatts(bay.fittedBatt.batt, spacingIn, ceiling.areaSqFt, inputs.wastePct));
+    parts.push(takeOffBattPackages(bay.fittedBatt.batt, ceiling.areaSqFt, { ...inputs, spacingIn }));
   }
-  if (bay.board) {
-    const { steps, lineItems, sheetCount } = takeOffSheets(
-      bay.board.type,
-      bay.board.thicknessIn,
-      ceiling.areaSqFt,
-      inputs.boardWastePct,
-    );
-    parts.push({
-      steps,
-      lineItems: [...lineItems, createBoardTapeLineItem(sheetCount), createCapFastenerLineItem(sheetCount)],
-    });
-  }
+  parts.push(takeOffBoardOnFraming(bay.board, ceiling.areaSqFt, inputs.boardWastePct));
   if (bay.gapIn > 0 && bay.totalR > 0) {
-    parts.push(takeOffBaffles(ceiling, spacingIn, bay.gapIn));
+    parts.push(takeOffBaffles(inputs, bay, ceiling));
   }
   if (inputs.furringIn > 0) {
     parts.push(takeOffFurring(inputs, ceiling));
@@ -82,13 +58,18 @@ export function takeOffCeiling(
   return { steps: parts.flatMap(part => part.steps), lineItems: parts.flatMap(part => part.lineItems) };
 }
 
-function takeOffBaffles({ bayCount, slopeLengthFt }: Ceiling, spacingIn: number, gapIn: number): Takeoff {
-  const bafflesPerBay = roundUp(slopeLengthFt / BAFFLE_LENGTH_FT);
+function takeOffBaffles(
+  { spacing, baffleLengthFt }: CathedralInputs,
+  bay: Bay,
+  { bayCount, slopeLengthFt }: Ceiling,
+): Takeoff {
+  const bafflesPerBay = roundUp(slopeLengthFt / baffleLengthFt);
   const baffleCount = bayCount * bafflesPerBay;
-  const formula = richText`${toQuantity(bayCount, 'bay')} × ${bafflesPerBay} per bay, ${toQuantity(BAFFLE_LENGTH_FT, 'ft')} each`;
+  const formula = richText`${toQuantity(bayCount, 'bay')} × ${bafflesPerBay} per bay, ${toQuantity(baffleLengthFt, 'ft')} each`;
+  const type = needsRigidBaffles(bay) ? 'rigid' : 'standard';
   return {
     steps: [{ label: 'Baffles', value: toQuantity(baffleCount, 'number'), formula }],
-    lineItems: [createBaffleLineItem(baffleCount, spacingIn, gapIn, 'End to end in every bay')],
+    lineItems: [createBaffleLineItem(baffleCount, Number(spacing), bay.gapIn, 'End to end in every bay', type)],
   };
 }
 
@@ -123,16 +104,10 @@ export function listInstallations({ material }: CathedralInputs, bay: Bay, { are
       thicknessIn: bay.fillDepthIn,
       isFromLabel: fittedBatt?.isCompressed === false,
     },
-    ...(board
-      ? [
-          {
-            product: getBoardName(board.type, board.thicknessIn),
-            rValue: board.rValue,
-            thicknessIn: board.thicknessIn,
-            isFromLabel: true,
-          },
-        ]
-      : []),
   ];
-  return layers.filter(layer => layer.rValue > 0).map(layer => ({ part: 'Cathedral ceiling', areaSqFt, ...layer }));
+  const part = 'Cathedral ceiling';
+  return [
+    ...layers.filter(layer => layer.rValue > 0).map(layer => ({ part, areaSqFt, ...layer })),
+    ...(board ? [createBoardInstallation(part, board, areaSqFt)] : []),
+  ];
 }

@@ -1,16 +1,20 @@
 import { BATTS } from '../../../data/batts';
 import { BOARDS } from '../../../data/boards';
 import { getAirImpermeableMinimumR, type ClimateZone } from '../../../data/climateZones';
-import { SPRAY_FOAMS } from '../../../data/sprayFoams';
 import type { FormValues } from '../../../forms/fields';
 import { richText, toQuantity, type RichText } from '../../../units/quantity';
 import { isAtLeast, roundUp } from '../../../units/rounding';
 import type { Suggestion } from '../../estimate';
+import { getFoamRPerInch } from '../foamProduct';
 import { fillBay, getMinimumDeckFoamIn, type Bay } from './fillBay';
-import { MATERIAL_NAMES, type BayInputs, type CathedralMaterial } from './inputs';
+import { isFoam, MATERIAL_NAMES, type BayInputs, type CathedralMaterial } from './inputs';
 
 export const MAX_FURRING_IN = 12;
 const FURRING_INCREMENT_IN = 0.25;
+const FOAM_INCREMENT_IN = 0.5;
+
+/** A typed R per inch belongs to the material it was typed for. */
+const STOCK_R_PER_INCH: Partial<BayInputs> = { rPerInch: undefined, foamRPerInch: undefined };
 
 interface Proposal {
   label: RichText;
@@ -18,23 +22,49 @@ interface Proposal {
   changes: Partial<BayInputs>;
 }
 
-interface Shortfall {
+interface BayAndTarget {
   inputs: BayInputs;
   bay: Bay;
   targetR: number;
   zone: ClimateZone | null;
 }
 
-/** Lists changes that reach the target. Each is verified by filling the bay again with it applied. */
-export function listWaysToTarget(shortfall: Shortfall): Suggestion[] {
-  const { inputs, targetR, zone } = shortfall;
-  const proposals = [
-    proposeCompression(shortfall),
-    proposeBoard(shortfall),
-    proposeFurring(shortfall) ?? proposeFurringWithBoard(shortfall),
-    ...proposeMaterials(shortfall),
-    ...proposeUnventedRoofs(shortfall),
-  ];
+/** Lists changes that reach a target that the bay misses. */
+export function listWaysToTarget(job: BayAndTarget): Suggestion[] {
+  return verifyProposals(job, [
+    proposeCompression(job),
+    proposeBoard(job),
+    proposeFurring(job) ?? proposeFurringWithBoard(job),
+    ...proposeMaterials(job),
+    ...proposeUnventedRoofs(job),
+  ]);
+}
+
+/** Offers the least depth of spray foam that still reaches a target that the bay exceeds. */
+export function suggestLessFoam(job: BayAndTarget): Suggestion[] {
+  const { inputs, bay, targetR, zone } = job;
+  if (!isFoam(inputs.material)) {
+    return [];
+  }
+  const minimumR = inputs.roofType === 'unvented' && zone !== null ? getAirImpermeableMinimumR(zone) : 1;
+  const foamR = Math.max(targetR - (bay.board?.rValue ?? 0), minimumR);
+  const foamDepthIn = getFoamDepthIn(foamR, getFoamRPerInch(inputs, inputs.material));
+  const savedPct = Math.round(100 * (1 - foamDepthIn / bay.fillDepthIn));
+  const proposal: Proposal = {
+    label: richText`Spray ${toQuantity(foamDepthIn, 'fractionIn')}`,
+    detail: richText`${toQuantity(savedPct, 'percent')} less foam`,
+    changes: { foamDepthIn },
+  };
+  return savedPct > 0 ? verifyProposals(job, [proposal]) : [];
+}
+
+/** `rValue` is first rounded up to 0.1, since a fill's R is rounded down to 0.1. */
+function getFoamDepthIn(rValue: number, rPerInch: number): number {
+  return roundUp(roundUp(rValue, 0.1) / rPerInch, FOAM_INCREMENT_IN);
+}
+
+/** Keeps the proposals that reach the target when the bay is filled again with them applied. */
+function verifyProposals({ inputs, targetR, zone }: BayAndTarget, proposals: (Proposal | undefined)[]): Suggestion[] {
   return proposals.flatMap(proposal => {
     const bay = proposal && fillBay({ ...inputs, ...proposal.changes }, zone);
     if (!proposal || bay?.kind !== 'bay' || !isAtLeast(bay.totalR, targetR)) {
@@ -56,7 +86,7 @@ function toPatch(changes: Partial<BayInputs>): FormValues {
   return Object.fromEntries(Object.entries(changes).map(([key, value]) => [key, value ?? null]));
 }
 
-function proposeCompression({ inputs }: Shortfall): Proposal | undefined {
+function proposeCompression({ inputs }: BayAndTarget): Proposal | undefined {
   return inputs.material === 'fiberglass' && !inputs.allowsCompression
     ? {
         label: 'Compress a thicker batt',
@@ -66,7 +96,7 @@ function proposeCompression({ inputs }: Shortfall): Proposal | undefined {
     : undefined;
 }
 
-function proposeBoard({ inputs, bay, targetR }: Shortfall): Proposal | undefined {
+function proposeBoard({ inputs, bay, targetR }: BayAndTarget): Proposal | undefined {
   const boardType = inputs.roofType === 'vented' ? 'polyiso' : 'xps';
   const cavityR = bay.deckFoamR + bay.fillR;
   const board = BOARDS[boardType].stock.find(({ rValue }) => isAtLeast(cavityR + rValue, targetR));
@@ -79,7 +109,7 @@ function proposeBoard({ inputs, bay, targetR }: Shortfall): Proposal | undefined
   );
 }
 
-function proposeFurring({ inputs, bay, targetR }: Shortfall): Proposal | undefined {
+function proposeFurring({ inputs, bay, targetR }: BayAndTarget): Proposal | undefined {
   const neededR = targetR - bay.deckFoamR - (bay.board?.rValue ?? 0);
   if (bay.fillRPerInch !== undefined) {
     return createFurringProposal(inputs, bay, roundUp(neededR, 0.1) / bay.fillRPerInch, 'and fill the bay');
@@ -91,10 +121,10 @@ function proposeFurring({ inputs, bay, targetR }: Shortfall): Proposal | undefin
 }
 
 /** For a target above the thickest batt: the least furring at which a stock board makes up the rest. */
-function proposeFurringWithBoard(shortfall: Shortfall): Proposal | undefined {
-  const { inputs, bay } = shortfall;
+function proposeFurringWithBoard(job: BayAndTarget): Proposal | undefined {
+  const { inputs, bay } = job;
   for (const batt of BATTS.filter(({ material, rValue }) => material === inputs.material && rValue > bay.fillR)) {
-    const board = proposeBoard({ ...shortfall, bay: { ...bay, fillR: batt.rValue } });
+    const board = proposeBoard({ ...job, bay: { ...bay, fillR: batt.rValue } });
     const furring = board && createFurringProposal(inputs, bay, batt.thicknessIn, richText`and add ${board.detail}`);
     if (board && furring) {
       return {
@@ -124,27 +154,29 @@ function createFurringProposal(
   };
 }
 
-function proposeMaterials({ inputs }: Shortfall): Proposal[] {
+function proposeMaterials({ inputs }: BayAndTarget): Proposal[] {
   const materials = Object.keys(MATERIAL_NAMES) as CathedralMaterial[];
   return materials
     .filter(material => material !== inputs.material || inputs.foamDepthIn !== undefined)
     .map(material => ({
       label: material === inputs.material ? 'Fill the bay' : `Switch to ${MATERIAL_NAMES[material].toLowerCase()}`,
       detail: inputs.roofType === 'vented' ? 'Keeps the vent gap' : 'In the same rafters',
-      changes: { material, foamDepthIn: undefined },
+      changes: { material, foamDepthIn: undefined, ...(material !== inputs.material && STOCK_R_PER_INCH) },
     }));
 }
 
-function proposeUnventedRoofs({ inputs, bay, targetR, zone }: Shortfall): Proposal[] {
+function proposeUnventedRoofs({ inputs, bay, targetR, zone }: BayAndTarget): Proposal[] {
   if (zone === null || inputs.roofType === 'unvented') {
     return [];
   }
   const keptBoard = bay.board && !BOARDS[bay.board.type].isFoilFaced ? bay.board : undefined;
-  const unvented: Partial<BayInputs> = { roofType: 'unvented', boardType: keptBoard?.type ?? 'none' };
+  const foamRPerInch = inputs.material === 'closed-cell' ? inputs.foamRPerInch : undefined;
+  const rPerInch = getFoamRPerInch({ foamRPerInch }, 'closed-cell');
+  const unvented: Partial<BayInputs> = { roofType: 'unvented', boardType: keptBoard?.type ?? 'none', foamRPerInch };
   const foamR = Math.max(targetR - (keptBoard?.rValue ?? 0), getAirImpermeableMinimumR(zone));
   const bayDepthIn = bay.roomIn + bay.gapIn;
-  const foamDepthIn = Math.min(roundUp(roundUp(foamR, 0.1) / SPRAY_FOAMS['closed-cell'].rPerInch, 0.5), bayDepthIn);
-  const deckFoamIn = getMinimumDeckFoamIn(zone);
+  const foamDepthIn = Math.min(getFoamDepthIn(foamR, rPerInch), bayDepthIn);
+  const deckFoamIn = getMinimumDeckFoamIn(zone, rPerInch);
   const fullFoam: Proposal = {
     label: 'Closed-cell foam, unvented',
     detail: richText`${toQuantity(foamDepthIn, 'fractionIn')} against the roof deck`,
@@ -155,5 +187,5 @@ function proposeUnventedRoofs({ inputs, bay, targetR, zone }: Shortfall): Propos
     detail: richText`${toQuantity(deckFoamIn, 'fractionIn')} of closed-cell, then ${MATERIAL_NAMES[inputs.material].toLowerCase()}`,
     changes: { ...unvented, deckFoamIn },
   };
-  return inputs.material === 'open-cell' || inputs.material === 'closed-cell' ? [fullFoam] : [foamWithFiber, fullFoam];
+  return isFoam(inputs.material) ? [fullFoam] : [foamWithFiber, fullFoam];
 }

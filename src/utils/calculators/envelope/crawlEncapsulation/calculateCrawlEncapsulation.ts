@@ -17,12 +17,12 @@ import {
   createSheetingTapeLineItem,
   describeRoll,
   POLYETHYLENE_ROLLS,
-  takeOffPolyethylene,
   type PolyethyleneRollSize,
 } from '../../shared/sheeting';
 import { COMBUSTION_NOTICE, FOAM_COVER_NOTICE, WATER_NOTICE } from '../notices';
 import type { CrawlInputs } from './fields';
-import { measureCrawlSpace } from './measureCrawlSpace';
+import { measureCrawlSpace, type CrawlSpace } from './measureCrawlSpace';
+import { takeOffBarrier } from './takeOffBarrier';
 
 /** Not verified. */
 const PINS_PER_BOX = 100;
@@ -59,9 +59,11 @@ export function calculateCrawlEncapsulation(
   const requirements = { targetR: inputs.targetR, continuousTargetR: 0 };
   const check = checkRequirements(context, 'crawl', requirements, { cavityR: 0, continuousR: board.rValue });
   const sheets = takeOffSheets(board.type, board.thicknessIn, boardAreaSqFt, inputs.boardWastePct);
-  const barrier = takeOffPolyethylene({ ...inputs, thicknessMil, areaSqFt: barrierAreaSqFt });
+  const barrier = takeOffBarrier(inputs, crawlSpace);
+  const rollWidth = toQuantity(POLYETHYLENE_ROLLS[inputs.rollSize].widthFt, 'ft');
+  const jointCount = barrier.rollCount - 1;
   const edgeFt = perimeterFt + pierPerimeterFt;
-  const tapeLength = toQuantity(barrier.seamFt + edgeFt, 'ft');
+  const tapeLength = toQuantity(barrier.seamFt + edgeFt + jointCount * rollWidth.value, 'ft');
   const sheetCount = toQuantity(sheets.sheetCount, 'sheet');
   const rollCount = toQuantity(barrier.rollCount, 'roll');
   return {
@@ -76,6 +78,7 @@ export function calculateCrawlEncapsulation(
     steps: [
       ...check.targetSteps,
       createBoardStep('Board on the walls', board),
+      ...check.achievedSteps,
       ...crawlSpace.boardSteps,
       ...sheets.steps,
       ...crawlSpace.barrierSteps,
@@ -83,12 +86,12 @@ export function calculateCrawlEncapsulation(
       {
         label: 'Length of laps',
         value: toQuantity(barrier.seamFt, 'ft'),
-        formula: richText`${toQuantity(barrierAreaSqFt, 'sqFt')} ÷ (${toQuantity(POLYETHYLENE_ROLLS[inputs.rollSize].widthFt, 'ft')} − ${toQuantity(inputs.lapIn, 'in')} lap)`,
+        formula: richText`${toQuantity(barrierAreaSqFt, 'sqFt')} ÷ (${rollWidth} − ${toQuantity(inputs.lapIn, 'in')} lap)`,
       },
       {
         label: 'Seams to tape',
         value: tapeLength,
-        formula: richText`${toQuantity(barrier.seamFt, 'ft')} of laps + ${toQuantity(edgeFt, 'ft')} of edges`,
+        formula: richText`${toQuantity(barrier.seamFt, 'ft')} of laps + ${toQuantity(edgeFt, 'ft')} of edges${jointCount > 0 ? richText` + ${jointCount} × ${rollWidth} at roll ends` : ''}`,
       },
     ],
     totals: [
@@ -114,7 +117,7 @@ export function calculateCrawlEncapsulation(
     suggestions: check.isMet
       ? undefined
       : createWaysToTarget(requirements, suggestBoards(requirements, 0, 'on the walls')),
-    tables: [compareRolls(inputs, barrierAreaSqFt, context)],
+    tables: [compareRolls(inputs, crawlSpace, context)],
     nextSteps: [
       {
         label: 'Insulate the rim joist',
@@ -135,15 +138,10 @@ export function calculateCrawlEncapsulation(
   };
 }
 
-function compareRolls(inputs: CrawlInputs, areaSqFt: number, context: CalculationContext): ComparisonTable {
+function compareRolls(inputs: CrawlInputs, crawlSpace: CrawlSpace, context: CalculationContext): ComparisonTable {
   const rows = (Object.keys(POLYETHYLENE_ROLLS) as PolyethyleneRollSize[]).map(rollSize => {
     const roll = POLYETHYLENE_ROLLS[rollSize];
-    const { rollCount, lineItems } = takeOffPolyethylene({
-      ...inputs,
-      thicknessMil: Number(inputs.thicknessMil),
-      rollSize,
-      areaSqFt,
-    });
+    const { rollCount, lineItems } = takeOffBarrier({ ...inputs, rollSize }, crawlSpace);
     return {
       label: describeRoll(roll),
       isSelected: rollSize === inputs.rollSize,

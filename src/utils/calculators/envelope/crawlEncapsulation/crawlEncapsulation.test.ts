@@ -30,13 +30,27 @@ test('(130 + 32 ft) × 6 in adds 81 sq ft; 1,081 × 12 ÷ 11.5 is 1,128; with 10
   });
 });
 
-test('94 ft of laps + 162 ft of edges is 2 rolls of tape; 78 anchors and 65 pins are a box each', () => {
+test('94 ft of laps + 162 ft of edges + 12 ft at the roll end is 2 rolls of tape; 78 anchors and 65 pins are a box each', () => {
   expect(getQuantities(calculate({ ventCount: 4 }))).toMatchObject({
     'sheeting-tape': 2,
     'board-anchors': 1,
     'barrier-pins': 1,
     'crawl-vent-cover': 4,
   });
+});
+
+test('35 × 25 ft is one roll by area, 1,073 sq ft, but two in whole strips: (4 × 26 ft + 6 in) × 12 ft', () => {
+  expect(getStepValues(calculate({ area: [{ lengthFt: 35, widthFt: 25 }], pierCount: 0 }))).toMatchObject({
+    Strips: '4',
+    'Cut from the rolls': '1,254 sq ft',
+    'Rolls to buy': '2 rolls',
+  });
+});
+
+test('strips run the shorter way when that saves a roll: 4 × 25 ft fits 100 ft, and 3 × 37 ft does not', () => {
+  expect(getStepValues(calculate({ area: [{ lengthFt: 36, widthFt: 24 }], pierCount: 0 }))['Rolls to buy']).toBe(
+    '1 roll',
+  );
 });
 
 test('a turn-up may reach exactly to the termite gap: 162 ft × 33 in is 445.5 sq ft', () => {

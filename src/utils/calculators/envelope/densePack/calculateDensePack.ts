@@ -11,9 +11,14 @@ import {
   suggestBoards,
   takeOffBoardOnFraming,
 } from '../../shared/continuousBoard';
+import {
+  DENSE_PACK_FIBERS,
+  getDensePackDensity,
+  getDensePackMaterial,
+  getDensePackRPerInch,
+} from '../../shared/densePackFields';
 import { deductFraming, takeOffDensePack } from '../../shared/densePackTakeoff';
 import { getFramingMember } from '../../shared/framingFields';
-import { getMaterial } from '../../shared/looseFill';
 import { measureNetWall } from '../../shared/openings';
 import { addWaste } from '../../shared/packages';
 import {
@@ -25,7 +30,7 @@ import {
 import { measureWallRun } from '../../shared/wallRuns';
 import { COMBUSTION_NOTICE } from '../notices';
 import { countHoles } from './countHoles';
-import { DENSE_PACK_FIBERS, type DensePackInputs } from './fields';
+import type { DensePackInputs } from './fields';
 
 /** A fill tube does not reach the ends of a taller cavity. Not verified. */
 const MAX_STORY_HEIGHT_FT = 12;
@@ -60,11 +65,11 @@ export function calculateDensePack(
   }
 
   const { fiber, spacingIn, blockingRowCount, storyCount } = inputs;
-  const { name, ...defaults } = DENSE_PACK_FIBERS[fiber];
-  const densityLbPerCuFt = inputs.densityLbPerCuFt ?? defaults.densityLbPerCuFt;
-  const rPerInch = inputs.rPerInch ?? defaults.rPerInch;
-  const stockMaterial = getMaterial(context, fiber);
-  const material = { ...stockMaterial, bagWeightLb: inputs.bagWeightLb ?? stockMaterial.bagWeightLb };
+  const { name } = DENSE_PACK_FIBERS[fiber];
+  const densityLbPerCuFt = getDensePackDensity(inputs);
+  const rPerInch = getDensePackRPerInch(inputs);
+  const material = getDensePackMaterial(inputs, context);
+  const isDenseEnough = isAtLeast(densityLbPerCuFt, getDensePackDensity({ fiber }));
   const { depthIn } = getFramingMember(inputs);
   const board = getOptionalBoard(inputs);
   const installed = { cavityR: roundDown(depthIn * rPerInch, 0.1), continuousR: board?.rValue ?? 0 };
@@ -84,7 +89,7 @@ export function calculateDensePack(
       value: bags,
       caption: `of ${name.toLowerCase()}`,
       detail: check.shortfall ?? richText`${weight} through ${toQuantity(holes.holeCount, 'hole')}`,
-      badge: check.badge,
+      badge: isDenseEnough ? check.badge : { tone: 'warning', text: 'Density too low' },
     },
     synopsis: richText`${describeInstalledR(installed)} · ${toQuantity(wall.areaSqFt, 'sqFt')} · ${bags}`,
     steps: [
@@ -94,7 +99,8 @@ export function calculateDensePack(
         value: toQuantity(installed.cavityR, 'r'),
         formula: richText`${toQuantity(depthIn, 'fractionIn')} × ${toQuantity(rPerInch, 'rPerIn')}, rounded down`,
       },
-      ...(board ? [createBoardStep('Board under the siding', board), check.achievedStep] : []),
+      ...(board ? [createBoardStep('Board under the siding', board)] : []),
+      ...check.achievedSteps,
       ...wall.steps,
       cavity.step,
       ...waste.steps,
@@ -107,7 +113,7 @@ export function calculateDensePack(
       { label: 'Weight to carry', value: toQuantity(fill.bagCount * material.bagWeightLb, 'lb') },
     ],
     lineItems: [...fill.lineItems, ...holes.lineItems, ...sheets.lineItems],
-    notices: [...listInputNotices(inputs, densityLbPerCuFt, run.heightFt), ...WALL_NOTICES],
+    notices: [...listInputNotices(inputs, isDenseEnough, run.heightFt), ...WALL_NOTICES],
     suggestions: check.isMet
       ? undefined
       : createWaysToTarget(inputs, [
@@ -153,14 +159,10 @@ function suggestFiberglass(inputs: DensePackInputs, continuousR: number): Sugges
     : [];
 }
 
-function listInputNotices(
-  { fiber, storyCount }: DensePackInputs,
-  densityLbPerCuFt: number,
-  heightFt: number,
-): Notice[] {
+function listInputNotices({ fiber, storyCount }: DensePackInputs, isDenseEnough: boolean, heightFt: number): Notice[] {
   const usualDensity = toQuantity(DENSE_PACK_FIBERS[fiber].densityLbPerCuFt, 'lbPerCuFt');
   const notices: Notice[] = [];
-  if (!isAtLeast(densityLbPerCuFt, usualDensity.value)) {
+  if (!isDenseEnough) {
     notices.push({
       tone: 'warning',
       title: 'This density is too low for dense-pack',

@@ -38,6 +38,11 @@ describe('weight', () => {
     expect(getQuantities(estimate)['loose-fill/cellulose/29']).toBe(35);
   });
 
+  test('a density below 3.5 makes no claim to meet code', () => {
+    const values = { ...WALL, framingSize: '2x6', densityLbPerCuFt: 2 };
+    expect(calculateEstimate(densePack, values, { zone: '2A' }).summary.badge?.text).toBe('Density too low');
+  });
+
   test('a density below 3.5 gets a warning', () => {
     expect(getNoticeTitles(calculate({ densityLbPerCuFt: 3.4 }))).toContain('This density is too low for dense-pack');
   });

@@ -7,35 +7,27 @@ import {
   hasBoard,
   type OptionalBoardInputs,
 } from '../../shared/continuousBoard';
-import { DENSE_PACK_CELLULOSE_LB_PER_CU_FT } from '../../shared/densePackTakeoff';
+import {
+  createDensePackFields,
+  DENSE_PACK_FIBERS,
+  type DensePackFiber,
+  type DensePackProductInputs,
+} from '../../shared/densePackFields';
 import { createFramingFields, type FramingInputs } from '../../shared/framingFields';
-import { getMaterial } from '../../shared/looseFill';
 import { createOpeningsField, createWallAreaField, type WallAreaInputs } from '../../shared/openings';
 import { createRequirementFields, type Requirements } from '../../shared/requirements';
 import { createWallHeightField, type WallRunInputs } from '../../shared/wallRuns';
 
-/** By loose-fill material id. The fiberglass density is not verified; its R is the low end of makers' wall charts. */
-export const DENSE_PACK_FIBERS = {
-  cellulose: { name: 'Cellulose', densityLbPerCuFt: DENSE_PACK_CELLULOSE_LB_PER_CU_FT, rPerInch: 3.5 },
-  fiberglass: { name: 'Fiberglass', densityLbPerCuFt: 2.2, rPerInch: 4 },
-};
-
-export type DensePackFiber = keyof typeof DENSE_PACK_FIBERS;
-
 export interface DensePackInputs
-  extends WallAreaInputs, WallRunInputs, FramingInputs, Requirements, OptionalBoardInputs {
+  extends WallAreaInputs, WallRunInputs, FramingInputs, Requirements, OptionalBoardInputs, DensePackProductInputs {
   fiber: DensePackFiber;
-  /** Overrides from the bag in hand. */
-  densityLbPerCuFt?: number;
-  bagWeightLb?: number;
-  rPerInch?: number;
   method: 'tube' | 'two-hole';
   blockingRowCount: number;
   storyCount: number;
   wastePct: number;
 }
 
-const OVERRIDE_FIELD = { kind: 'number', layout: 'row', isOptional: true } as const;
+const PRODUCT_FIELDS = createDensePackFields<DensePackInputs>('fiber');
 
 export const DENSE_PACK_GROUPS: FieldGroup<DensePackInputs>[] = [
   { fields: [createWallAreaField(), createWallHeightField(), createOpeningsField()] },
@@ -56,16 +48,7 @@ export const DENSE_PACK_GROUPS: FieldGroup<DensePackInputs>[] = [
           color: FIBER_COLORS[value],
         })),
       },
-      {
-        ...OVERRIDE_FIELD,
-        key: 'densityLbPerCuFt',
-        label: 'Density',
-        unit: 'lbPerCuFt',
-        min: 1,
-        max: 6,
-        resetsOn: ['fiber'],
-        getGuidance: ({ fiber = 'cellulose' }) => ({ prefill: DENSE_PACK_FIBERS[fiber].densityLbPerCuFt }),
-      },
+      PRODUCT_FIELDS.density,
     ],
   },
   {
@@ -93,26 +76,8 @@ export const DENSE_PACK_GROUPS: FieldGroup<DensePackInputs>[] = [
   {
     isAdvanced: true,
     fields: [
-      {
-        ...OVERRIDE_FIELD,
-        key: 'bagWeightLb',
-        label: 'Bag weight',
-        unit: 'lb',
-        min: 5,
-        max: 100,
-        resetsOn: ['fiber'],
-        getGuidance: ({ fiber = 'cellulose' }, context) => ({ prefill: getMaterial(context, fiber).bagWeightLb }),
-      },
-      {
-        ...OVERRIDE_FIELD,
-        key: 'rPerInch',
-        label: 'R per inch',
-        unit: 'rPerIn',
-        min: 1,
-        max: 5,
-        resetsOn: ['fiber'],
-        getGuidance: ({ fiber = 'cellulose' }) => ({ prefill: DENSE_PACK_FIBERS[fiber].rPerInch }),
-      },
+      PRODUCT_FIELDS.bagWeight,
+      PRODUCT_FIELDS.rPerInch,
       createWasteField(0),
       ...createOptionalBoardFields<DensePackInputs>('Board under new siding'),
       createBoardWasteField<DensePackInputs>(hasBoard),

@@ -10,6 +10,7 @@ import {
   createBattInstallation,
   createBattStep,
   createBattWidthStep,
+  leavesVoid,
   selectBatt,
   takeOffBattPackages,
   type BattInputs,
@@ -31,8 +32,8 @@ import {
   describeInstalledR,
   type Requirements,
 } from '../../shared/requirements';
-import { FOAM_COVER_NOTICE, GARAGE_SEPARATION_NOTICE } from '../notices';
-import { takeOffSupportWires } from './supportWires';
+import { FLOOR_FACING_NOTICE, FOAM_COVER_NOTICE, GARAGE_SEPARATION_NOTICE } from '../notices';
+import { takeOffSupportWires, type SupportWireInputs } from './supportWires';
 
 export const SPACE_BELOW_NAMES = {
   crawl: 'Crawl space',
@@ -41,10 +42,9 @@ export const SPACE_BELOW_NAMES = {
   outdoors: 'Outdoors',
 };
 
-export interface FloorBattInputs extends BattInputs, Requirements, OptionalBoardInputs {
+export interface FloorBattInputs extends BattInputs, Requirements, OptionalBoardInputs, SupportWireInputs {
   area: Area;
   spaceBelow: keyof typeof SPACE_BELOW_NAMES;
-  wireSpacingIn: number;
 }
 
 const PIPE_NOTICE: Notice = {
@@ -85,15 +85,19 @@ export function calculateFloorBatts(
   const { batt } = selected;
   const { area, spacingIn, wireSpacingIn } = inputs;
   const board = getOptionalBoard(inputs);
-  const installed = { cavityR: selected.rValue, continuousR: board?.rValue ?? 0 };
+  const joistDepthIn = getFramingMember(inputs).depthIn;
+  const installed = {
+    cavityR: selected.rValue,
+    continuousR: board?.rValue ?? 0,
+    isCavityFull: !leavesVoid(batt, joistDepthIn),
+  };
   const cavity: BattCavity = { inputs, cavityKind: 'floor', selected, continuousR: installed.continuousR };
   const check = checkRequirements(context, 'floor', inputs, installed);
   const batts = takeOffBattPackages(batt, area.areaSqFt, inputs);
-  const wires = takeOffSupportWires(area.areaSqFt, spacingIn, wireSpacingIn);
+  const wires = takeOffSupportWires(area.areaSqFt, spacingIn, inputs);
   const sheets = takeOffBoardOnFraming(board, area.areaSqFt, inputs.boardWastePct);
   const bags = toQuantity(batts.packageCount, 'bag');
   const wireCount = toQuantity(wires.wireCount, 'number');
-  const joistDepthIn = getFramingMember(inputs).depthIn;
   return {
     kind: 'estimate',
     summary: {
@@ -108,7 +112,7 @@ export function calculateFloorBatts(
       createDepthStep('Joist depth', inputs),
       createBattStep('Batt in the bay', selected),
       ...(board ? [createBoardStep('Board under the joists', board)] : []),
-      check.achievedStep,
+      ...check.achievedSteps,
       createBattWidthStep(batt, spacingIn),
       createAreaStep('Area', area),
       ...batts.steps,
@@ -152,18 +156,13 @@ export function calculateFloorBatts(
 }
 
 function listFloorNotices({ framingSize, spaceBelow }: FloorBattInputs, batt: Batt): Notice[] {
-  const facingNotice: Notice = {
-    tone: 'warning',
-    title: 'The facing goes up, toward the heated side',
-    body: 'Press it against the subfloor. Facing down, it traps moisture in the floor and leaves paper exposed to fire.',
-  };
   const iJoistNotice: Notice = {
     tone: 'info',
     title: 'I-joist bays are wider',
     body: 'Standard wires and batts do not reach the webs. Buy full-width batts and longer wires, or use netting.',
   };
   return [
-    ...(batt.facing === 'kraft' ? [facingNotice] : []),
+    ...(batt.facing === 'kraft' ? [FLOOR_FACING_NOTICE] : []),
     ...(framingSize.startsWith('i-') ? [iJoistNotice] : []),
     PIPE_NOTICE,
     SPACE_NOTICES[spaceBelow],

@@ -12,7 +12,7 @@ import { createBoardWasteField, createOptionalBoardFields, hasBoard } from '../.
 import { createFramingFields } from '../../shared/framingFields';
 import { createRequirementFields } from '../../shared/requirements';
 import { calculateFloorBatts, SPACE_BELOW_NAMES, type FloorBattInputs } from './calculateFloorBatts';
-import { createWireSpacingField } from './supportWires';
+import { createSupportWireFields } from './supportWires';
 
 export const floorBatts = defineCalculator({
   key: 'floor-batts',
@@ -55,7 +55,7 @@ export const floorBatts = defineCalculator({
     {
       isAdvanced: true,
       fields: [
-        createWireSpacingField(),
+        ...createSupportWireFields<FloorBattInputs>(),
         createBattCoverageField('floor'),
         createWasteField(0),
         createBoardWasteField<FloorBattInputs>(hasBoard),

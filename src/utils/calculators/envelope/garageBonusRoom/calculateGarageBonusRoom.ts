@@ -20,8 +20,8 @@ import { getCodeBadge } from '../../shared/codeCheck';
 import { describeBoard, findThinnestBoard } from '../../shared/continuousBoard';
 import { meetsRequirements } from '../../shared/requirements';
 import { DEFAULT_WALL_HEIGHT_FT, measureWallRun } from '../../shared/wallRuns';
-import { FOAM_COVER_NOTICE, GARAGE_SEPARATION_NOTICE } from '../notices';
-import { KRAFT_FACING_NOTICE } from '../wallBatts/wallAccessories';
+import { FLOOR_FACING_NOTICE, FOAM_COVER_NOTICE, GARAGE_SEPARATION_NOTICE, KRAFT_FACING_NOTICE } from '../notices';
+import { listRetarderNotices } from '../wallBatts/wallNotices';
 import { getPartRequirements, PARTS, toBoardChoice, type GarageInputs } from './inputs';
 import { planPart, type PartPlan } from './planParts';
 import { combineLineItems, hasFacedBatts, takeOffDoorKits } from './takeOffJob';
@@ -58,7 +58,10 @@ export function calculateGarageBonusRoom(
 
   const shortPlans = plans.filter(plan => !meetsRequirements(getPartRequirements(inputs, plan.part), plan));
   const lineItems = [...combineLineItems(inputs, plans), ...doors.lineItems];
-  const bagCount = lineItems.reduce((sum, { unit, quantity }) => sum + (unit === 'bag' ? quantity : 0), 0);
+  const bagCount = lineItems.reduce(
+    (sum, { productKey, quantity }) => sum + (productKey.startsWith('batt/') ? quantity : 0),
+    0,
+  );
   const area = toQuantity(
     plans.reduce((sum, plan) => sum + plan.areaSqFt, 0),
     'sqFt',
@@ -87,7 +90,7 @@ export function calculateGarageBonusRoom(
           ]
         : [],
     lineItems,
-    notices: listGarageNotices(inputs, plans, doors.kitCount),
+    notices: listGarageNotices(inputs, plans, doors.kitCount, context),
     suggestions: suggestions.length > 0 ? { title: 'Ways to reach your targets', items: suggestions } : undefined,
     tables: plans.length > 0 ? [tabulateParts(inputs, plans, context)] : [],
     installations: plans.flatMap(plan => plan.installations),
@@ -120,8 +123,8 @@ function labelSteps({ part, steps }: PartPlan): Step[] {
   return steps.map(step => ({ ...step, label: `${PARTS[part].name}: ${formatText(step.label, 'us').toLowerCase()}` }));
 }
 
-function meetsCode({ part, cavityR, continuousR }: PartPlan, context: CalculationContext): boolean {
-  return getCodeBadge(context, PARTS[part].assembly, cavityR, continuousR)?.tone === 'success';
+function meetsCode({ part, cavityR, continuousR, isCavityFull }: PartPlan, context: CalculationContext): boolean {
+  return getCodeBadge(context, PARTS[part].assembly, cavityR, continuousR, isCavityFull)?.tone === 'success';
 }
 
 function getJobCodeBadge(plans: PartPlan[], context: CalculationContext): Badge | undefined {
@@ -172,12 +175,20 @@ function tabulateParts(inputs: GarageInputs, plans: PartPlan[], context: Calcula
   };
 }
 
-function listGarageNotices(inputs: GarageInputs, plans: PartPlan[], doorKitCount: number): Notice[] {
+function listGarageNotices(
+  inputs: GarageInputs,
+  plans: PartPlan[],
+  doorKitCount: number,
+  { zone }: CalculationContext,
+): Notice[] {
   const hasFacing = plans.length > 0 && hasFacedBatts(inputs);
   return [
     GARAGE_SEPARATION_NOTICE,
     ...(inputs.kneeWallIncluded ? [KNEE_WALL_NOTICE] : []),
     ...(hasFacing ? [KRAFT_FACING_NOTICE] : []),
+    ...(hasFacing && inputs.floorIncluded ? [FLOOR_FACING_NOTICE] : []),
+    ...(inputs.wallIncluded || inputs.kneeWallIncluded ? listRetarderNotices(hasFacing, zone) : []),
+    ...plans.flatMap(plan => plan.notices ?? []),
     ...(plans.some(plan => plan.continuousR > 0) ? [FOAM_COVER_NOTICE] : []),
     ...(doorKitCount > 0 ? [DOOR_NOTICE] : []),
     ...(inputs.ceilingIncluded || inputs.slopeIncluded || inputs.floorIncluded ? CLEARANCE_NOTICES : []),

@@ -1,10 +1,16 @@
 import { BOARDS } from '../../../data/boards';
 import type { FramingSize } from '../../../data/framing';
 import type { BuildingPart } from '../../../diagrams/buildingSection';
-import type { ChoiceOption, Field, FieldGroup } from '../../../forms/fields';
+import type { ChoiceOption, Field, FieldGroup, FieldGuidance } from '../../../forms/fields';
 import { richText, toQuantity } from '../../../units/quantity';
-import { createBattMaterialField, createFacingField } from '../../shared/battFields';
-import { MIN_VENT_GAP_IN } from '../../shared/ceilingAccessories';
+import { createEaveLengthField } from '../../shared/atticAccessories';
+import {
+  createBattMaterialField,
+  createFacingField,
+  createPackageAreaField,
+  getPackageGuidance,
+} from '../../shared/battFields';
+import { createVentGapField } from '../../shared/ceilingAccessories';
 import {
   createCountField,
   createFramingOptions,
@@ -15,8 +21,10 @@ import {
 import { createBoardWasteField, describeBoard } from '../../shared/continuousBoard';
 import { createOpeningsField, createWallAreaField } from '../../shared/openings';
 import { createContinuousTargetField } from '../../shared/requirements';
-import { createWireSpacingField } from '../floorBatts/supportWires';
+import { CROSSWISE_SPACING_IN } from '../atticBatts/takeOffAtticLayers';
+import { createSupportWireFields } from '../floorBatts/supportWires';
 import { PARTS, toBoardChoice, type BoardChoice, type GarageInputs } from './inputs';
+import { findPartBatt, planCeilingLayers } from './selectBatts';
 
 interface PartForm {
   part: BuildingPart;
@@ -152,6 +160,26 @@ function createPartGroup({ part, prefix, ...form }: PartForm): FieldGroup<Garage
   return { title: name, fields: fields.map(field => showWithPart(part, field)) };
 }
 
+/** A typed package area belongs to one batt, so it resets with anything that selects the part's batt. */
+function createPackageField(
+  part: BuildingPart,
+  key: string,
+  label: string,
+  getGuidance: (inputs: GarageInputs) => FieldGuidance,
+): Field<GarageInputs> {
+  const resetsOn = [
+    'material',
+    'facing',
+    'spacing',
+    `${part}Framing`,
+    part === 'slope' ? 'ventGapIn' : `${part}TargetR`,
+  ];
+  return showWithPart(part, {
+    ...createPackageAreaField<GarageInputs>(key, label, resetsOn),
+    getGuidance: inputs => (inputs[`${part}TargetR`] === undefined ? {} : getGuidance(inputs as GarageInputs)),
+  });
+}
+
 function createPartToggle(part: BuildingPart, hint: string, defaultValue = false): Field<GarageInputs> {
   return { kind: 'toggle', key: `${part}Included`, label: PARTS[part].name, hint, defaultValue };
 }
@@ -179,20 +207,25 @@ export const GARAGE_GROUPS: FieldGroup<GarageInputs>[] = [
   {
     isAdvanced: true,
     fields: [
-      showWithPart('slope', {
-        kind: 'number',
-        key: 'ventGapIn',
-        label: 'Vent gap',
-        hint: 'Air under the roof deck',
-        unit: 'in',
-        layout: 'row',
-        defaultValue: MIN_VENT_GAP_IN,
-        min: MIN_VENT_GAP_IN,
-        max: 2,
-      }),
-      showWithPart('floor', createWireSpacingField()),
+      showWithPart('slope', { ...createVentGapField<GarageInputs>(), max: 2 }),
+      showWithPart('ceiling', createEaveLengthField()),
+      ...createSupportWireFields<GarageInputs>().map(field => showWithPart('floor', field)),
       { ...createWasteField<GarageInputs>(0), label: 'Batt waste' },
       createBoardWasteField(),
+    ],
+  },
+  {
+    isAdvanced: true,
+    title: 'Area per bag',
+    fields: [
+      ...PART_FORMS.map(({ part, prefix }) =>
+        createPackageField(part, `${part}PackageAreaSqFt`, `${prefix} bag`, inputs =>
+          getPackageGuidance(findPartBatt(part, inputs), Number(inputs.spacing)),
+        ),
+      ),
+      createPackageField('ceiling', 'crosswisePackageAreaSqFt', 'Crosswise bag', inputs =>
+        getPackageGuidance(planCeilingLayers(inputs).crosswise?.batt, CROSSWISE_SPACING_IN),
+      ),
     ],
   },
 ];

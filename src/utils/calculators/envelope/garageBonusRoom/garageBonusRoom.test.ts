@@ -4,6 +4,7 @@ import {
   formatUs,
   getNoticeTitles,
   getQuantities,
+  getStepValues,
 } from '../../../../../test/support/calculate';
 import { createAreaValue } from '../../../forms/area';
 import { garageBonusRoom } from '.';
@@ -47,9 +48,37 @@ test('2×10 slopes keep their vent gap: 288 ÷ 56.83 is 6 bags of R-30, and 36 b
   });
 });
 
-test('the floor has its wires: 576 sq ft is 432 ft of bay and 288 wires in 3 boxes', () => {
+test('the floor has its wires: 576 sq ft is 36 bays × 9, or 324 wires in 4 boxes', () => {
   const estimate = calculate({ ...NO_PARTS, floorIncluded: true, floorArea: createAreaValue(576) });
-  expect(getQuantities(estimate)).toEqual({ 'batt/fiberglass-r30c/15.5': 11, 'support-wire/16': 3 });
+  expect(getQuantities(estimate)).toEqual({ 'batt/fiberglass-r30c/15.5': 11, 'support-wire/16': 4 });
+});
+
+test('slopes follow the job’s facing', () => {
+  const estimate = calculate({ ...NO_PARTS, ...SLOPES, facing: 'unfaced' });
+  expect(estimate.lineItems[0].productKey).toBe('batt/fiberglass-r30c-unfaced/15.5');
+});
+
+test('each part takes its own typed package area', () => {
+  const packageAreas = {
+    wallPackageAreaSqFt: 40,
+    slopePackageAreaSqFt: 32,
+    ceilingPackageAreaSqFt: 48,
+    crosswisePackageAreaSqFt: 44,
+  };
+  expect(getStepValues(calculate({ ...SLOPES, ...packageAreas }))).toMatchObject({
+    'Walls: batts to buy': '11 bags', // 432 ÷ 40 = 10.8
+    'Slopes: batts to buy': '9 bags', // 288 ÷ 32
+    'Ceiling: first layer to buy': '11 bags', // 528 ÷ 48
+    'Ceiling: crosswise to buy': '12 bags', // 528 ÷ 44
+  });
+});
+
+test('48 ft of eave at 16 in takes 36 baffles', () => {
+  expect(getQuantities(calculate({ eaveLengthFt: 48 }))['baffle/16/1']).toBe(36);
+});
+
+test('kraft-faced walls in zone 2 get the vapor retarder warning', () => {
+  expect(getNoticeTitles(calculate({}, { zone: '2A' }))).toContain('Use unfaced batts in zone 2');
 });
 
 test('doors alone are a job: 1 single and 2 double take 5 kits', () => {

@@ -8,6 +8,7 @@ import type { Spacing } from '../../shared/commonFields';
 import { getBoard, type Board } from '../../shared/continuousBoard';
 import type { WallAreaInputs } from '../../shared/openings';
 import type { Requirements } from '../../shared/requirements';
+import type { SupportWireInputs } from '../floorBatts/supportWires';
 
 export const PARTS: Record<BuildingPart, { name: string; assembly: CodeAssembly; boardPosition?: string }> = {
   wall: { name: 'Walls', assembly: 'wall', boardPosition: 'over the studs' },
@@ -25,9 +26,10 @@ type PartInputs = Record<`${BuildingPart}Included`, boolean> &
   Record<`${BuildingPart}Framing`, FramingSize> &
   Record<`${BuildingPart}TargetR`, number> &
   Partial<Record<`${BuildingPart}ContinuousR`, number>> &
+  Partial<Record<`${BuildingPart}PackageAreaSqFt`, number>> &
   Partial<Record<`${BuildingPart}Board`, BoardChoice>>;
 
-export interface GarageInputs extends PartInputs, WallAreaInputs {
+export interface GarageInputs extends PartInputs, WallAreaInputs, SupportWireInputs {
   floorArea: Area;
   ceilingArea: Area;
   kneeWallLengthFt: number;
@@ -41,7 +43,8 @@ export interface GarageInputs extends PartInputs, WallAreaInputs {
   facing: BattFacing;
   spacing: Spacing;
   ventGapIn: number;
-  wireSpacingIn: number;
+  eaveLengthFt?: number;
+  crosswisePackageAreaSqFt?: number;
   wastePct: number;
   boardWastePct: number;
 }

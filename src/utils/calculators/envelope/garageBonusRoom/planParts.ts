@@ -2,19 +2,15 @@ import { FRAMING_MEMBERS } from '../../../data/framing';
 import type { BuildingPart } from '../../../diagrams/buildingSection';
 import { richText, toQuantity } from '../../../units/quantity';
 import type { CalculationContext } from '../../context';
-import type { InputError, Installation, Step } from '../../estimate';
-import {
-  AUTOMATIC_BATT,
-  createBattInstallation,
-  createBattStep,
-  selectBatt,
-  takeOffBattPackages,
-} from '../../shared/battChoice';
+import type { InputError, Installation, Notice, Step } from '../../estimate';
+import { createEaveBaffleLineItem } from '../../shared/atticAccessories';
+import { createBattInstallation, createBattStep, leavesVoid, takeOffBattPackages } from '../../shared/battChoice';
+import { BAFFLE_LENGTH_FT } from '../../shared/ceilingAccessories';
 import { createBoardInstallation, createBoardStep, takeOffBoardOnFraming } from '../../shared/continuousBoard';
 import { measureNetWall } from '../../shared/openings';
 import { createAreaStep, type Takeoff } from '../../shared/packages';
 import type { InstalledR } from '../../shared/requirements';
-import { planAtticLayers } from '../atticBatts/planAtticLayers';
+import { takeOffLeveling } from '../atticBatts/levelBays';
 import { createLayerSteps, listAtticInstallations, takeOffAtticLayers } from '../atticBatts/takeOffAtticLayers';
 import { fillBay } from '../cathedralCeiling/fillBay';
 import type { CathedralInputs } from '../cathedralCeiling/inputs';
@@ -22,12 +18,14 @@ import { measureCeiling } from '../cathedralCeiling/measureCeiling';
 import { listInstallations, takeOffCeiling } from '../cathedralCeiling/takeOffCeiling';
 import { takeOffSupportWires } from '../floorBatts/supportWires';
 import { getPartBoard, PARTS, type GarageInputs } from './inputs';
+import { planCeilingLayers, selectPartBatt } from './selectBatts';
 
 export interface PartPlan extends Takeoff, InstalledR {
   kind: 'part';
   part: BuildingPart;
   areaSqFt: number;
   installations: Installation[];
+  notices?: Notice[];
 }
 
 /** Plans one part with the functions of the calculator for that part. */
@@ -50,7 +48,7 @@ export function planPart(part: BuildingPart, inputs: GarageInputs, context: Calc
     case 'slope':
       return planSlopes(inputs, context);
     case 'ceiling':
-      return planCeiling(inputs);
+      return planCeiling(inputs, context);
   }
 }
 
@@ -60,27 +58,28 @@ function planFramedPart(
   areaSqFt: number,
   areaSteps: Step[],
 ): PartPlan | InputError {
-  const { material, facing, wastePct } = inputs;
+  const { wastePct } = inputs;
   const spacingIn = Number(inputs.spacing);
-  const framing = { framingSize: inputs[`${part}Framing`], measuredDepthIn: 0, spacingIn };
-  const selected = selectBatt(
-    { ...framing, material, facing, targetR: inputs[`${part}TargetR`], battId: AUTOMATIC_BATT },
-    part === 'floor' ? 'floor' : 'wall',
-  );
+  const selected = selectPartBatt(part, inputs);
   if (selected.kind === 'input-error') {
     return selected;
   }
   const { name } = PARTS[part];
   const board = getPartBoard(inputs, part);
-  const batts = takeOffBattPackages(selected.batt, areaSqFt, { spacingIn, wastePct });
+  const batts = takeOffBattPackages(selected.batt, areaSqFt, {
+    spacingIn,
+    wastePct,
+    packageAreaSqFt: inputs[`${part}PackageAreaSqFt`],
+  });
   const sheets = takeOffBoardOnFraming(board, areaSqFt, inputs.boardWastePct);
-  const wires = part === 'floor' ? takeOffSupportWires(areaSqFt, spacingIn, inputs.wireSpacingIn) : undefined;
+  const wires = part === 'floor' ? takeOffSupportWires(areaSqFt, spacingIn, inputs) : undefined;
   return {
     kind: 'part',
     part,
     areaSqFt,
     cavityR: selected.rValue,
     continuousR: board?.rValue ?? 0,
+    isCavityFull: !leavesVoid(selected.batt, FRAMING_MEMBERS[inputs[`${part}Framing`]].depthIn),
     steps: [
       ...areaSteps,
       createBattStep('Batt', selected),
@@ -138,10 +137,11 @@ function planSlopes(inputs: GarageInputs, context: CalculationContext): PartPlan
 
 /** A vented roof with uncompressed batts. The cathedral calculator covers the other assemblies. */
 function toCathedralInputs(inputs: GarageInputs): CathedralInputs {
-  const { material, spacing, slopeLengthFt, slopeCount, ventGapIn, wastePct, boardWastePct } = inputs;
+  const { material, facing, spacing, slopeLengthFt, slopeCount, ventGapIn, wastePct, boardWastePct } = inputs;
   const board = getPartBoard(inputs, 'slope');
   return {
     material,
+    facing,
     spacing,
     slopeLengthFt,
     slopeCount,
@@ -153,6 +153,8 @@ function toCathedralInputs(inputs: GarageInputs): CathedralInputs {
     targetR: inputs.slopeTargetR,
     rafterSize: inputs.slopeFraming,
     baffleDepthIn: ventGapIn,
+    baffleLengthFt: BAFFLE_LENGTH_FT,
+    packageAreaSqFt: inputs.slopePackageAreaSqFt,
     boardType: board?.type ?? 'none',
     boardThickness: String(board?.thicknessIn ?? 0),
     roofType: 'vented',
@@ -167,18 +169,17 @@ function toCathedralInputs(inputs: GarageInputs): CathedralInputs {
   };
 }
 
-function planCeiling(inputs: GarageInputs): PartPlan {
+function planCeiling(inputs: GarageInputs, context: CalculationContext): PartPlan {
   const { areaSqFt } = inputs.ceilingArea;
-  const layers = planAtticLayers({
-    product: inputs.material,
-    facing: inputs.facing,
-    roomIn: FRAMING_MEMBERS[inputs.ceilingFraming].depthIn,
-    rToAdd: inputs.ceilingTargetR,
-  });
+  const spacingIn = Number(inputs.spacing);
+  const layers = planCeilingLayers(inputs);
   const takeoff = takeOffAtticLayers(layers, areaSqFt, {
-    spacingIn: Number(inputs.spacing),
+    spacingIn,
     wastePct: inputs.wastePct,
+    firstPackageAreaSqFt: inputs.ceilingPackageAreaSqFt,
+    crosswisePackageAreaSqFt: inputs.crosswisePackageAreaSqFt,
   });
+  const leveling = takeOffLeveling(layers, areaSqFt, spacingIn, context);
   return {
     kind: 'part',
     part: 'ceiling',
@@ -186,7 +187,12 @@ function planCeiling(inputs: GarageInputs): PartPlan {
     cavityR: layers.addedR,
     continuousR: 0,
     steps: [createAreaStep('Area', inputs.ceilingArea), ...createLayerSteps(layers), ...takeoff.steps],
-    lineItems: takeoff.lineItems,
+    lineItems: [
+      ...takeoff.lineItems,
+      ...leveling.lineItems,
+      createEaveBaffleLineItem(inputs.eaveLengthFt ?? 0, spacingIn),
+    ],
+    notices: leveling.notices,
     installations: listAtticInstallations(PARTS.ceiling.name, layers, areaSqFt),
   };
 }

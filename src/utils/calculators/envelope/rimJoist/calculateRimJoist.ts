@@ -14,7 +14,8 @@ import {
 } from '../../estimate';
 import { describeCost } from '../../shared/describeCost';
 import { checkRequirements } from '../../shared/requirements';
-import { FOAM_REENTRY_NOTICE, THERMAL_BARRIER_NOTICE } from '../../shared/sprayFoamTakeoff';
+import { THERMAL_BARRIER_NOTICE } from '../../shared/sprayFoamTakeoff';
+import { listSprayingNotices } from '../foamProduct';
 import { COMBUSTION_NOTICE } from '../notices';
 import { METHOD_NAMES, type RimInputs, type RimMethod } from './fields';
 import { fillRim, measureRim, type Rim, type RimFill } from './fillRim';
@@ -67,7 +68,7 @@ export function calculateRimJoist(
       ...check.targetSteps,
       fill.thicknessStep,
       { label: 'R in the bay', value: rValue, formula: fill.rFormula },
-      ...(inputs.continuousTargetR > 0 ? [check.achievedStep] : []),
+      ...check.achievedSteps,
       rim.bayStep,
       ...fill.steps,
     ],
@@ -108,7 +109,7 @@ function listRimNotices(inputs: RimInputs, fill: RimFill, { zone }: CalculationC
     });
   }
   if (inputs.method !== 'board') {
-    notices.push(FOAM_REENTRY_NOTICE);
+    notices.push(...listSprayingNotices(inputs.method, fill.thicknessIn));
   }
   if (inputs.method === 'open-cell' && (zone === null || getZoneNumber(zone) >= 5)) {
     notices.push({
@@ -133,9 +134,11 @@ function compareMethods(
   selectedFill: RimFill,
   context: CalculationContext,
 ): ComparisonTable {
+  // The label overrides belong to the selected foam.
+  const stockInputs = { ...inputs, foamRPerInch: undefined, packageBoardFt: undefined };
   const rows = (Object.keys(METHOD_NAMES) as RimMethod[]).flatMap((method): ComparisonRow[] => {
     const isSelected = method === inputs.method;
-    const fill = isSelected ? selectedFill : fillRim(inputs, rim, method);
+    const fill = isSelected ? selectedFill : fillRim(stockInputs, rim, method);
     const row: ComparisonRow = {
       label: method === 'board' ? richText`Cut board, ${fill.shortName}` : METHOD_NAMES[method],
       color: method === 'board' ? 'board' : 'sprayFoam',

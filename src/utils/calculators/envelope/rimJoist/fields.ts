@@ -6,11 +6,11 @@ import { createFramingFields, type FramingInputs } from '../../shared/framingFie
 import { createRequirementFields, type Requirements } from '../../shared/requirements';
 import { createBoardFields, type BoardInputs } from '../../shared/rigidBoard';
 import { SEALANTS } from '../../shared/sealants';
-import { createFoamSupplyFields, type FoamSupplyInputs } from '../../shared/sprayFoamTakeoff';
+import { createFoamProductFields, type FoamProductInputs } from '../foamProduct';
 
 export type RimMethod = 'board' | FoamType;
 
-export interface RimInputs extends FramingInputs, Requirements, BoardInputs, FoamSupplyInputs {
+export interface RimInputs extends FramingInputs, Requirements, BoardInputs, FoamProductInputs {
   perimeterFt: number;
   /** The part of the perimeter that runs along a joist and has no bays. */
   parallelLengthFt?: number;
@@ -120,7 +120,7 @@ export const RIM_GROUPS: FieldGroup<RimInputs>[] = [
         isVisible: usesBoard,
       },
       createBoardWasteField(usesBoard),
-      ...createFoamSupplyFields<RimInputs>(inputs => !usesBoard(inputs)),
+      ...createFoamProductFields<RimInputs>('method', ({ method }) => (method === 'board' ? undefined : method)),
     ],
   },
 ];

@@ -9,7 +9,7 @@ import { getFramingMember } from '../../shared/framingFields';
 import { countBays, type Takeoff } from '../../shared/packages';
 import { createSheetLineItem, getBoardName } from '../../shared/rigidBoard';
 import { createSealantLineItem } from '../../shared/sealants';
-import { getYieldLossPct, takeOffSprayFoam } from '../../shared/sprayFoamTakeoff';
+import { getFoamRPerInch, takeOffFoamProduct } from '../foamProduct';
 import type { RimInputs, RimMethod } from './fields';
 
 export interface Rim {
@@ -35,7 +35,7 @@ export interface RimFill extends Takeoff {
   board?: RimJoistGeometry['board'];
 }
 
-const FOAM_INCREMENT_IN = 0.5;
+const FOAM_INCREMENT_IN = 0.25;
 const MIN_FOAM_IN = 1;
 
 export function measureRim(inputs: RimInputs): Rim {
@@ -80,7 +80,8 @@ function fillWithBoard(inputs: RimInputs, { bayCount, bayWidthIn, depthIn, paral
   const strips = toQuantity(bayStripCount + parallelStripCount, 'number');
   const stripsWithWaste = toQuantity(strips.value * (1 + boardWastePct / 100), 'number');
   const sheets = toQuantity(roundUp(stripsWithWaste.value / stripsPerSheet), 'sheet');
-  const seam = toQuantity((bayCount * 2 * (bayWidthIn + depthIn)) / 12 + 2 * parallelLengthFt, 'ft');
+  const layerSeamFt = (bayCount * 2 * (bayWidthIn + depthIn)) / 12 + 2 * parallelLengthFt;
+  const seam = toQuantity(layerSeamFt * layerCount, 'ft');
   const parallelLength = toQuantity(parallelLengthFt, 'ft');
   const timesLayers = layerCount > 1 ? ` × ${layerCount} layers` : '';
 
@@ -116,7 +117,7 @@ function fillWithBoard(inputs: RimInputs, { bayCount, bayWidthIn, depthIn, paral
     {
       label: 'Edges to foam',
       value: seam,
-      formula: richText`${toQuantity(bayCount, 'bay')} × 2 × (${toQuantity(bayWidthIn, 'fractionIn')} + ${toQuantity(depthIn, 'fractionIn')})${parallelLengthFt > 0 ? richText` + 2 × ${parallelLength}` : ''}`,
+      formula: richText`${toQuantity(bayCount, 'bay')} × 2 × (${toQuantity(bayWidthIn, 'fractionIn')} + ${toQuantity(depthIn, 'fractionIn')})${parallelLengthFt > 0 ? richText` + 2 × ${parallelLength}` : ''}${timesLayers && `,${timesLayers}`}`,
     },
   );
   return {
@@ -148,16 +149,11 @@ function fillWithBoard(inputs: RimInputs, { bayCount, bayWidthIn, depthIn, paral
 }
 
 function fillWithFoam(inputs: RimInputs, rim: Rim, foamType: FoamType): RimFill {
-  const { name, rPerInch } = SPRAY_FOAMS[foamType];
+  const { name } = SPRAY_FOAMS[foamType];
+  const rPerInch = getFoamRPerInch(inputs, foamType);
   const targetThicknessIn = roundUp(roundUp(inputs.targetR, 0.1) / rPerInch, FOAM_INCREMENT_IN);
   const thicknessIn = Math.max(MIN_FOAM_IN, targetThicknessIn);
-  const { steps, lineItems } = takeOffSprayFoam({
-    foamType,
-    thicknessIn,
-    supply: inputs.foamSupply,
-    areaSqFt: rim.areaSqFt,
-    yieldLossPct: getYieldLossPct(inputs),
-  });
+  const { steps, lineItems } = takeOffFoamProduct(inputs, foamType, rim.areaSqFt, thicknessIn);
   const bays = richText`${toQuantity(rim.bayCount, 'bay')} × ${toQuantity(rim.bayWidthIn, 'fractionIn')}`;
   const length = rim.parallelLengthFt > 0 ? richText`(${bays} + ${toQuantity(rim.parallelLengthFt, 'ft')})` : bays;
   const areaStep: Step = {

@@ -31,7 +31,8 @@ import {
   type Requirements,
 } from '../../shared/requirements';
 import { DEFAULT_WALL_HEIGHT_FT, measureWallRun } from '../../shared/wallRuns';
-import { listWallAccessories, listWallNotices } from './wallAccessories';
+import { listWallAccessories } from './wallAccessories';
+import { listWallNotices } from './wallNotices';
 
 export type WallBattInputs = WallAreaInputs & BattInputs & Requirements & OptionalBoardInputs;
 
@@ -77,7 +78,7 @@ export function calculateWallBatts(
       createDepthStep('Stud depth', inputs),
       createBattStep('Batt in the cavity', selected),
       ...(board ? [createBoardStep('Board outside the studs', board)] : []),
-      check.achievedStep,
+      ...check.achievedSteps,
       createBattWidthStep(batt, spacingIn),
       ...wall.steps,
       ...batts.steps,
@@ -92,7 +93,7 @@ export function calculateWallBatts(
       ...sheets.lineItems,
       ...listWallAccessories(batt.facing === 'kraft', wall.areaSqFt, spacingIn, inputs.openings),
     ],
-    notices: [...listFitNotices(cavity), ...listWallNotices(batt, board, context)],
+    notices: [...listFitNotices(cavity), ...listWallNotices(selected, installed.continuousR, context.zone)],
     suggestions: check.isMet
       ? undefined
       : createWaysToTarget(inputs, [

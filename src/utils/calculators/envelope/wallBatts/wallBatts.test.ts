@@ -151,3 +151,16 @@ describe('impossible geometry', () => {
     expect(findIssue({ spacingIn: 1 }).message).toMatch(/^A stud is itself 1½ in thick/);
   });
 });
+
+test.each([
+  ['2x6', '0.75', true],
+  ['2x6', '1', false],
+  ['2x4', '0.5', false],
+])(
+  'zone 6 needs R-3 of foam over 2×4 and R-5 over 2×6: %s under %s in of XPS warns: %s',
+  (framingSize, boardThickness, isTooThin) => {
+    const values = { area: [{ lengthFt: 40, widthFt: 8 }], framingSize, boardType: 'xps', boardThickness };
+    const titles = getNoticeTitles(calculateEstimate(wallBatts, values, { zone: '6A' }));
+    expect(titles.includes('This board is too thin to keep the wall dry')).toBe(isTooThin);
+  },
+);
