@@ -5,7 +5,7 @@ import { DEFAULT_QUOTE_OPTIONS } from '../../src/utils/records/quoteOptions';
 import { pressAction } from '../support/projectActions';
 import { createMapleRecords } from '../support/projectRecords';
 import { getLastPdfText } from '../support/readDocument';
-import { pressControl, renderApp, restartApp, typeText } from '../support/renderApp';
+import { chooseOption, pressControl, renderApp, restartApp, typeText } from '../support/renderApp';
 
 const PROJECT_PATH = 'project/maple';
 const PREVIEW_PATH = 'project/maple/quote';
@@ -103,23 +103,35 @@ describe('a changed total shows a warning', () => {
     expect(screen.getByText('$2.50 more than the quote you sent')).toBeOnTheScreen();
   });
 
-  test('on the preview: without markup, $469.63 less', async () => {
-    await openSentQuote(PREVIEW_PATH, { markupPct: 0 });
+  test('after removing the markup of $469.63', async () => {
+    await openSentQuote(PROJECT_PATH, { markupPct: 0 });
     expect(screen.getByText('$469.63 less than the quote you sent')).toBeOnTheScreen();
   });
+});
+
+test('a quote sent as "Prices only" reopens without markup while the default layout shows it', async () => {
+  const services = await renderApp({ path: PREVIEW_PATH, records: createMapleRecords() });
+  await chooseOption('Prices only');
+  await pressControl('Share PDF');
+  await restartApp(services, 'project/sunroom/quote');
+  await chooseOption('Show markup');
+  await restartApp(services, PREVIEW_PATH);
+
+  expect(services.storage.readRecord('businessProfile').quoteLayout).toBe('show-markup');
+  expect(getLastPdfText(services)).not.toContain('Markup');
 });
 
 describe('sharing a changed quote', () => {
   test('removes the warning', async () => {
     await openSentQuote(PREVIEW_PATH, { markupPct: 0 });
     await pressControl('Share PDF');
-    expect(screen.queryByText(WARNING)).toBeNull();
+    expect(screen.queryByText(/^Sent at/)).toBeNull();
   });
 
   test('Undo restores the previous sent total', async () => {
     await openSentQuote(PREVIEW_PATH, { markupPct: 0 });
     await pressControl('Share PDF');
     await pressControl('Undo');
-    expect(screen.getByText(/The customer has \$2,348\.13/)).toBeOnTheScreen();
+    expect(screen.getByText('Sent at $2,348.13')).toBeOnTheScreen();
   });
 });

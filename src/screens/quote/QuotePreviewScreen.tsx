@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/controls/Badge';
 import { Button } from '../../components/controls/Button';
@@ -22,7 +22,6 @@ import type { Project } from '../../utils/records/project';
 import { formatCents, formatCount } from '../../utils/units/format';
 import { useChangeProject } from '../projects/useProject';
 import { DocumentPreview, type ShareWarning } from './DocumentPreview';
-import { SentTotalBanner } from './SentTotalBanner';
 import { useDocumentContext } from './useDocumentContext';
 import { useNextQuoteNumber } from './useNextQuoteNumber';
 import type { ProjectScreenProps } from './withProject';
@@ -67,10 +66,16 @@ function QuotePreview({ project, onOpenProject }: ProjectScreenProps & { onOpenP
   const context = useDocumentContext();
   const nextNumber = useNextQuoteNumber();
   const { quoteLayout, lastQuoteNumber } = useAppSelector(state => state.businessProfile);
-  const issued = useMemo(() => issueQuote(project, nextNumber, context.today), [project, nextNumber, context.today]);
+  const { sentTotalCents, sentLayout } = project.quote;
+  // A quote sent without markup must not reopen with it because another quote changed the default.
+  const [layout, setLayout] = useState(sentLayout ?? quoteLayout);
+  const issued = useMemo(
+    () => issueQuote(project, nextNumber, context.today, layout),
+    [project, nextNumber, context.today, layout],
+  );
   const html = useMemo(
-    () => buildQuoteHtml({ ...project, ...issued }, quoteLayout, context),
-    [project, issued, quoteLayout, context],
+    () => buildQuoteHtml({ ...project, ...issued }, layout, context),
+    [project, issued, layout, context],
   );
   const { totalCents, unpricedLineCount } = calculateProjectTotals(project);
   const { number, issuedOn, validDays } = issued.quote;
@@ -79,26 +84,26 @@ function QuotePreview({ project, onOpenProject }: ProjectScreenProps & { onOpenP
 
   function recordIssue(): void {
     const { id, status, quote: previous } = project;
-    if (previous.sentTotalCents === totalCents && previous.number !== '' && status !== 'draft') {
+    if (sentTotalCents === totalCents && sentLayout === layout && previous.number !== '' && status !== 'draft') {
       return;
     }
-    changeProject(id, current => issueQuote(current, number, context.today));
+    changeProject(id, current => issueQuote(current, number, context.today, layout));
     if (previous.issuedOn === null) {
       dispatch(updateBusinessProfile({ lastQuoteNumber: number }));
     }
     const undoIssue = (): void => {
       changeProject(id, ({ quote }) => ({
         status,
-        quote: {
-          ...quote,
-          number: previous.number,
-          issuedOn: previous.issuedOn,
-          sentTotalCents: previous.sentTotalCents,
-        },
+        quote: { ...quote, number: previous.number, issuedOn: previous.issuedOn, sentTotalCents, sentLayout },
       }));
       dispatch(updateBusinessProfile({ lastQuoteNumber }));
     };
     showToast({ message: `Quote ${number} marked as sent`, action: { label: 'Undo', onPress: undoIssue } });
+  }
+
+  function changeLayout(nextLayout: QuoteLayout): void {
+    setLayout(nextLayout);
+    dispatch(updateBusinessProfile({ quoteLayout: nextLayout }));
   }
 
   function getWarning(): ShareWarning | undefined {
@@ -138,16 +143,13 @@ function QuotePreview({ project, onOpenProject }: ProjectScreenProps & { onOpenP
         <Text variant="display" color="accentText">
           {formatCents(totalCents)}
         </Text>
+        {sentTotalCents !== undefined && sentTotalCents !== totalCents && (
+          <Badge color="warning" label={`Sent at ${formatCents(sentTotalCents)}`} />
+        )}
         {unpricedLineCount > 0 && <Badge color="warning" label={formatCount(unpricedLineCount, 'unpriced line')} />}
       </View>
-      <SentTotalBanner quote={project.quote} totalCents={totalCents} />
-      <Chips
-        label="Layout"
-        options={LAYOUT_OPTIONS}
-        value={quoteLayout}
-        onChange={layout => dispatch(updateBusinessProfile({ quoteLayout: layout }))}
-      />
-      <Text variant="caption">{LAYOUT_HINTS[quoteLayout]}</Text>
+      <Chips label="Layout" options={LAYOUT_OPTIONS} value={layout} onChange={changeLayout} />
+      <Text variant="caption">{LAYOUT_HINTS[layout]}</Text>
     </DocumentPreview>
   );
 }

@@ -14,8 +14,14 @@ test.each([
 });
 
 test('issuing a won quote again changes neither its number, its date nor its status', () => {
-  const quote = { ...DEFAULT_QUOTE_OPTIONS, number: '7', issuedOn: '2026-12-01', sentTotalCents: 234_813 };
-  expect(issueQuote(createSampleProject({ quote, status: 'won' }), '8', '2027-01-10')).toEqual({
+  const quote = {
+    ...DEFAULT_QUOTE_OPTIONS,
+    number: '7',
+    issuedOn: '2026-12-01',
+    sentTotalCents: 234_813,
+    sentLayout: 'prices-only' as const,
+  };
+  expect(issueQuote(createSampleProject({ quote, status: 'won' }), '8', '2027-01-10', 'prices-only')).toEqual({
     quote,
     status: 'won',
   });

@@ -3,6 +3,7 @@ import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { MAX_NAME_LENGTH } from '../limits';
 import { calculateProjectTotals } from '../pricing/projectTotals';
+import type { QuoteLayout } from '../records/businessProfile';
 import type { Project } from '../records/project';
 
 const INITIAL_NUMBER = '1000';
@@ -21,7 +22,12 @@ export function getNextQuoteNumber(lastNumber: string | undefined, usedNumbers: 
 }
 
 /** Returns the changes that sharing makes. A quote keeps the number and date that it already has. */
-export function issueQuote(project: Project, nextNumber: string, today: string): Pick<Project, 'quote' | 'status'> {
+export function issueQuote(
+  project: Project,
+  nextNumber: string,
+  today: string,
+  layout: QuoteLayout,
+): Pick<Project, 'quote' | 'status'> {
   const { quote, status } = project;
   return {
     quote: {
@@ -29,6 +35,7 @@ export function issueQuote(project: Project, nextNumber: string, today: string):
       number: quote.number || nextNumber,
       issuedOn: quote.issuedOn ?? today,
       sentTotalCents: calculateProjectTotals(project).totalCents,
+      sentLayout: layout,
     },
     status: status === 'draft' ? 'quoted' : status,
   };

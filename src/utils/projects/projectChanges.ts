@@ -126,7 +126,14 @@ export function duplicateProject(project: Project, id: string, now: Date): Proje
     shoppingItems: blockedCalculations
       .reduce((items, calculation) => removeCalculationFromList(items, calculation.id), shoppingItems)
       .map(item => ({ ...item, isChecked: false })),
-    quote: { ...quote, number: '', issuedOn: null, sentTotalCents: undefined, installation: undefined },
+    quote: {
+      ...quote,
+      number: '',
+      issuedOn: null,
+      sentTotalCents: undefined,
+      sentLayout: undefined,
+      installation: undefined,
+    },
   };
 }
 

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { MAX_NAME_LENGTH } from '../limits';
 
+export const quoteLayoutSchema = z.enum(['show-markup', 'prices-only']);
+
 const lineSchema = z.string().max(MAX_NAME_LENGTH);
 
 export const businessProfileSchema = z.object({
@@ -14,7 +16,7 @@ export const businessProfileSchema = z.object({
     .regex(/^data:image\/(png|jpeg);base64,[A-Za-z0-9+/=]+$/)
     .nullable(),
   /** The last layout chosen on a quote preview. */
-  quoteLayout: z.enum(['show-markup', 'prices-only']),
+  quoteLayout: quoteLayoutSchema,
   /** The number of the last quote issued, which the next one continues. */
   lastQuoteNumber: lineSchema.optional(),
 });

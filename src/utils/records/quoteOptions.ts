@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../limits';
+import { quoteLayoutSchema } from './businessProfile';
 import { formValuesSchema } from './formValuesSchema';
 
 export const MAX_VALID_DAYS = 999;
@@ -19,6 +20,8 @@ export const quoteOptionsSchema = z.object({
   issuedOn: z.iso.date().nullable(),
   /** The total of the PDF that was shared last. Absent until the quote is first shared. */
   sentTotalCents: z.number().int().min(0).optional(),
+  /** The layout of that PDF. */
+  sentLayout: quoteLayoutSchema.optional(),
   validDays: z.number().int().positive().max(MAX_VALID_DAYS),
   discountCents: z.number().int().min(0),
   taxPct: z.number().min(0).max(100),
