@@ -1,4 +1,5 @@
 import type { MaterialColor } from '../colors';
+import { formatTradeSize } from '../units/format';
 import type { UnitSystem } from '../units/units';
 import { createQuantityFormatter } from './annotations';
 import { drawHorizontalDimension } from './dimensionLine';
@@ -43,7 +44,7 @@ export function drawPipeSection(geometry: PipeSectionGeometry, unitSystem: UnitS
       { kind: 'line', x1: x, y1: centerY, x2: x, y2: centerY - radius - wallIn * scale, stroke: 'hatch', opacity: 0.5 },
       { kind: 'circle', x, y: centerY, radius, fill: 'wood' },
       { kind: 'circle', x, y: centerY, radius: radius * 0.8, fill: 'info' },
-      { ...label, y: diameter + 20, text: format(nominalIn, 'fractionIn'), color: 'text', isBold: true },
+      { ...label, y: diameter + 20, text: formatTradeSize(nominalIn), color: 'text', isBold: true },
       { ...label, y: diameter + 35, text: format(Math.ceil(lengthFt), 'ft'), color: 'secondaryText' },
     ];
   });
@@ -59,7 +60,7 @@ export function drawPipeSection(geometry: PipeSectionGeometry, unitSystem: UnitS
       { kind: 'text', x: 0, y: sideTop - 8, text: sleeveText, color: 'accentText', isBold: true },
       ...drawSideView(geometry, sideTop, sideHeight, clearanceText),
     ],
-    description: `Pipe sections: ${pipes.map(({ nominalIn }) => format(nominalIn, 'fractionIn')).join(', ')}. ${sleeveText}.${clearanceText ? ` The sleeve stays ${clearanceText} of the flue.` : ''}`,
+    description: `Pipe sections: ${pipes.map(({ nominalIn }) => formatTradeSize(nominalIn)).join(', ')}. ${sleeveText}.${clearanceText ? ` The sleeve stays ${clearanceText} of the flue.` : ''}`,
   };
 }
 

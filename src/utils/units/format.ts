@@ -53,6 +53,11 @@ export function formatTextParts(text: RichText, unitSystem: UnitSystem): Quantit
     : formatQuantityParts(text, unitSystem);
 }
 
+/** Returns "¾ in" in either unit system, since a trade size is a name and not a measurement. */
+export function formatTradeSize(inches: number): string {
+  return formatText({ value: inches, unit: 'fractionIn' }, 'us');
+}
+
 export function formatCents(cents: number): string {
   return formatText({ value: cents / 100, unit: 'dollars' }, 'us');
 }

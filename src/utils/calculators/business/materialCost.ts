@@ -128,7 +128,7 @@ function calculateMaterialCost(
       ...steps,
       {
         label: 'Material cost',
-        value: total,
+        value: lineCosts.length > 0 ? total : '—',
         formula: lineCosts.map(line => formatCents(line.totalCents)).join(' + ') || 'No priced lines',
       },
     ],

@@ -1,6 +1,6 @@
 import { BOARD_TYPES, BOARDS, SHEET_AREA_SQ_FT, type BoardType, type StockBoard } from '../../data/boards';
 import type { ChoiceField, ChoiceOption } from '../../forms/fields';
-import { formatCount, formatNumber, formatText } from '../../units/format';
+import { formatCount, formatNumber, formatTradeSize } from '../../units/format';
 import { richText, toQuantity } from '../../units/quantity';
 import { roundToDecimals, roundUp } from '../../units/rounding';
 import type { LineItem } from '../estimate';
@@ -75,7 +75,7 @@ export function getStockBoard(boardType: BoardType, thicknessIn: number): StockB
 }
 
 export function getBoardName(boardType: BoardType, thicknessIn: number): string {
-  return `${BOARDS[boardType].name} board, ${formatText(toQuantity(thicknessIn, 'fractionIn'), 'us')}`;
+  return `${BOARDS[boardType].name} board, ${formatTradeSize(thicknessIn)}`;
 }
 
 export function createSheetLineItem(boardType: BoardType, thicknessIn: number, sheetCount: number): LineItem {

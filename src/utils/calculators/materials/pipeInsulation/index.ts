@@ -1,6 +1,6 @@
 import { drawPipeSection } from '../../../diagrams/pipeSection';
-import type { ChoiceOption, Field, FieldGroup, RowSummary } from '../../../forms/fields';
-import { formatCount } from '../../../units/format';
+import type { Field, FieldGroup, RowSummary } from '../../../forms/fields';
+import { formatCount, formatTradeSize } from '../../../units/format';
 import { toQuantity } from '../../../units/quantity';
 import { defineCalculator } from '../../calculator';
 import { createCountField, createWasteField } from '../../shared/commonFields';
@@ -16,10 +16,6 @@ import {
   type PipeRun,
 } from './inputs';
 
-function createInchOption(inches: number): ChoiceOption {
-  return { value: String(inches), label: toQuantity(inches, 'fractionIn') };
-}
-
 const RUN_FIELDS: Field[] = [
   {
     kind: 'choice',
@@ -27,7 +23,7 @@ const RUN_FIELDS: Field[] = [
     label: 'Nominal size',
     defaultValue: '0.75',
     chipCount: 3,
-    options: PIPE_SIZES.map(({ nominalIn }) => createInchOption(nominalIn)),
+    options: PIPE_SIZES.map(({ nominalIn }) => ({ value: String(nominalIn), label: formatTradeSize(nominalIn) })),
   },
   { kind: 'number', key: 'lengthFt', label: 'Length', unit: 'ft', layout: 'row' },
   createCountField('elbowCount', 'Elbows'),
@@ -86,7 +82,10 @@ const PIPE_INSULATION_GROUPS: FieldGroup<PipeInsulationInputs>[] = [
         key: 'wallThickness',
         label: 'Sleeve wall',
         defaultValue: '0.5',
-        options: SLEEVE_WALLS.map(({ thicknessIn }) => createInchOption(thicknessIn)),
+        options: SLEEVE_WALLS.map(({ thicknessIn }) => ({
+          value: String(thicknessIn),
+          label: toQuantity(thicknessIn, 'fractionIn'),
+        })),
       },
       { ...createWasteField(5), hint: 'More with many short runs' },
       {

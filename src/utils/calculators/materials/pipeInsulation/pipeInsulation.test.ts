@@ -1,4 +1,5 @@
 import { calculateEstimate, calculateIssue, formatUs, getQuantities } from '../../../../../test/support/calculate';
+import { formatText } from '../../../units/format';
 import { pipeInsulation } from '.';
 
 const runs = [{ size: '0.75', lengthFt: 40, elbowCount: 4, teeCount: 2 }];
@@ -36,6 +37,11 @@ test.each([
 ] as const)('a %s in wall on hot water under the %d edition: %s', (wallThickness, codeEdition, badgeText) => {
   const { badge } = calculateEstimate(pipeInsulation, { runs, wallThickness }, { codeEdition }).summary;
   expect(formatUs(badge?.text)).toBe(badgeText);
+});
+
+test('a nominal pipe size keeps its name in metric', () => {
+  const labels = calculateEstimate(pipeInsulation, { runs }).steps.map(({ label }) => formatText(label, 'metric'));
+  expect(labels).toContain('¾ in pipe');
 });
 
 test('half an elbow is an error on that run', () => {

@@ -1,4 +1,5 @@
 import type { CodeEdition } from '../../../data/codeMinimums';
+import { formatTradeSize } from '../../../units/format';
 import { richText, toQuantity, type RichText } from '../../../units/quantity';
 import { isAtLeast } from '../../../units/rounding';
 import type { PipeInsulationInputs, SleeveWall } from './inputs';
@@ -11,7 +12,7 @@ export interface PipeMinimum extends SleeveWall {
   isVerified: boolean;
 }
 
-const LARGE_PIPE = toQuantity(0.75, 'fractionIn');
+const LARGE_PIPE = formatTradeSize(0.75);
 
 /** Returns undefined for cold water, which the IECC does not regulate. */
 export function getPipeMinimum(
@@ -39,7 +40,7 @@ function getHotWaterMinimum(edition: CodeEdition): PipeMinimum {
   if (edition === 2009) {
     return { rValue: 2, thicknessIn: 0, scope: 'circulating systems', isVerified: false };
   }
-  const scope = richText`${edition === 2012 ? richText`above ${LARGE_PIPE}` : richText`${LARGE_PIPE} and up`}, recirculating, or in unheated space`;
+  const scope = `${edition === 2012 ? `above ${LARGE_PIPE}` : `${LARGE_PIPE} and up`}, recirculating, or in unheated space`;
   return edition === 2024
     ? { rValue: 0, thicknessIn: 1, scope, isVerified: true }
     : { rValue: 3, thicknessIn: 0, scope, isVerified: edition === 2021 };

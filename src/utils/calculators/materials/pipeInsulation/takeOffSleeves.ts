@@ -1,4 +1,4 @@
-import { formatText } from '../../../units/format';
+import { formatTradeSize } from '../../../units/format';
 import { joinRichText, richText, toQuantity } from '../../../units/quantity';
 import { roundToDecimals, roundUp } from '../../../units/rounding';
 import type { LineItem, Step } from '../../estimate';
@@ -41,18 +41,18 @@ export function groupRuns(inputs: PipeInsulationInputs): SizeGroup[] {
 
 export function listSleeveSteps(groups: SizeGroup[], inputs: PipeInsulationInputs): Step[] {
   return groups.flatMap(({ nominalIn, runLengthsFt, lengthFt, sleeveCount }) => {
-    const size = toQuantity(nominalIn, 'fractionIn');
+    const size = formatTradeSize(nominalIn);
     const waste = addLengthWaste(lengthFt, inputs.wastePct);
     const runLengths = runLengthsFt.map(runFt => toQuantity(runFt, 'ft'));
     return [
       {
-        label: richText`${size} pipe`,
+        label: `${size} pipe`,
         value: toQuantity(lengthFt, 'ft'),
         formula: runLengths.length > 1 ? joinRichText(runLengths, ' + ') : 'As entered',
       },
       ...waste.steps,
       {
-        label: richText`${size} sleeves`,
+        label: `${size} sleeves`,
         value: toQuantity(sleeveCount, 'piece'),
         formula: richText`${toQuantity(waste.lengthFt, 'ft')} ÷ ${toQuantity(getSleeveLengthFt(inputs), 'ft')} per sleeve, rounded up`,
       },
@@ -64,12 +64,11 @@ export function listSleeveSteps(groups: SizeGroup[], inputs: PipeInsulationInput
 export function listSleeveLineItems(groups: SizeGroup[], inputs: PipeInsulationInputs, wallIn: number): LineItem[] {
   const { material } = inputs;
   const lengthFt = roundToDecimals(getSleeveLengthFt(inputs), 1);
-  const formatInches = (inches: number): string => formatText(toQuantity(inches, 'fractionIn'), 'us');
   return groups.flatMap(({ nominalIn, boreIn, sleeveCount, elbowCount, teeCount }): LineItem[] => {
     const key = `${material}/${boreIn}/${wallIn}`;
-    const size = `${formatInches(boreIn)} bore, ${formatInches(wallIn)} wall`;
+    const size = `${formatTradeSize(boreIn)} bore, ${formatTradeSize(wallIn)} wall`;
     const { name } = SLEEVE_MATERIALS[material];
-    const note = richText`For ${toQuantity(nominalIn, 'fractionIn')} pipe`;
+    const note = `For ${formatTradeSize(nominalIn)} pipe`;
     return [
       {
         productKey: `pipe-sleeve/${key}/${lengthFt}`,

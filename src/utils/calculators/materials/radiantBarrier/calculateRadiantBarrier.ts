@@ -82,10 +82,10 @@ export function calculateRadiantBarrier(
     summary: {
       value: rolls,
       caption: 'of radiant barrier',
-      detail: richText`Covers ${toQuantity(roundUp(totalArea.value), 'sqFt')}`,
+      detail: richText`Covers ${totalArea}`,
       badge: zone === null ? undefined : createBenefitBadge(zone, inputs.hasAtticDucts),
     },
-    synopsis: richText`Radiant barrier · ${toQuantity(roundUp(totalArea.value), 'sqFt')} · ${rolls}`,
+    synopsis: richText`Radiant barrier · ${totalArea} · ${rolls}`,
     steps: [
       createAreaStep('Attic floor', area),
       {

@@ -1,6 +1,6 @@
 import { SHEET_AREA_SQ_FT } from '../../../data/boards';
 import type { Area } from '../../../forms/area';
-import { formatText } from '../../../units/format';
+import { formatTradeSize } from '../../../units/format';
 import { richText, toQuantity } from '../../../units/quantity';
 import { roundUp } from '../../../units/rounding';
 import type { LineItem } from '../../estimate';
@@ -132,7 +132,7 @@ function takeOffDrywall(
   const layerCount = 2 * assembly.drywallLayerCount - (keepsFarLayer ? 1 : 0);
   const waste = addWaste(netSqFt * layerCount, inputs.wastePct);
   const { count, step } = countPackages('Drywall to buy', waste.areaSqFt, SHEET_AREA_SQ_FT, 'sheet');
-  const thickness = formatText(toQuantity(Number(inputs.drywallThickness), 'fractionIn'), 'us');
+  const thickness = formatTradeSize(Number(inputs.drywallThickness));
   return {
     sheetCount: count,
     steps: [
