@@ -137,5 +137,8 @@ function measureShortfall(
     return { step, text: richText`Needs ${step.value} more continuous` };
   }
   const step = createShortfallStep(targetR + continuousTargetR, cavityR + continuousR);
-  return { step, text: richText`${step.value} short of target` };
+  const targets = richText`${toQuantity(targetR, 'r')} + ${toQuantity(continuousTargetR, 'r')} targets`;
+  const formula =
+    continuousTargetR > 0 ? richText`${targets} − ${toQuantity(cavityR + continuousR, 'r')}` : step.formula;
+  return { step: { ...step, formula }, text: richText`${step.value} short of target` };
 }

@@ -13,7 +13,7 @@ import { createBoardStep } from '../../shared/continuousBoard';
 import { createShortfallStep, createSumSteps } from '../../shared/requirements';
 import { getFoamRPerInch } from '../foamProduct';
 import { fillBay, type Bay } from './fillBay';
-import { MATERIAL_NAMES, type CathedralInputs, type CathedralMaterial } from './inputs';
+import { isFoam, MATERIAL_NAMES, type CathedralInputs, type CathedralMaterial } from './inputs';
 import { listCeilingNotices } from './listCeilingNotices';
 import { measureCeiling } from './measureCeiling';
 import { listInstallations, takeOffCeiling } from './takeOffCeiling';
@@ -48,16 +48,21 @@ export function calculateCathedralCeiling(
   const area = toQuantity(ceiling.areaSqFt, 'sqFt');
   const reachesTarget = isAtLeast(bay.totalR, targetR);
   const shortfall = richText`${toQuantity(targetR - bay.totalR, 'r')} short of target`;
-  const job = { inputs, bay, targetR, zone };
+  const codeMinimumR = zone === null ? 0 : getCeilingMinimumR(zone, codeEdition);
+  // Less foam must not take a ceiling that meets the code below it.
+  const sufficientR = isAtLeast(bay.totalR, codeMinimumR) ? Math.max(targetR, codeMinimumR) : targetR;
   const suggestions = reachesTarget
-    ? { title: richText`Enough for ${target}`, items: suggestLessFoam(job) }
-    : { title: richText`Ways to reach ${target}`, items: listWaysToTarget(job) };
+    ? {
+        title: richText`Enough for ${toQuantity(sufficientR, 'r')}`,
+        items: suggestLessFoam({ inputs, bay, targetR: sufficientR, zone }),
+      }
+    : { title: richText`Ways to reach ${target}`, items: listWaysToTarget({ inputs, bay, targetR, zone }) };
   const takeoff = takeOffCeiling(inputs, bay, ceiling, context);
   return {
     kind: 'estimate',
     summary: {
       value: bay.totalR > 0 ? totalR : 'Nothing',
-      caption: 'fits',
+      caption: isFoam(inputs.material) && bay.fillDepthIn < bay.roomIn ? 'as sprayed' : 'fits',
       detail: reachesTarget ? richText`Reaches your ${target} target` : shortfall,
       badge:
         getCodeBadge(context, 'attic', bay.totalR) ??
@@ -76,7 +81,7 @@ export function calculateCathedralCeiling(
     totals: [
       zone === null
         ? { label: 'Sloped area', value: area }
-        : { label: 'Code minimum', value: toQuantity(getCeilingMinimumR(zone, codeEdition), 'r') },
+        : { label: 'Code minimum', value: toQuantity(codeMinimumR, 'r') },
       { label: 'Headroom lost', value: toQuantity(inputs.furringIn + (bay.board?.thicknessIn ?? 0), 'fractionIn') },
     ],
     lineItems: takeoff.lineItems,

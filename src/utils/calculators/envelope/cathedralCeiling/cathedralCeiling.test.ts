@@ -99,6 +99,10 @@ describe('quantities', () => {
     expect(getStepValues(calculate({ packageAreaSqFt: 40 }))['Batts to buy']).toBe('12 bags');
   });
 
+  test('board under an empty 2×4 bay needs no baffles', () => {
+    expect(getQuantities(calculate({ rafterSize: '2x4', boardType: 'xps' }))).not.toHaveProperty(['baffle/16/1']);
+  });
+
   test('6 ft baffles take 2 per bay in 30 bays', () => {
     expect(getQuantities(calculate({ baffleLengthFt: 6 }))['baffle/16/1']).toBe(60);
   });
@@ -217,6 +221,11 @@ describe('ways to reach the target', () => {
     expect(calculate({ material: 'closed-cell', targetR: 38 }).suggestions.items).toMatchObject([
       { patch: { foamDepthIn: 6 } },
     ]);
+  });
+
+  test('less foam still meets the R-49 of zone 3: 49 ÷ 6.5 = 8 in', () => {
+    const { suggestions } = calculate({ material: 'closed-cell', rafterSize: '2x12', targetR: 38 }, { zone: '3A' });
+    expect(suggestions.items).toMatchObject([{ patch: { foamDepthIn: 8 } }]);
   });
 
   test('every offered way reaches the target when applied', () => {

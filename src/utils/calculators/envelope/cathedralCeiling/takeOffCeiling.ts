@@ -49,7 +49,7 @@ export function takeOffCeiling(
     parts.push(takeOffBattPackages(bay.fittedBatt.batt, ceiling.areaSqFt, { ...inputs, spacingIn }));
   }
   parts.push(takeOffBoardOnFraming(bay.board, ceiling.areaSqFt, inputs.boardWastePct));
-  if (bay.gapIn > 0 && bay.totalR > 0) {
+  if (bay.gapIn > 0 && bay.fillR > 0) {
     parts.push(takeOffBaffles(inputs, bay, ceiling));
   }
   if (inputs.furringIn > 0) {
