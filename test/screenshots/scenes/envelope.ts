@@ -1,5 +1,6 @@
+import type { FormValues } from '../../../src/utils/forms/fields';
 import { DEFAULT_SETTINGS } from '../../../src/utils/records/settings';
-import { createDraftRecord, showResult } from '../../browser/support/actions';
+import { createDraftRecord, pressButton, showResult } from '../../browser/support/actions';
 import type { Scene } from '../scene';
 
 const WALL = { area: [{ lengthFt: 40, widthFt: 8 }], framingSize: '2x4' };
@@ -7,7 +8,7 @@ const WALL_PATH = 'calculator/wall-batts';
 
 const ZONE_5 = { settings: { ...DEFAULT_SETTINGS, zone: '5A' } };
 
-function createCathedralScene(name: string, values: object): Scene {
+function createCathedralScene(name: string, values: FormValues): Scene {
   const draft = createDraftRecord('cathedral-ceiling', { ridgeLengthFt: 26, slopeLengthFt: 13, ...values });
   return {
     name: `cathedral-${name}`,
@@ -17,8 +18,20 @@ function createCathedralScene(name: string, values: object): Scene {
   };
 }
 
+function createOptionsScene(key: string, values: FormValues): Scene {
+  return {
+    name: `${key}-more-options`,
+    path: `calculator/${key}`,
+    records: { ...ZONE_5, ...createDraftRecord(key, values) },
+    prepare: page => pressButton(page, 'More options'),
+    isFullLength: true,
+  };
+}
+
 /** States that the calculators' cases do not reach. */
 export const scenes: Scene[] = [
+  createOptionsScene('cathedral-ceiling', { roofType: 'unvented', deckFoamIn: 3.5 }),
+  createOptionsScene('garage-bonus-room', { floorIncluded: true, slopeIncluded: true }),
   createCathedralScene('partial-batt', { rafterSize: '2x8' }),
   createCathedralScene('partial-foam', { material: 'open-cell', foamDepthIn: 4, rafterSize: '2x12' }),
   createCathedralScene('surplus-foam', { material: 'closed-cell', targetR: 38 }),

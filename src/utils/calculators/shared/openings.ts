@@ -38,7 +38,7 @@ export function createWallAreaField<Inputs>(label = 'Walls'): AreaField<Inputs> 
 }
 
 /** Parses to `Opening[]` under the key "openings". */
-export function createOpeningsField<Inputs>(): ListField<Inputs> {
+export function createOpeningsField<Inputs>(extraPresets: ListField['rowPresets'] = []): ListField<Inputs> {
   return {
     kind: 'list',
     key: 'openings',
@@ -64,7 +64,7 @@ export function createOpeningsField<Inputs>(): ListField<Inputs> {
       { label: 'Door', values: { widthFt: 3, heightFt: DOOR_HEIGHT_FT } },
       { label: 'Patio door', values: { widthFt: 6, heightFt: DOOR_HEIGHT_FT } },
       { label: 'Garage door', values: { widthFt: 9, heightFt: 7 } },
-      { label: 'Double garage door', values: { widthFt: 16, heightFt: 7 } },
+      ...extraPresets,
     ],
   };
 }

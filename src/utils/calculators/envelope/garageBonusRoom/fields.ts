@@ -62,7 +62,10 @@ const PART_FORMS: PartForm[] = [
     ...WALL_FRAMING,
     part: 'wall',
     prefix: 'Wall',
-    measurements: [createWallAreaField('Wall area'), createOpeningsField()],
+    measurements: [
+      createWallAreaField('Wall area'),
+      createOpeningsField([{ label: 'Double garage door', values: { widthFt: 16, heightFt: 7 } }]),
+    ],
   },
   {
     part: 'floor',
