@@ -13,12 +13,15 @@ import { CATEGORY_COLORS } from '../../components/controls/CalculatorRow';
 import { Icon, IconTile, type IconGlyph } from '../../components/controls/Icon';
 import { Text } from '../../components/controls/Text';
 import { Touchable } from '../../components/controls/Touchable';
-import { createUseStyles } from '../../context/theme/ThemeContext';
+import { createUseStyles, useFontScale } from '../../context/theme/ThemeContext';
 import { RADIUS, SPACING } from '../../context/theme/tokens';
 import type { CategoryKey } from '../../utils/calculators/calculator';
 import { CATEGORIES } from '../../utils/calculators/categories';
 import { getCategoryCalculators } from '../../utils/calculators/registry';
 import { formatCount } from '../../utils/units/format';
+
+/** Fits the word "Performance" at a font scale of 1. */
+const MIN_CATEGORY_TILE_WIDTH = 124;
 
 const CATEGORY_ICONS: Record<CategoryKey, IconGlyph> = {
   envelope: House,
@@ -37,13 +40,14 @@ const REFERENCE_TILES = [
 export function CategoryTiles({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
+  const fontScale = useFontScale();
   return (
     <View style={[styles.grid, style]}>
       {CATEGORIES.map(({ key, title }) => (
         <Touchable
           key={key}
           onPress={() => navigation.navigate('Category', { categoryKey: key })}
-          style={[styles.tile, styles.categoryTile]}
+          style={[styles.tile, styles.categoryTile, { minWidth: MIN_CATEGORY_TILE_WIDTH * fontScale }]}
         >
           <IconTile glyph={CATEGORY_ICONS[key]} color={CATEGORY_COLORS[key]} />
           <View>

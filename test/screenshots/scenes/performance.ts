@@ -1,4 +1,5 @@
 import type { Page } from 'playwright-core';
+import { createSampleRecords } from '../../../dev/samples/sampleRecords';
 import { createAreaValue } from '../../../src/utils/forms/area';
 import { createDraftRecord, pressButton, typeText } from '../../browser/support/actions';
 import { CAPE_HOUSE, WALL_LAYERS } from '../../cases/performance';
@@ -29,6 +30,19 @@ async function startDrag(page: Page) {
 }
 
 export const scenes: Scene[] = [
+  {
+    name: 'attic-compare-targets',
+    path: 'calculator/attic-blown-in',
+    records: {
+      ...createSampleRecords(),
+      ...createDraftRecord('attic-blown-in', {
+        area: createAreaValue(1200),
+        existingType: 'loose-fiberglass',
+        existingDepths: [{ depthIn: 8 }],
+      }),
+    },
+    prepare: page => page.getByText('Compare targets').evaluate(heading => heading.scrollIntoView()),
+  },
   {
     name: 'r-value-stack-layer-open',
     ...STACK,
