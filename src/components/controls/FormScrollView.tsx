@@ -29,7 +29,7 @@ export function FormScrollView({
 
   const revealInput = useCallback((input: TextInput | null) => {
     lastFocusedInput.current = input;
-    if (!input?.isFocused() || contentRef.current === null || viewport.current.height === 0) {
+    if (input === null || contentRef.current === null || viewport.current.height === 0) {
       return;
     }
     input.measureLayout(contentRef.current, (_x, top, _width, inputHeight) => {
@@ -58,7 +58,7 @@ export function FormScrollView({
         const { height } = event.nativeEvent.layout;
         const hasShrunk = height < viewport.current.height || viewport.current.height === 0;
         viewport.current.height = height;
-        if (hasShrunk) {
+        if (hasShrunk && lastFocusedInput.current?.isFocused()) {
           revealInput(lastFocusedInput.current);
         }
         onLayout?.(event);

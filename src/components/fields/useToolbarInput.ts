@@ -20,8 +20,6 @@ export function useToolbarInput(keys: string[], text: string, onChangeText: (tex
   /** Undefined while the cursor is at the end of the text. */
   const selection = useRef<{ start: number; end: number } | undefined>(undefined);
 
-  useEffect(() => (inputRef.current ? registry?.register(inputRef.current) : undefined), [registry]);
-
   function pressKey(key: string): void {
     const currentText = latest.current.text;
     if (key === SIGN_KEY) {
@@ -33,9 +31,24 @@ export function useToolbarInput(keys: string[], text: string, onChangeText: (tex
     latest.current.onChangeText(currentText.slice(0, start) + key + currentText.slice(end));
   }
 
+  function reportFocus(): void {
+    if (inputRef.current) {
+      registry?.reportFocus({ element: inputRef.current, keys, pressKey });
+    }
+  }
+
+  const initialReportFocus = useRef(reportFocus);
+  useEffect(() => {
+    // With autoFocus, the focus event can precede the ref.
+    if (inputRef.current?.isFocused()) {
+      initialReportFocus.current();
+    }
+    return inputRef.current ? registry?.register(inputRef.current) : undefined;
+  }, [registry]);
+
   return {
     inputRef,
-    onFocus: () => inputRef.current && registry?.reportFocus({ element: inputRef.current, keys, pressKey }),
+    onFocus: reportFocus,
     onBlur: () => inputRef.current && registry?.reportBlur(inputRef.current),
     onSelectionChange: ({ nativeEvent }) => {
       selection.current = nativeEvent.selection.start < latest.current.text.length ? nativeEvent.selection : undefined;
