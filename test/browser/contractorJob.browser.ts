@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import type { Page } from 'playwright-core';
 import { getDocumentText } from '../support/readDocument';
-import { chooseOption, pressButton, showResult, typeText } from './support/actions';
+import { chooseOption, pressButton, typeText } from './support/actions';
 import { goBack, readSharedFile, submitSheet } from './support/jobActions';
 import { createMeasurementRecorder } from './support/measurementRecorder';
 import { startPreview, type Preview } from './support/preview';
@@ -73,7 +73,8 @@ test('air sealing takes the area: (1,200 × 0.3 + 1,200 ÷ 50) ft ÷ 200 = 2 can
   await saveToProject();
   await pressButton(page, /^Air sealing/);
   await page.getByRole('heading', { name: '2 cans of foam' }).waitFor();
-  await showResult(page);
+  await pressButton(page, 'More options');
+  await page.getByRole('switch', { name: 'Add a foam gun and cleaner', checked: true }).click();
   await setPrice(/^Foam sealant/, '14');
 
   await waitForButton(/^Foam sealant.*\$28\.00/);
