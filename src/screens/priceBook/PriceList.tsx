@@ -21,7 +21,8 @@ export function PriceList({ items, onEdit }: { items: PriceBookItem[]; onEdit(it
       <SearchInput label="Search prices" query={query} onChange={setQuery} />
       <CardList
         items={matches}
-        getKey={item => item.id}
+        // Rows hold no state, so index keys let a search reuse the mounted rows.
+        getKey={(_, index) => String(index)}
         renderRow={item => <PriceRow item={item} onPress={onEdit} />}
         header={<Text variant="caption">{matchPrefix + formatCount(items.length, 'price')}</Text>}
         empty={
