@@ -1,7 +1,7 @@
 export type ColorScheme = 'dark' | 'light';
 
 /** A material keeps one color in every diagram and picker, in both schemes. */
-export const MATERIAL_COLORS = {
+const MATERIAL_COLORS = {
   cellulose: '#A79F90',
   fiberglass: '#F09AAE',
   mineralWool: '#9A9A62',

@@ -1,5 +1,5 @@
 import type { Hazard } from '../data/hazards';
-import type { FieldIssue, FormValues, ParsedInputs } from '../forms/fields';
+import type { Field, FieldIssue, FormValues, ParsedInputs } from '../forms/fields';
 import { parseForm } from '../forms/parseForm';
 import type { FormCalculator } from './calculator';
 import type { CalculationContext } from './context';
@@ -50,7 +50,7 @@ export function evaluateCalculator(
   const outcome = calculator.calculate(inputs, context);
   if (outcome.kind === 'input-error') {
     const { path, message, fix, isEmpty } = outcome;
-    const label = calculator.fields.find(field => field.key === path.split('.')[0])?.label ?? calculator.title;
+    const label = findField(calculator.fields, path)?.label ?? calculator.title;
     const issue = { path, label, message, isEmpty };
     return { inputs, issues: [issue], hazardAnswers, result: { kind: 'incomplete', issue, fix } };
   }
@@ -60,4 +60,11 @@ export function evaluateCalculator(
     notices: [...getHazardNotices(hazardAnswers), ...outcome.notices],
   };
   return { inputs, issues, hazardAnswers, result };
+}
+
+/** Returns the field at `path`, or the list or area that contains it. */
+function findField(fields: Field[], path: string): Field | undefined {
+  const [key, , ...rowPath] = path.split('.');
+  const field = fields.find(candidate => candidate.key === key);
+  return (field?.kind === 'list' && findField(field.fields, rowPath.join('.'))) || field;
 }

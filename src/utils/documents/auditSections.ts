@@ -12,7 +12,7 @@ import { listAssumptions } from './listAssumptions';
 import { isWork } from './scopeOfWork';
 
 /** The analyses of a complete audit, in the report's order. */
-export const AUDIT_ANALYSIS_KEYS = ['existing-r', 'heat-loss', 'savings-payback'];
+const AUDIT_ANALYSIS_KEYS = ['existing-r', 'heat-loss', 'savings-payback'];
 
 /** What a saved calculation does not store. */
 export interface RecomputedDetails {

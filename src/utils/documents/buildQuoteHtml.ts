@@ -65,7 +65,7 @@ export function buildQuoteHtml(project: Project, layout: QuoteLayout, context: D
 }
 
 /** The rows above the total sum to it. The deposit and the balance follow it. */
-export function listTotalRows({ markupPct, quote }: Project, totals: ProjectTotals, layout: QuoteLayout): TotalRow[] {
+function listTotalRows({ markupPct, quote }: Project, totals: ProjectTotals, layout: QuoteLayout): TotalRow[] {
   const { costCents, markupCents, discountCents, salesTaxCents, totalCents, depositCents } = totals;
   const formatLabel = (name: string, percent: number): string => `${name} (${formatNumber(percent, 3)}%)`;
   const rows: TotalRow[] =

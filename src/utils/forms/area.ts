@@ -115,7 +115,7 @@ function measureSection(section: AreaSection): { areaSqFt: number; formula: Rich
   const pitchFactor = getPitchFactor(section.pitch);
   return {
     areaSqFt: flat.areaSqFt * pitchFactor,
-    formula: richText`${flat.formula} × ${toQuantity(pitchFactor, 'number')} for pitch`,
+    formula: richText`${flat.formula} × ${toQuantity(pitchFactor, 'factor')} for pitch`,
   };
 }
 

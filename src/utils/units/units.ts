@@ -18,7 +18,7 @@ export interface UnitDefinition {
 }
 
 export const METERS_PER_FT = 0.3048;
-export const MM_PER_IN = 25.4;
+const MM_PER_IN = 25.4;
 export const SQ_M_PER_SQ_FT = METERS_PER_FT ** 2;
 export const RSI_PER_R = 0.1761101838;
 const CU_M_PER_CU_FT = METERS_PER_FT ** 3;
@@ -61,6 +61,8 @@ export const PACKAGE_UNITS = {
 export const UNITS = {
   ...PACKAGE_UNITS,
   number: { us: { maxDecimals: 3 } },
+  /** An irrational multiplier, with enough decimals that the product can be checked by hand. */
+  factor: { us: { maxDecimals: 5 } },
   percent: { us: { suffix: '%', maxDecimals: 2 } },
   /** Sales tax rates have three decimals: 8.875%. */
   taxPercent: { us: { suffix: '%', maxDecimals: 3 } },

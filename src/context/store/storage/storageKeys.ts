@@ -13,7 +13,7 @@ export interface RecordAddress {
   format: RecordFormat;
 }
 
-export function isCollection(sliceName: string): boolean {
+function isCollection(sliceName: string): boolean {
   return Object.hasOwn(COLLECTION_FORMATS, sliceName);
 }
 

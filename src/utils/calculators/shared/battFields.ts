@@ -6,7 +6,7 @@ import { AUTOMATIC_BATT, listStockBatts, selectBatt, type BattInputs, type Cavit
 import { fitBatt, getBattPackage } from './battFit';
 import { getFramingMember, type FramingInputs } from './framingFields';
 
-export const BATT_MATERIAL_OPTIONS: ChoiceOption[] = BATT_MATERIALS.map(value => ({
+const BATT_MATERIAL_OPTIONS: ChoiceOption[] = BATT_MATERIALS.map(value => ({
   value,
   label: BATT_MATERIAL_NAMES[value],
   color: FIBER_COLORS[value],

@@ -47,7 +47,7 @@ export function checkCeilingLoad({ drywall, spacingIn, addedLbPerSqFt, existingL
   const sagNotice: Notice = {
     tone: 'warning',
     title: 'The ceiling may sag',
-    body: richText`${load}${existingLbPerSqFt > 0 ? ', old insulation included,' : ''} exceeds the ${limit} limit for ${thickness} drywall at ${toQuantity(spacingIn, 'in')} o.c. Check the ceiling under More options, or use a lighter material.`,
+    body: richText`${load}${existingLbPerSqFt > 0 ? ', old insulation included,' : ''} exceeds the ${limit} limit for ${thickness} drywall at ${toQuantity(spacingIn, 'in')} o.c. Confirm the drywall and the joist spacing, or use a lighter material.`,
   };
   return {
     totals: [

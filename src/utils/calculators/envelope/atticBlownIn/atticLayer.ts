@@ -6,6 +6,7 @@ import { roundToDecimals, roundUp } from '../../../units/rounding';
 import type { Figure, LineItem, Notice, Step } from '../../estimate';
 import { listAtticAccessories } from '../../shared/atticAccessories';
 import { CLEARANCE_NOTICES } from '../../shared/ceilingAccessories';
+import { checkCeilingLoad } from '../../shared/ceilingLoad';
 import type { ExistingLayer } from '../../shared/existingLayer';
 import type { FillDepths } from '../../shared/looseFill';
 import type { AtticInputs } from './inputs';
@@ -18,9 +19,6 @@ export interface NewLayer extends FillDepths {
 
 /** IECC R303.1.1.1. */
 const SQ_FT_PER_DEPTH_MARKER = 300;
-/** USG's sag limits, for old and new insulation together. */
-const HALF_INCH_AT_24_LIMIT_LB_PER_SQ_FT = 1.3;
-const STIFF_CEILING_LIMIT_LB_PER_SQ_FT = 2.2;
 
 export function createAtticGeometry(
   inputs: AtticInputs,
@@ -99,26 +97,11 @@ export function checkCeiling(
   newLayer: NewLayer,
   existingLayer?: ExistingLayer,
 ): { totals: Figure[]; notices: Notice[] } {
-  const isWeakCeiling = inputs.drywall === 'half-inch' && inputs.spacing === '24';
-  const limit = toQuantity(
-    isWeakCeiling ? HALF_INCH_AT_24_LIMIT_LB_PER_SQ_FT : STIFF_CEILING_LIMIT_LB_PER_SQ_FT,
-    'lbPerSqFt',
-  );
-  const load = toQuantity(
-    roundToDecimals(newLayer.weightLbPerSqFt + (existingLayer?.weightLbPerSqFt ?? 0), 2),
-    'lbPerSqFt',
-  );
-  const drywall = toQuantity(inputs.drywall === 'five-eighths' ? 0.625 : 0.5, 'fractionIn');
-  const sagNotice: Notice = {
-    tone: 'warning',
-    title: 'The ceiling may sag',
-    body: richText`${load}${existingLayer ? ', old insulation included,' : ''} exceeds the ${limit} limit for ${drywall} drywall at ${toQuantity(Number(inputs.spacing), 'in')} o.c. Confirm the drywall and the joist spacing, or use a lighter material.`,
-  };
-  return {
-    totals: [
-      { label: 'Ceiling load', value: load },
-      { label: 'Drywall limit', value: limit },
-    ],
-    notices: load.value > limit.value ? [sagNotice, ...CLEARANCE_NOTICES] : CLEARANCE_NOTICES,
-  };
+  const { totals, notices } = checkCeilingLoad({
+    drywall: inputs.drywall,
+    spacingIn: Number(inputs.spacing),
+    addedLbPerSqFt: newLayer.weightLbPerSqFt,
+    existingLbPerSqFt: existingLayer?.weightLbPerSqFt,
+  });
+  return { totals, notices: [...notices, ...CLEARANCE_NOTICES] };
 }

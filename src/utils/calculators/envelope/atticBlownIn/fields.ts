@@ -4,6 +4,7 @@ import type { ChoiceOption, FieldGroup, FieldGuidance } from '../../../forms/fie
 import { richText, toQuantity } from '../../../units/quantity';
 import type { CalculationContext } from '../../context';
 import { createAtticAccessoryGroup } from '../../shared/atticAccessories';
+import { createDrywallField } from '../../shared/ceilingLoad';
 import {
   createExistingInsulationFields,
   createFramingOptions,
@@ -168,17 +169,7 @@ export const ATTIC_GROUPS: FieldGroup<AtticInputs>[] = [
         options: createFramingOptions(LUMBER_SIZES),
       },
       createSpacingField('Joist spacing', '24'),
-      {
-        kind: 'choice',
-        key: 'drywall',
-        label: 'Ceiling drywall',
-        defaultValue: 'half-inch',
-        options: [
-          { value: 'half-inch', label: toQuantity(0.5, 'fractionIn') },
-          { value: 'sag-resistant', label: richText`${toQuantity(0.5, 'fractionIn')} sag-resistant` },
-          { value: 'five-eighths', label: toQuantity(0.625, 'fractionIn') },
-        ],
-      },
+      createDrywallField(),
     ],
   },
   createAtticAccessoryGroup(),

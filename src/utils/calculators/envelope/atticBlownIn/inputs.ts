@@ -1,9 +1,8 @@
 import type { FramingSize } from '../../../data/framing';
 import type { Area } from '../../../forms/area';
 import type { AtticAccessoryInputs } from '../../shared/atticAccessories';
+import type { Drywall } from '../../shared/ceilingLoad';
 import type { ExistingInsulationInputs, Spacing } from '../../shared/commonFields';
-
-export type CeilingDrywall = 'half-inch' | 'sag-resistant' | 'five-eighths';
 
 export interface AtticInputs extends ExistingInsulationInputs, AtticAccessoryInputs {
   area: Area;
@@ -21,5 +20,5 @@ export interface AtticInputs extends ExistingInsulationInputs, AtticAccessoryInp
   wastePct: number;
   joistSize: FramingSize;
   spacing: Spacing;
-  drywall: CeilingDrywall;
+  drywall: Drywall;
 }

@@ -38,7 +38,7 @@ export function measureCeiling(inputs: CathedralInputs): Ceiling | InputError {
   const slopeStep: Step = {
     label: 'Slope length',
     value: slopeLength,
-    formula: richText`${toQuantity(inputs.runFt, 'ft')} run × ${toQuantity(pitchFactor, 'number')} for ${toQuantity(inputs.pitch, 'pitch')}`,
+    formula: richText`${toQuantity(inputs.runFt, 'ft')} run × ${toQuantity(pitchFactor, 'factor')} for ${toQuantity(inputs.pitch, 'pitch')}`,
   };
   return {
     kind: 'ceiling',

@@ -17,7 +17,7 @@ export interface SizeGroup {
   teeCount: number;
 }
 
-export function getSleeveLengthFt({ sleeveLengthFt, material }: PipeInsulationInputs): number {
+function getSleeveLengthFt({ sleeveLengthFt, material }: PipeInsulationInputs): number {
   return sleeveLengthFt ?? SLEEVE_MATERIALS[material].lengthFt;
 }
 

@@ -91,7 +91,7 @@ export function calculateRadiantBarrier(
       {
         label: 'Roof slopes',
         value: roofArea,
-        formula: richText`${toQuantity(area.areaSqFt, 'sqFt')} × ${toQuantity(pitchFactor, 'number')} for a pitch of ${toQuantity(pitch, 'pitch')}`,
+        formula: richText`${toQuantity(area.areaSqFt, 'sqFt')} × ${toQuantity(pitchFactor, 'factor')} for a pitch of ${toQuantity(pitch, 'pitch')}`,
       },
       ...(gableCount > 0 ? gableSteps : []),
       ...takeoff.steps,

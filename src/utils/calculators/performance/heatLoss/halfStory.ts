@@ -76,7 +76,7 @@ export function measureHalfStory(house: HouseInputs): HalfStory | InputError {
       createAreaStep(
         'Slope area',
         slopeSqFt,
-        richText`2 × ${length} × ${slopeRun} × ${toQuantity(getPitchFactor(house.pitch), 'number')} for pitch`,
+        richText`2 × ${length} × ${slopeRun} × ${toQuantity(getPitchFactor(house.pitch), 'factor')} for pitch`,
       ),
       createAreaStep('Knee wall area', kneeWallSqFt, richText`2 × ${length} × ${knee}`),
       createAreaStep('Attic floor area', atticSqFt, richText`${length} × (${flatCeiling} + 2 × ${sideAttic})`),
