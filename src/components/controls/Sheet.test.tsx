@@ -70,6 +70,17 @@ describe('onHidden', () => {
   });
 });
 
+test('a titled sheet has a close button', async () => {
+  const onClose = jest.fn();
+  renderWithInsets(
+    <Sheet isVisible title="Material" onClose={onClose}>
+      {null}
+    </Sheet>,
+  );
+  await pressControl('Close sheet');
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
 test('a closing sheet ignores presses', async () => {
   const onPress = jest.fn();
   const button = <Button label="Save" onPress={onPress} />;

@@ -1,3 +1,4 @@
+import X from 'lucide-react-native/icons/x';
 import { useEffect, useReducer, useRef, useState, type ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
@@ -8,6 +9,7 @@ import { useReducedMotion } from '../../context/theme/useReducedMotion';
 import { KeyboardToolbar } from '../fields/KeyboardToolbar';
 import { KeyboardToolbarProvider, useFocusedInput } from '../fields/KeyboardToolbarContext';
 import { CanAutoFocusContext } from './AutoFocusContext';
+import { IconButton } from './Button';
 import { FormScrollView } from './FormScrollView';
 import { KeyboardAvoidingFrame, useBottomInset } from './KeyboardAvoidingFrame';
 import { Text } from './Text';
@@ -15,7 +17,7 @@ import { Text } from './Text';
 interface SheetProps {
   isVisible: boolean;
   title?: string;
-  /** The user asks to close: a tap on the backdrop, or Android's back button. */
+  /** The user asks to close: the close button, the backdrop or Android's back button. */
   onClose(): void;
   /** The sheet has left the screen. On iOS, open a picker, a share sheet or another modal only from here. */
   onHidden?(): void;
@@ -105,9 +107,12 @@ function SheetContent({
   return (
     <View testID="sheet" onAccessibilityEscape={onClose} style={[styles.sheet, { paddingBottom: bottomInset }]}>
       {title ? (
-        <Text variant="heading" role="heading" style={styles.title}>
-          {title}
-        </Text>
+        <View style={styles.header}>
+          <Text variant="heading" role="heading" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon={X} label="Close sheet" color="secondaryText" onPress={onClose} />
+        </View>
       ) : null}
       {isScrollable ? (
         <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
@@ -136,7 +141,14 @@ const useStyles = createUseStyles(colors => ({
     borderTopLeftRadius: 24,
     borderTopRightRadius: 24,
   },
-  title: { paddingHorizontal: 20, paddingBottom: SPACING.md },
+  header: {
+    marginTop: -SPACING.md,
+    paddingLeft: 20,
+    paddingRight: SPACING.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  title: { flex: 1, paddingVertical: SPACING.md },
   content: { paddingHorizontal: 20, paddingBottom: SPACING.lg, gap: SPACING.md },
   toolbar: {
     paddingHorizontal: SPACING.lg,
