@@ -12,6 +12,7 @@ import { formatCents, formatCount } from '../../utils/units/format';
 import { toQuantity } from '../../utils/units/quantity';
 import { Banner } from '../controls/Banner';
 import { Text } from '../controls/Text';
+import { WrappingRow } from '../controls/WrappingRow';
 
 interface PriceEffectsProps {
   target: PriceTarget;
@@ -50,17 +51,20 @@ function LineCost({ lineItem, revisedItem }: { lineItem: LineItem; revisedItem?:
   const isConvertedByArea = revisedItem !== undefined && getUnitConversion(revisedItem.unit, lineItem) === 'by-area';
   return (
     <View accessible style={styles.box}>
-      <View style={styles.text}>
+      <WrappingRow
+        trailing={
+          <Text variant="figure" color={totalCents === null ? 'secondaryText' : 'text'}>
+            {totalCents === null ? '—' : formatCents(totalCents)}
+          </Text>
+        }
+      >
         <Text variant="captionStrong">{name}</Text>
         <Text variant="caption">
           {formatText(toQuantity(quantity, unit))}
           {unitPriceDollars !== null && ` × ${formatUnitPrice(unitPriceDollars)}`}
           {isConvertedByArea && ` · ${formatText(toQuantity(packageAreaSqFt, 'sqFt'))} per ${unit}`}
         </Text>
-      </View>
-      <Text variant="figure" color={totalCents === null ? 'secondaryText' : 'text'}>
-        {totalCents === null ? '—' : formatCents(totalCents)}
-      </Text>
+      </WrappingRow>
     </View>
   );
 }
@@ -68,11 +72,8 @@ function LineCost({ lineItem, revisedItem }: { lineItem: LineItem; revisedItem?:
 const useStyles = createUseStyles(colors => ({
   box: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
     padding: SPACING.md,
     borderRadius: RADIUS.control,
     backgroundColor: colors.background,
   },
-  text: { flex: 1 },
 }));

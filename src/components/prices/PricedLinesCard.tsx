@@ -10,6 +10,7 @@ import { toQuantity } from '../../utils/units/quantity';
 import { ListCard } from '../controls/Card';
 import { Text } from '../controls/Text';
 import { Touchable } from '../controls/Touchable';
+import { WrappingRow } from '../controls/WrappingRow';
 import { memoizeByContent } from '../results/memoizeByContent';
 
 export interface PricedLine {
@@ -51,13 +52,25 @@ const LineItemRow = memoizeByContent(function LineItemRow({
   const formatText = useFormatText();
   const { name, note, quantity, unit } = lineItem;
   const isPriced = unitPriceDollars !== null;
+  const amount = (
+    <View style={styles.amount}>
+      <Text variant="strong" color={isPriced ? 'text' : 'secondaryText'}>
+        {isPriced ? formatCents(getLineTotalCents(quantity, unitPriceDollars)) : '—'}
+      </Text>
+      {!isPriced && (
+        <Text variant="captionStrong" color="accentText">
+          Add price
+        </Text>
+      )}
+    </View>
+  );
   return (
     <Touchable
       accessibilityHint={isPriced ? 'Changes the price' : undefined}
       onPress={() => onPress(lineItem)}
       style={styles.row}
     >
-      <View style={styles.text}>
+      <WrappingRow trailing={amount}>
         <Text variant="label">{name}</Text>
         <Text variant="caption">
           <Text variant="captionStrong">{formatText(toQuantity(quantity, unit))}</Text>
@@ -69,17 +82,7 @@ const LineItemRow = memoizeByContent(function LineItemRow({
             {`Now ${formatUnitPrice(bookPriceDollars)} in your price book`}
           </Text>
         )}
-      </View>
-      <View style={styles.amount}>
-        <Text variant="strong" color={isPriced ? 'text' : 'secondaryText'}>
-          {isPriced ? formatCents(getLineTotalCents(quantity, unitPriceDollars)) : '—'}
-        </Text>
-        {!isPriced && (
-          <Text variant="captionStrong" color="accentText">
-            Add price
-          </Text>
-        )}
-      </View>
+      </WrappingRow>
     </Touchable>
   );
 });
@@ -93,21 +96,23 @@ const SubtotalRow = memoizeByContent(function SubtotalRow({
 }): ReactNode {
   return (
     <View accessible testID="line-subtotal" style={styles.row}>
-      <View style={styles.text}>
+      <WrappingRow
+        trailing={
+          <Text variant="figure" color={subtotalCents === null ? 'secondaryText' : 'text'}>
+            {subtotalCents === null ? '—' : formatCents(subtotalCents)}
+          </Text>
+        }
+      >
         <Text variant="strong">Subtotal</Text>
         {unpricedCount > 0 && (
           <Text variant="caption">{`Leaves out ${formatCount(unpricedCount, 'line')} without a price`}</Text>
         )}
-      </View>
-      <Text variant="figure" color={subtotalCents === null ? 'secondaryText' : 'text'}>
-        {subtotalCents === null ? '—' : formatCents(subtotalCents)}
-      </Text>
+      </WrappingRow>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { minHeight: 56, paddingVertical: SPACING.md, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  text: { flex: 1 },
+  row: { minHeight: 56, paddingVertical: SPACING.md, flexDirection: 'row' },
   amount: { alignItems: 'flex-end' },
 });
