@@ -5,7 +5,7 @@ import { createUseStyles } from '../../context/theme/ThemeContext';
 import { RADIUS, SPACING } from '../../context/theme/tokens';
 import { Badge } from '../controls/Badge';
 import { Card } from '../controls/Card';
-import { Text } from '../controls/Text';
+import { Span, Text } from '../controls/Text';
 
 interface ShoppingProgressProps {
   projectName: string;
@@ -25,7 +25,7 @@ export function ShoppingProgress({ projectName, checkedCount, itemCount }: Shopp
         <View style={styles.row}>
           <Text variant="display" style={styles.count}>
             {`${checkedCount} of ${itemCount}`}
-            <Text color="secondaryText"> picked up</Text>
+            <Span color="secondaryText"> picked up</Span>
           </Text>
           {checkedCount === itemCount && <Badge label="All done" color="success" icon={Check} />}
         </View>
