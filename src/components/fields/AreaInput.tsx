@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Ruler from 'lucide-react-native/icons/ruler';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ComponentType, type ReactNode } from 'react';
+import { memo, useCallback, useRef, useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../context/theme/tokens';
 import { useFormatText } from '../../context/theme/UnitSystemContext';
@@ -15,6 +15,7 @@ import { Button, IconButton } from '../controls/Button';
 import { Divider } from '../controls/Card';
 import { Chips } from '../controls/Chips';
 import { FigureText } from '../results/FigureText';
+import { memoizeByContent } from '../results/memoizeByContent';
 import type { ChangeFieldHandler, FieldListProps } from './FieldList';
 import { FieldError, FieldTitle } from './FieldText';
 import { useFormEnvironment } from './FormEnvironment';
@@ -38,33 +39,20 @@ export function AreaInput({ field, view, hint, error, onChange, Fields }: AreaIn
   const sections = getRows(field, view.value);
   const hasSeveralSections = sections.length > 1;
 
-  function renderChips(
-    { field: choiceField, options = [], value }: FieldView,
-    onChoose: (choice: string) => void,
-  ): ReactNode {
-    // A lone section offers a triangle only once it is one, which keeps the common case to two chips.
-    const shownOptions = options.filter(
-      option => hasSeveralSections || option.value !== 'triangle' || value === 'triangle',
-    );
-    return (
-      <Chips
-        label={choiceField.label}
-        value={value as string}
-        onChange={onChoose}
-        options={shownOptions.map(option => ({ value: option.value, label: formatText(option.label) }))}
-      />
-    );
-  }
+  const chooseShape = useCallback(
+    (shapePath: string, shape: string) => {
+      setAutoFocusPath(shapePath.replace(/shape$/, shape === 'known' ? 'areaSqFt' : 'lengthFt'));
+      onChange(shapePath, shape);
+    },
+    [onChange],
+  );
 
-  function chooseShape(index: number, shape: string): void {
-    setAutoFocusPath(`${path}.${index}.${shape === 'known' ? 'areaSqFt' : 'lengthFt'}`);
-    onChange(`${path}.${index}.shape`, shape);
-  }
-
-  function addSection(): void {
-    setAutoFocusPath(`${path}.${sections.length}.lengthFt`);
-    onChange(path, [...sections, {}]);
-  }
+  const latestSections = useRef(sections);
+  latestSections.current = sections;
+  const addSection = useCallback(() => {
+    setAutoFocusPath(`${path}.${latestSections.current.length}.lengthFt`);
+    onChange(path, [...latestSections.current, {}]);
+  }, [path, onChange]);
 
   function removeSection(index: number): void {
     const remainingSections = sections.filter((_, otherIndex) => otherIndex !== index);
@@ -97,7 +85,7 @@ export function AreaInput({ field, view, hint, error, onChange, Fields }: AreaIn
           {hasSeveralSections && operationView && (
             <View style={styles.sectionHeader}>
               <View style={styles.operation}>
-                {renderChips(operationView, operation => onChange(operationView.path, operation))}
+                <SectionChips view={operationView} onChoose={onChange} />
               </View>
               <IconButton
                 icon={X}
@@ -107,7 +95,7 @@ export function AreaInput({ field, view, hint, error, onChange, Fields }: AreaIn
               />
             </View>
           )}
-          {shapeView && renderChips(shapeView, shape => chooseShape(index, shape))}
+          {shapeView && <SectionChips view={shapeView} hasTriangle={hasSeveralSections} onChoose={chooseShape} />}
           <Fields views={dimensionViews} onChange={onChange} autoFocusPath={autoFocusPath} />
         </View>
       ))}
@@ -125,17 +113,39 @@ export function AreaInput({ field, view, hint, error, onChange, Fields }: AreaIn
                 onPress={() => applySavedArea(areaSqFt)}
               />
             ))}
-        <Button
-          variant="link"
-          icon={Plus}
-          label="Add or subtract a section"
-          isDisabled={sections.length >= MAX_LIST_ROWS}
-          onPress={addSection}
-        />
+        <AddSectionButton isDisabled={sections.length >= MAX_LIST_ROWS} onPress={addSection} />
       </View>
     </View>
   );
 }
+
+interface SectionChipsProps {
+  view: FieldView;
+  /** A lone section offers a triangle only once it is one, which keeps the common case to two chips. */
+  hasTriangle?: boolean;
+  onChoose(path: string, choice: string): void;
+}
+
+const SectionChips = memoizeByContent(function SectionChips({
+  view: { field, path, options = [], value },
+  hasTriangle,
+  onChoose,
+}: SectionChipsProps): ReactNode {
+  const formatText = useFormatText();
+  const shownOptions = options.filter(option => option.value !== 'triangle' || hasTriangle || value === 'triangle');
+  return (
+    <Chips
+      label={field.label}
+      value={value as string}
+      onChange={choice => onChoose(path, choice)}
+      options={shownOptions.map(option => ({ value: option.value, label: formatText(option.label) }))}
+    />
+  );
+});
+
+const AddSectionButton = memo(function AddSectionButton(props: { isDisabled: boolean; onPress(): void }): ReactNode {
+  return <Button variant="link" icon={Plus} label="Add or subtract a section" {...props} />;
+});
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm },

@@ -1,5 +1,6 @@
 import { useCallback, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
+import { Keyboard, type ScrollView, StyleSheet, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
+import { FormScrollView } from '../../components/controls/FormScrollView';
 import { Screen } from '../../components/controls/Screen';
 import { useFocusedInput } from '../../components/fields/KeyboardToolbarContext';
 import { ResultBar } from '../../components/results/ResultBar';
@@ -52,21 +53,12 @@ export function CalculatorLayout({ ref, result, inputs, output, actions }: Calcu
     return (
       <Screen isScrollable={false} isWide footer={footer}>
         <View style={styles.panes}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.pane}
-            contentContainerStyle={styles.paneContent}
-          >
+          <FormScrollView style={styles.pane} contentContainerStyle={styles.paneContent}>
             {inputs}
-          </ScrollView>
-          <ScrollView
-            ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
-            style={styles.pane}
-            contentContainerStyle={styles.paneContent}
-          >
+          </FormScrollView>
+          <FormScrollView ref={scrollRef} style={styles.pane} contentContainerStyle={styles.paneContent}>
             {output}
-          </ScrollView>
+          </FormScrollView>
         </View>
       </Screen>
     );

@@ -50,7 +50,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={[styles.header, { marginLeft: insets.left, marginRight: insets.right }]}>
         <Logo size={32} />
-        <Text variant="display" role="heading" numberOfLines={1} style={styles.title}>
+        <Text variant="display" role="heading" numberOfLines={1} maxFontSizeMultiplier={1} style={styles.title}>
           Depthmark
         </Text>
         <IconButton icon={Search} label="Search calculators" onPress={() => navigation.navigate('Search')} />

@@ -2,12 +2,12 @@ import { nanoid } from '@reduxjs/toolkit';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, type ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { ButtonRow } from '../../components/controls/ButtonRow';
+import { FormScrollView } from '../../components/controls/FormScrollView';
 import { Sheet } from '../../components/controls/Sheet';
 import { useShowToast } from '../../components/controls/Toast';
-import { KeyboardToolbarProvider } from '../../components/fields/KeyboardToolbarContext';
 import { DiscardQuestion } from '../../components/prices/DiscardQuestion';
 import { PriceEffects } from '../../components/prices/PriceEffects';
 import { PriceFields } from '../../components/prices/PriceFields';
@@ -119,19 +119,19 @@ export function PriceSheet({ initialTarget, onHidden }: PriceSheetProps): ReactN
     >
       {view === 'form' && (
         // Keeps these inputs out of the keyboard toolbar of the screen behind the sheet.
-        <KeyboardToolbarProvider>
+        <>
           {/* The buttons are outside the scroll view, so that they stay above the keyboard. */}
-          <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+          <FormScrollView ref={scrollRef} contentContainerStyle={styles.fields}>
             {canPickItem && <Button label="Choose from price book" icon={BookOpen} onPress={() => setView('picker')} />}
             <PriceFields target={target} values={values} errors={errors} onChange={changeValues} />
             <PriceEffects target={target} unit={values.unit} revisedItem={parsed.item} />
-          </ScrollView>
+          </FormScrollView>
           <ButtonRow>
             {deletableItem && <Button label="Delete" variant="danger" onPress={() => deleteItem(deletableItem)} />}
             <Button label="Cancel" onPress={close} />
             <Button label="Save price" variant="primary" onPress={saveItem} />
           </ButtonRow>
-        </KeyboardToolbarProvider>
+        </>
       )}
       {view === 'picker' && (
         <>

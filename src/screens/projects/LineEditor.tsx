@@ -7,7 +7,6 @@ import { ButtonRow } from '../../components/controls/ButtonRow';
 import { Divider } from '../../components/controls/Card';
 import { FieldList, type ChangeFieldHandler } from '../../components/fields/FieldList';
 import { FieldError } from '../../components/fields/FieldText';
-import { KeyboardToolbarProvider } from '../../components/fields/KeyboardToolbarContext';
 import { describeIssue } from '../../components/results/ResultBar';
 import { useCalculationContext } from '../../context/store/useCalculationContext';
 import { useFormatText } from '../../context/theme/UnitSystemContext';
@@ -66,7 +65,7 @@ export function LineEditor<Line>({
 
   // The provider keeps these inputs out of the keyboard toolbar of the screen behind the sheet.
   return (
-    <KeyboardToolbarProvider>
+    <>
       <FieldList views={describeFields(form.fields, formState)} onChange={changeField} />
       {unusedOffers.length > 0 && (
         <View>
@@ -99,6 +98,6 @@ export function LineEditor<Line>({
         <Button variant="primary" label="Save" onPress={submitLine} />
       </ButtonRow>
       {onDelete && <Button variant="danger" icon={Trash} label="Delete line" onPress={onDelete} />}
-    </KeyboardToolbarProvider>
+    </>
   );
 }
