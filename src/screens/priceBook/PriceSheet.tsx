@@ -118,7 +118,6 @@ export function PriceSheet({ initialTarget, onHidden }: PriceSheetProps): ReactN
       isScrollable={view === 'discard'}
     >
       {view === 'form' && (
-        // Keeps these inputs out of the keyboard toolbar of the screen behind the sheet.
         <>
           {/* The buttons are outside the scroll view, so that they stay above the keyboard. */}
           <FormScrollView ref={scrollRef} contentContainerStyle={styles.fields}>

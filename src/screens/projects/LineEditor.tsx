@@ -63,7 +63,6 @@ export function LineEditor<Line>({
     }
   }
 
-  // The provider keeps these inputs out of the keyboard toolbar of the screen behind the sheet.
   return (
     <>
       <FieldList views={describeFields(form.fields, formState)} onChange={changeField} />
