@@ -8,6 +8,11 @@ export const scenes: Scene[] = Object.entries(CALCULATOR_CASES).flatMap(([key, {
   return [
     { name: `${key}-empty`, path },
     { name: `${key}-typical`, path, records: createDraftRecord(key, createValues(1)), isFullLength: true },
-    ...Object.entries({ result: createValues(1), ...extremes }).map(([name, values]) => ({ name: `${key}-${name}`, path, records: createDraftRecord(key, values), prepare: showResult })),
+    ...Object.entries({ result: createValues(1), ...extremes }).map(([name, values]) => ({
+      name: `${key}-${name}`,
+      path,
+      records: createDraftRecord(key, values),
+      prepare: showResult,
+    })),
   ];
 });
