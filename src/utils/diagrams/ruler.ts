@@ -12,24 +12,15 @@ export function drawRuler(box: Box, scale: number, unitSystem: UnitSystem): Shap
   const ticksPerLabel = isMetric ? 5 : Math.min(4, labelInterval);
   const tickHeight = (labelInterval * unitHeight) / ticksPerLabel;
 
-  const labels: Shape[] = [];
+  // Metric callouts are in millimeters, so the centimeter scale names its unit.
+  const labels: Shape[] = isMetric ? [drawLabel(box, box.y + box.height - 7, 'cm')] : [];
   let ticks = '';
   for (let tickIndex = 1; tickIndex * tickHeight <= box.height - 6; tickIndex += 1) {
     const y = box.y + box.height - tickIndex * tickHeight;
     const hasLabel = tickIndex % ticksPerLabel === 0;
     ticks += `M${box.x + box.width} ${y.toFixed(1)}h${hasLabel ? -9 : -5}`;
     if (hasLabel) {
-      const text = String((tickIndex / ticksPerLabel) * labelInterval);
-      labels.push({
-        kind: 'text',
-        x: box.x + box.width - 11,
-        y: y + 3.5,
-        text,
-        color: 'onAccent',
-        fontSize: 10,
-        isBold: true,
-        anchor: 'end',
-      });
+      labels.push(drawLabel(box, y, String((tickIndex / ticksPerLabel) * labelInterval)));
     }
   }
   return [
@@ -37,4 +28,17 @@ export function drawRuler(box: Box, scale: number, unitSystem: UnitSystem): Shap
     { kind: 'path', data: ticks, stroke: 'onAccent', strokeWidth: 1 },
     ...labels,
   ];
+}
+
+function drawLabel(box: Box, centerY: number, text: string): Shape {
+  return {
+    kind: 'text',
+    x: box.x + box.width - 11,
+    y: centerY + 3.5,
+    text,
+    color: 'onAccent',
+    fontSize: 10,
+    isBold: true,
+    anchor: 'end',
+  };
 }

@@ -134,7 +134,7 @@ export const ATTIC_GROUPS: FieldGroup<AtticInputs>[] = [
         kind: 'toggle',
         key: 'usesBagsPerThousand',
         label: 'My label gives a bag count',
-        hint: richText`Bags per ${toQuantity(1000, 'sqFt')}`,
+        hint: 'Bags per area, not area per bag',
         isVisible: inputs => !inputs.hasBags,
       },
     ],

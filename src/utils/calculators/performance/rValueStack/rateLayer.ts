@@ -38,7 +38,7 @@ export function findReferenceRating(row: Partial<LayerRow>): LayerRating | undef
       return rateBatt(material.batts.find(({ id }) => id === row.stockId) as Batt, row.thicknessIn);
     case 'board': {
       const board = getStockBoard(material.boardType, Number(row.stockId));
-      return { ...board, formula: richText`Label R of a ${toQuantity(board.thicknessIn, 'fractionIn')} board` };
+      return { ...board, formula: richText`${toQuantity(board.thicknessIn, 'fractionIn')} board, label R` };
     }
     case 'per-inch':
       return rateByThickness(material.rPerInch, row.thicknessIn ?? material.usualThicknessIn ?? row.depthIn);
@@ -61,7 +61,7 @@ function rateBatt(batt: Batt, cavityDepthIn = batt.thicknessIn): LayerRating | u
       thicknessIn,
       formula: fitted.isCompressed
         ? richText`${toQuantity(batt.rValue, 'r')} batt compressed to ${thickness}`
-        : richText`Label R of a ${thickness} batt`,
+        : richText`${thickness} batt, label R`,
     }
   );
 }
