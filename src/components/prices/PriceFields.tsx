@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../../context/theme/ThemeContext';
 import { SPACING } from '../../context/theme/tokens';
 import { useUnitSystem } from '../../context/theme/UnitSystemContext';
 import { MAX_NAME_LENGTH } from '../../utils/limits';
@@ -17,6 +18,7 @@ import { Text } from '../controls/Text';
 import { NumberInput } from '../fields/NumberInput';
 import { TextInputField } from '../fields/TextInputField';
 
+const MIN_INPUT_WIDTH = 110;
 const OTHER_UNIT = '(other)';
 const COMMON_UNITS = ['bag', 'each', 'roll', 'sheet', 'box'];
 const AREA_UNITS: Record<UnitSystem, string[]> = { us: ['sq ft', '1,000 sq ft'], metric: ['m²'] };
@@ -36,6 +38,7 @@ function listUnitChoices({ item, lineItem }: PriceTarget, unitSystem: UnitSystem
 
 export function PriceFields({ target, values, errors, onChange }: PriceFieldsProps): ReactNode {
   const unitChoices = listUnitChoices(target, useUnitSystem());
+  const cellStyle = { flexGrow: 1, flexBasis: MIN_INPUT_WIDTH * useFontScale() };
   const [isOtherUnit, setIsOtherUnit] = useState(() => !unitChoices.includes(normalizeUnit(values.unit)));
   const factorField = getFactorField(values, target);
   const packageNames = getPackageNames(target.lineItem?.unit ?? 'each');
@@ -63,7 +66,7 @@ export function PriceFields({ target, values, errors, onChange }: PriceFieldsPro
         autoFocus={values.name === ''}
       />
       <View style={styles.row}>
-        <View style={styles.cell}>
+        <View style={cellStyle}>
           <NumberInput
             field={PRICE_FIELD}
             value={values.price}
@@ -72,7 +75,7 @@ export function PriceFields({ target, values, errors, onChange }: PriceFieldsPro
             autoFocus={values.name !== '' && values.price === null}
           />
         </View>
-        <View style={styles.cell}>
+        <View style={cellStyle}>
           <TextInputField
             label="SKU (optional)"
             value={values.sku}
@@ -133,7 +136,6 @@ export function PriceFields({ target, values, errors, onChange }: PriceFieldsPro
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  cell: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   field: { gap: SPACING.xs },
 });

@@ -38,6 +38,6 @@ export function Amount({ text, caption }: { text: string; caption: string }): Re
 }
 
 const styles = StyleSheet.create({
-  amount: { maxWidth: '50%', alignItems: 'flex-end' },
+  amount: { maxWidth: '100%', alignItems: 'flex-end' },
   caption: { textAlign: 'right' },
 });

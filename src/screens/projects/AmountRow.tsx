@@ -16,6 +16,12 @@ export function AmountRow({ label, cents, isTotal }: { label: string; cents: num
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
-  label: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'baseline',
+    columnGap: SPACING.md,
+  },
+  label: { flexGrow: 1, maxWidth: '100%' },
 });

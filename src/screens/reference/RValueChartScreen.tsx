@@ -9,7 +9,7 @@ import { PresetNumberInput } from '../../components/fields/PresetNumberInput';
 import { FigureText } from '../../components/results/FigureText';
 import { useAppSelector } from '../../context/store/hooks';
 import { selectMaterials } from '../../context/store/useCalculationContext';
-import { createUseStyles, useColors } from '../../context/theme/ThemeContext';
+import { createUseStyles, useColors, useFontScale } from '../../context/theme/ThemeContext';
 import { SPACING } from '../../context/theme/tokens';
 import { useFormatText } from '../../context/theme/UnitSystemContext';
 import { BATTS } from '../../utils/data/batts';
@@ -19,6 +19,7 @@ import { parseNumberField } from '../../utils/forms/parseNumberField';
 import { listDepthSections, type DepthRow } from '../../utils/reference/rValueChart';
 import { richText, toQuantity } from '../../utils/units/quantity';
 
+const MIN_NAME_WIDTH = 100;
 const DEFAULT_TARGET_R = 49;
 const TARGET_PRESETS = [21, 38, 49, 60];
 const TARGET_FIELD: NumberField = {
@@ -89,12 +90,13 @@ interface DepthBarProps {
 function DepthBar({ row: { name, color, rPerInch, depthIn, note }, maxDepthIn, hasTarget }: DepthBarProps): ReactNode {
   const styles = useStyles();
   const formatText = useFormatText();
+  const fontScale = useFontScale();
   const backgroundColor = useColors()[color];
   const rate = toQuantity(rPerInch, 'rPerIn');
   return (
     <View accessible style={styles.row}>
       <View style={styles.heading}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
           <Text variant="label">{name}</Text>
           <Text variant="caption">{formatText(note && hasTarget ? richText`${rate} · ${note}` : rate)}</Text>
         </View>
@@ -109,8 +111,8 @@ function DepthBar({ row: { name, color, rPerInch, depthIn, note }, maxDepthIn, h
 
 const useStyles = createUseStyles(colors => ({
   row: { paddingTop: SPACING.md, paddingBottom: SPACING.lg, gap: SPACING.sm },
-  heading: { flexDirection: 'row', gap: SPACING.md },
-  text: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  text: { flexGrow: 1 },
   track: { height: 10, borderRadius: 4, backgroundColor: colors.control },
   bar: { height: '100%', borderRadius: 4 },
 }));

@@ -6,6 +6,7 @@ import { Sheet } from '../../components/controls/Sheet';
 import { NumberInput } from '../../components/fields/NumberInput';
 import { TextInputField } from '../../components/fields/TextInputField';
 import { DiscardQuestion } from '../../components/prices/DiscardQuestion';
+import { useFontScale } from '../../context/theme/ThemeContext';
 import { SPACING } from '../../context/theme/tokens';
 import type { FieldValue, NumberField } from '../../utils/forms/fields';
 import { parseNumberField } from '../../utils/forms/parseNumberField';
@@ -13,6 +14,7 @@ import { MAX_NAME_LENGTH } from '../../utils/limits';
 import type { ManualItem } from '../../utils/projects/shoppingList';
 import { formatText } from '../../utils/units/format';
 
+const MIN_INPUT_WIDTH = 110;
 const QUANTITY_FIELD: NumberField = { kind: 'number', key: 'quantity', label: 'Quantity', unit: 'number', min: 0.01 };
 
 interface ManualItemSheetProps {
@@ -28,6 +30,7 @@ export function ManualItemSheet({ onAdd, onHidden }: ManualItemSheetProps): Reac
   const [name, setName] = useState('');
   const [quantity, setQuantity] = useState<FieldValue>(1);
   const [unit, setUnit] = useState('');
+  const cellStyle = { flexGrow: 1, flexBasis: MIN_INPUT_WIDTH * useFontScale() };
   const parsedQuantity = parseNumberField(QUANTITY_FIELD, quantity);
   const hasName = name.trim() !== '';
   const close = (): void => setIsVisible(false);
@@ -67,7 +70,7 @@ export function ManualItemSheet({ onAdd, onHidden }: ManualItemSheetProps): Reac
             autoFocus
           />
           <View style={styles.row}>
-            <View style={styles.cell}>
+            <View style={cellStyle}>
               <NumberInput
                 field={QUANTITY_FIELD}
                 value={quantity}
@@ -75,7 +78,7 @@ export function ManualItemSheet({ onAdd, onHidden }: ManualItemSheetProps): Reac
                 error={parsedQuantity.ok ? undefined : formatText(parsedQuantity.message, 'us')}
               />
             </View>
-            <View style={styles.cell}>
+            <View style={cellStyle}>
               <TextInputField
                 label="Unit (optional)"
                 value={unit}
@@ -97,6 +100,5 @@ export function ManualItemSheet({ onAdd, onHidden }: ManualItemSheetProps): Reac
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  cell: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

@@ -25,4 +25,4 @@ export function ValueRow({ value, ...rowProps }: ValueRowProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ value: { maxWidth: '50%', textAlign: 'right' } });
+const styles = StyleSheet.create({ value: { maxWidth: '100%', textAlign: 'right' } });
