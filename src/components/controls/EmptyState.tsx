@@ -18,7 +18,7 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
       <Text variant="display" role="heading" style={styles.centered}>
         {title}
       </Text>
-      <Text color="secondaryText" style={styles.centered}>
+      <Text color="secondaryText" style={[styles.centered, styles.message]}>
         {message}
       </Text>
       {children}
@@ -40,4 +40,5 @@ const styles = StyleSheet.create({
   },
   illustration: { alignItems: 'center', marginBottom: SPACING.sm },
   centered: { textAlign: 'center' },
+  message: { marginBottom: SPACING.md },
 });
