@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../context/theme/ThemeContext';
-import { RADIUS, SPACING } from '../../context/theme/tokens';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '../../context/theme/tokens';
 import { getTint, type Tone } from '../../utils/colors';
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
@@ -21,17 +21,31 @@ interface BannerProps {
   tone: Tone;
   title: string;
   body?: string;
+  /** The font scale limit of `title` and `body`. Lower it for a banner outside a scroll view. */
+  maxFontScale?: number;
   /** Actions, shown below the body. */
   children?: ReactNode;
 }
 
-export const Banner = memo(function Banner({ tone, title, body, children }: BannerProps): ReactNode {
+export const Banner = memo(function Banner({
+  tone,
+  title,
+  body,
+  maxFontScale = MAX_FONT_SCALE,
+  children,
+}: BannerProps): ReactNode {
   return (
     <View style={[styles.banner, { backgroundColor: getTint(useColors()[tone]) }]}>
       <Icon glyph={TONE_ICONS[tone]} color={tone} />
       <View style={styles.text}>
-        <Text variant="strong">{title}</Text>
-        {body ? <Text variant="caption">{body}</Text> : null}
+        <Text variant="strong" maxFontSizeMultiplier={maxFontScale}>
+          {title}
+        </Text>
+        {body ? (
+          <Text variant="caption" maxFontSizeMultiplier={maxFontScale}>
+            {body}
+          </Text>
+        ) : null}
         {children}
       </View>
     </View>

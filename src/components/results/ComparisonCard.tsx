@@ -139,7 +139,13 @@ const useStyles = createUseStyles(colors => ({
   inlineLabel: { flex: INLINE_LABEL_FLEX },
   cells: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   cell: { flex: 1 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, paddingVertical: SPACING.xs },
-  gridCell: { flexGrow: 1, flexBasis: '45%' },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+    paddingVertical: SPACING.xs,
+  },
+  gridCell: { minWidth: '47%', maxWidth: '100%' },
   inlineCell: { textAlign: 'right' },
 }));

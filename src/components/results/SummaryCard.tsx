@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../context/theme/tokens';
+import { useFontScale } from '../../context/theme/ThemeContext';
+import { MAX_COMPACT_FONT_SCALE, SPACING } from '../../context/theme/tokens';
 import { useFormatText, useUnitSystem } from '../../context/theme/UnitSystemContext';
 import type { FormCalculator } from '../../utils/calculators/calculator';
 import type { Summary } from '../../utils/calculators/estimate';
@@ -11,6 +12,14 @@ import { Card } from '../controls/Card';
 import { Text } from '../controls/Text';
 import { DiagramView } from '../diagrams/DiagramView';
 import { memoizeByContent } from './memoizeByContent';
+
+/** The most characters of the hero variant that fit on one line at 320 dp and a font scale of 1. */
+const MAX_HERO_WORD_LENGTH = 12;
+
+function useFigureVariant(figure: string): 'hero' | 'display' {
+  const maxWordLength = MAX_HERO_WORD_LENGTH / Math.min(useFontScale(), MAX_COMPACT_FONT_SCALE);
+  return figure.split(' ').every(word => word.length <= maxWordLength) ? 'hero' : 'display';
+}
 
 interface ResultDiagramProps {
   geometry: unknown;
@@ -33,13 +42,14 @@ const Headline = memoizeByContent(function Headline({
 }): ReactNode {
   const formatText = useFormatText();
   const { figure, suffix } = formatTextParts(value, useUnitSystem());
+  const figureVariant = useFigureVariant(figure);
   const label = `${suffix} ${formatText(caption)}`.trim();
   const detailText = formatText(detail);
   const badgeText = badge && formatText(badge.text);
   return (
     <View testID="result-summary">
       <View accessible role="heading" style={styles.headline}>
-        <Text variant="hero" color="accentText" style={styles.shrinking}>{`${figure} `}</Text>
+        <Text variant={figureVariant} color="accentText" style={styles.shrinking}>{`${figure} `}</Text>
         {label ? (
           <Text variant="heading" color="secondaryText" style={styles.shrinking}>
             {label}

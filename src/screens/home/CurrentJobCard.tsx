@@ -8,20 +8,24 @@ import { Text } from '../../components/controls/Text';
 import { Touchable } from '../../components/controls/Touchable';
 import { useAppSelector } from '../../context/store/hooks';
 import { selectCurrentProject } from '../../context/store/projectSelectors';
+import { useFontScale } from '../../context/theme/ThemeContext';
 import { SPACING } from '../../context/theme/tokens';
 import { calculateProjectTotals } from '../../utils/pricing/projectTotals';
 import { formatCents, formatCount } from '../../utils/units/format';
 import { ProjectsIllustration } from '../projects/ProjectsIllustration';
 import { StatusBadge } from '../projects/StatusBadge';
 
+const MIN_EMPTY_TEXT_WIDTH = 120;
+
 export function CurrentJobCard({ onStartProject }: { onStartProject(): void }): ReactNode {
   const navigation = useNavigation();
   const project = useAppSelector(selectCurrentProject);
+  const fontScale = useFontScale();
   if (!project) {
     return (
       <Touchable onPress={onStartProject}>
         <Card style={styles.emptyCard}>
-          <View style={styles.emptyText}>
+          <View style={[styles.emptyText, { flexBasis: MIN_EMPTY_TEXT_WIDTH * fontScale }]}>
             <Text variant="display">Start a project</Text>
             <Text variant="caption">Your current job and its running total will show here.</Text>
           </View>
@@ -72,5 +76,5 @@ const styles = StyleSheet.create({
   },
   count: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   emptyCard: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  emptyText: { flex: 1, gap: SPACING.xs },
+  emptyText: { flexGrow: 1, flexShrink: 1, gap: SPACING.xs },
 });

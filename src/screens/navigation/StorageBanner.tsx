@@ -7,7 +7,7 @@ import { useAppSelector } from '../../context/store/hooks';
 import type { StorageStatus } from '../../context/store/storageStatusSlice';
 import { usePersistence } from '../../context/store/StoreProvider';
 import { createUseStyles } from '../../context/theme/ThemeContext';
-import { SPACING } from '../../context/theme/tokens';
+import { MAX_COMPACT_FONT_SCALE, SPACING } from '../../context/theme/tokens';
 import { formatCount } from '../../utils/units/format';
 
 interface StorageProblem {
@@ -30,7 +30,12 @@ export function StorageBanner({ children }: { children: ReactNode }): ReactNode 
       <SafeAreaInsetsContext value={isVisible ? { ...insets, bottom: 0 } : insets}>{children}</SafeAreaInsetsContext>
       {isVisible && (
         <View role="alert" style={[styles.frame, { paddingBottom: insets.bottom + SPACING.sm }]}>
-          <Banner tone={problem.isDismissible ? 'warning' : 'danger'} title={problem.title} body={problem.body}>
+          <Banner
+            tone={problem.isDismissible ? 'warning' : 'danger'}
+            title={problem.title}
+            body={problem.body}
+            maxFontScale={MAX_COMPACT_FONT_SCALE}
+          >
             <View style={styles.actions}>
               <Button variant="link" label="Retry" onPress={() => void retry()} />
               {problem.isDismissible && (
