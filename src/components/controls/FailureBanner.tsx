@@ -19,7 +19,7 @@ export function FailureBanner({ failure, onDismiss }: { failure: Failure; onDism
   return (
     <Banner tone="danger" title={title} body={message}>
       <View style={styles.actions}>
-        <Button variant="link" label={retry.label} onPress={retry.onPress} />
+        <Button variant="link" label={retry.label} onPress={retry.onPress} style={styles.retry} />
         <Button variant="link" label="Dismiss" onPress={onDismiss} />
       </View>
     </Banner>
@@ -28,4 +28,5 @@ export function FailureBanner({ failure, onDismiss }: { failure: Failure; onDism
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl, marginBottom: -SPACING.md },
+  retry: { maxWidth: '100%' },
 });
