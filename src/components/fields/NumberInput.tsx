@@ -63,7 +63,7 @@ export function NumberInput({
   const parsed = parseNumberField(field, value);
   const parsedValue = parsed.ok ? parsed.value : undefined;
   const visibleError = isFocused ? undefined : error;
-  const hasUnitMarker = /[^\d.,\s-]/.test(text) && !/^[\d\s/-]+$/.test(text);
+  const hasUnitMarker = /[^\d.,\s−-]/.test(text) && !/^[\d\s/-]+$/.test(text);
   const needsEcho =
     (isLengthUnit(unit) && layout === undefined) || /[^\d.-]/.test(text) || unitSystem !== currentUnitSystem;
   const note = typedText && needsEcho && parsedValue !== undefined ? formatText(toQuantity(parsedValue, unit)) : hint;
