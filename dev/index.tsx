@@ -4,6 +4,7 @@ import { App } from '../src/App';
 import { DeveloperControls } from './controls/DeveloperControls';
 import { getSwitch } from './controls/switches';
 import { imitateFontScale } from './imitateFontScale';
+import { keepFocusDuringPress } from './keepFocusDuringPress';
 import { loadFonts } from './loadFonts';
 import './preview.css';
 import { createPreviewServices } from './standIns/createPreviewServices';
@@ -16,13 +17,7 @@ if (fontScale !== 1) {
   imitateFontScale(fontScale);
 }
 
-// On a phone a button leaves the focus in the text input. In a browser a mouse press would take it, which removes
-// the toolbar and so moves a sheet's buttons from under the pointer.
-document.addEventListener('mousedown', event => {
-  if ((event.target as Element).closest('[data-testid="keyboard-toolbar"], [data-testid="sheet"] [role]')) {
-    event.preventDefault();
-  }
-});
+keepFocusDuringPress();
 
 function Preview(): ReactNode {
   return location.pathname === '/dev' ? <DeveloperControls /> : <App services={services} />;
