@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { DEFAULT_SETTINGS } from '../../src/utils/records/settings';
 import { clearVermiculite } from '../support/projectActions';
 import {
   advanceTime,
@@ -98,6 +99,12 @@ describe('entering measurements', () => {
 
     expect(getChain().getByText('92.9 m²')).toBeOnTheScreen();
     expect(getSummary()).toHaveTextContent(/69 bags/);
+  });
+
+  test('in metric, R per inch is labeled RSI per mm', async () => {
+    await renderApp({ path: ATTIC_PATH, records: { settings: { ...DEFAULT_SETTINGS, unitSystem: 'metric' } } });
+    // 3.5 × 0.17611 ÷ 25.4
+    expect(getInput('RSI per mm').props.placeholder).toBe('0.0243');
   });
 
   test('a material in the comparison is applied with one tap', async () => {

@@ -50,7 +50,8 @@ export function NumberInput({
   const currentUnitSystem = useUnitSystem();
   const [isFocused, setIsFocused] = useState(false);
   const fontScale = useFontScale();
-  const { unit, label, layout } = field;
+  const { unit, layout } = field;
+  const label = (currentUnitSystem === 'metric' && field.metricLabel) || field.label;
 
   const typedText = isTypedText(value) && value.text !== '' ? value : undefined;
   const unitSystem = typedText?.unitSystem ?? currentUnitSystem;

@@ -46,6 +46,8 @@ interface BaseField<Inputs> {
 /** Parses to a number in US units, or to undefined when optional and empty. */
 export interface NumberField<Inputs = ParsedInputs> extends BaseField<Inputs> {
   kind: 'number';
+  /** Replaces a label that names a US unit. */
+  metricLabel?: string;
   unit: Unit;
   defaultValue?: number;
   isOptional?: boolean;

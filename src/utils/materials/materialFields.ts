@@ -91,6 +91,7 @@ const PRODUCT_GROUP: FieldGroup<MaterialInputs> = {
       kind: 'number',
       key: 'rPerInch',
       label: 'R per inch',
+      metricLabel: 'RSI per mm',
       unit: 'rPerIn',
       isOptional: true,
       min: 1,

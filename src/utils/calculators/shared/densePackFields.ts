@@ -49,6 +49,7 @@ export function createDensePackFields<Inputs extends DensePackProductInputs>(
       ...override,
       key: 'rPerInch',
       label: 'R per inch',
+      metricLabel: 'RSI per mm',
       unit: 'rPerIn',
       min: 1,
       max: 5,

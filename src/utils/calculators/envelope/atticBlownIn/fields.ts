@@ -118,6 +118,7 @@ export const ATTIC_GROUPS: FieldGroup<AtticInputs>[] = [
         kind: 'number',
         key: 'rPerInch',
         label: 'R per inch',
+        metricLabel: 'RSI per mm',
         unit: 'rPerIn',
         layout: 'row',
         isOptional: true,

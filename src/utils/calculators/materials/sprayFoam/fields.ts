@@ -102,6 +102,7 @@ export const SPRAY_FOAM_GROUPS: FieldGroup<SprayFoamInputs>[] = [
     title: 'Your foam',
     fields: [
       createRowField('rPerInch', 'R per inch', 'rPerIn', {
+        metricLabel: 'RSI per mm',
         isOptional: true,
         min: 2,
         max: 8,

@@ -82,6 +82,7 @@ export const EXISTING_R_GROUPS: FieldGroup<ExistingRInputs>[] = [
         kind: 'number',
         key: 'rPerInch',
         label: 'R per inch',
+        metricLabel: 'RSI per mm',
         hint: 'Lower it if damp or trampled',
         unit: 'rPerIn',
         layout: 'row',
