@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Step } from '../calculators/estimate';
 import { CLIMATE_ZONES } from '../data/climateZones';
 import { CODE_EDITIONS } from '../data/codeMinimums';
 import { looseFillMaterialSchema } from '../data/looseFillMaterials';
@@ -12,7 +13,17 @@ function isTextPart(part: unknown): boolean {
   return typeof part === 'string' || (Number.isFinite(value) && Object.hasOwn(UNITS, unit ?? ''));
 }
 
-const richTextSchema = z.custom<RichText>(text => (Array.isArray(text) ? text.every(isTextPart) : isTextPart(text)));
+function isRichText(text: unknown): boolean {
+  return Array.isArray(text) ? text.every(isTextPart) : isTextPart(text);
+}
+
+function isStep(step: Partial<Step> | null): boolean {
+  return isRichText(step?.label) && isRichText(step?.value) && isRichText(step?.formula);
+}
+
+const richTextSchema = z.custom<RichText>(isRichText);
+/** One predicate for the whole chain: a zod object per step dominates the load time of a large store. */
+const stepsSchema = z.custom<Step[]>(steps => Array.isArray(steps) && steps.every(isStep));
 const toneSchema = z.enum(['success', 'warning', 'danger', 'info']);
 
 const savedLineItemSchema = z.object({
@@ -60,7 +71,7 @@ export const savedCalculationSchema = z.object({
     badge: z.object({ tone: toneSchema, text: richTextSchema }).optional(),
   }),
   synopsis: richTextSchema,
-  steps: z.array(z.object({ label: richTextSchema, value: richTextSchema, formula: richTextSchema })),
+  steps: stepsSchema,
   lineItems: z.array(savedLineItemSchema),
   notices: z.array(z.object({ tone: toneSchema, title: richTextSchema, body: richTextSchema })),
   installations: z.array(installationSchema),
