@@ -29,8 +29,8 @@ export function imitateFontScale(fontScale: number): void {
       scaledElements.add(element);
       const multiplier = Math.min(fontScale, findMaxMultiplier(element));
       element.style.fontSize = `${fontSize * multiplier}px`;
-      if (element.style.lineHeight) {
-        element.style.lineHeight = `${lineHeight * multiplier}px`;
+      if (!Number.isNaN(lineHeight)) {
+        element.style.lineHeight = element.matches('span') ? 'inherit' : `${lineHeight * multiplier}px`;
       }
     }
   }).observe(document.body, { childList: true, subtree: true });

@@ -1,4 +1,4 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { createUseStyles } from '../../context/theme/ThemeContext';
 import { RADIUS, SPACING } from '../../context/theme/tokens';
@@ -22,9 +22,9 @@ export function ListCard({ style, children, ...props }: ViewProps): ReactNode {
   );
 }
 
-export function Divider(): ReactNode {
+export const Divider = memo(function Divider(): ReactNode {
   return <View style={useStyles().divider} />;
-}
+});
 
 const useStyles = createUseStyles(colors => ({
   card: { backgroundColor: colors.surface, borderRadius: RADIUS.card, paddingHorizontal: SPACING.lg },

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { useColors } from '../../context/theme/ThemeContext';
+import { memo, type ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { createUseStyles } from '../../context/theme/ThemeContext';
 import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, TEXT_STYLES, type TextVariant } from '../../context/theme/tokens';
 import type { ColorName } from '../../utils/colors';
 
@@ -10,29 +10,43 @@ export interface TextProps extends NativeTextProps {
   color?: ColorName;
 }
 
-export function Text({ variant = 'body', color, style, ...props }: TextProps): ReactNode {
+/** Memoized, so that a label with string children does not render when the figure beside it changes. */
+export const Text = memo(function Text({ variant = 'body', color, style, ...props }: TextProps): ReactNode {
   return (
     <NativeText
       maxFontSizeMultiplier={variant === 'hero' || variant === 'display' ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
-      style={[TEXT_STYLES[variant], { color: useTextColor(variant, color) }, style]}
+      style={[textStyles[variant], useColorStyle(variant, color), style]}
       {...props}
     />
   );
-}
+});
 
 /**
  * A run of text inside a `Text`. It inherits the line height and the scale limit: on Android a nested
  * line height replaces the outer one, and a smaller one clips the line.
  */
-export function Span({
+export const Span = memo(function Span({
   variant = 'body',
   color,
   children,
 }: Pick<TextProps, 'variant' | 'color' | 'children'>): ReactNode {
-  const { fontFamily, fontSize } = TEXT_STYLES[variant];
-  return <NativeText style={{ fontFamily, fontSize, color: useTextColor(variant, color) }}>{children}</NativeText>;
+  return <NativeText style={[spanStyles[variant], useColorStyle(variant, color)]}>{children}</NativeText>;
+});
+
+function useColorStyle(variant: TextVariant, color: ColorName | undefined): TextStyle {
+  return useColorStyles()[color ?? (variant === 'caption' ? 'secondaryText' : 'text')];
 }
 
-function useTextColor(variant: TextVariant, color: ColorName | undefined): string {
-  return useColors()[color ?? (variant === 'caption' ? 'secondaryText' : 'text')];
+function mapToStyles<Key extends string, Value>(
+  record: Record<Key, Value>,
+  createStyle: (value: Value) => TextStyle,
+): Record<Key, TextStyle> {
+  const entries = Object.entries<Value>(record).map(([key, value]) => [key, createStyle(value)]);
+  return Object.fromEntries(entries);
 }
+
+const textStyles = StyleSheet.create(TEXT_STYLES);
+const spanStyles = StyleSheet.create(
+  mapToStyles(TEXT_STYLES, ({ fontFamily, fontSize }) => ({ fontFamily, fontSize })),
+);
+const useColorStyles = createUseStyles(colors => mapToStyles(colors, color => ({ color })));

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createUseStyles } from '../../context/theme/ThemeContext';
 import { RADIUS, SPACING } from '../../context/theme/tokens';
@@ -20,27 +20,21 @@ export function Chain({ steps }: { steps: Step[] }): ReactNode {
   );
 }
 
+interface StepPosition {
+  stepNumber: number;
+  isLast: boolean;
+}
+
 const StepRow = memoizeByContent(function StepRow({
   step,
   stepNumber,
   isLast,
-}: {
-  step: Step;
-  stepNumber: number;
-  isLast: boolean;
-}): ReactNode {
+}: StepPosition & { step: Step }): ReactNode {
   const styles = useStyles();
   const formatText = useFormatText();
   return (
     <View accessible role="listitem" style={styles.row}>
-      <View style={styles.rail}>
-        <View style={[styles.marker, isLast && styles.lastMarker]}>
-          <Text variant="badge" color={isLast ? 'onAccent' : 'secondaryText'} maxFontSizeMultiplier={1.2}>
-            {stepNumber}
-          </Text>
-        </View>
-        {!isLast && <View style={styles.connector} />}
-      </View>
+      <StepMarker stepNumber={stepNumber} isLast={isLast} />
       <View style={[styles.content, !isLast && styles.spaced]}>
         <View style={styles.heading}>
           <Text variant="label" style={styles.label}>
@@ -50,6 +44,21 @@ const StepRow = memoizeByContent(function StepRow({
         </View>
         <Text variant="caption">{formatText(step.formula)}</Text>
       </View>
+    </View>
+  );
+});
+
+/** The step's number, and the line that connects it to the next. */
+const StepMarker = memo(function StepMarker({ stepNumber, isLast }: StepPosition): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.rail}>
+      <View style={[styles.marker, isLast && styles.lastMarker]}>
+        <Text variant="badge" color={isLast ? 'onAccent' : 'secondaryText'} maxFontSizeMultiplier={1.2}>
+          {stepNumber}
+        </Text>
+      </View>
+      {!isLast && <View style={styles.connector} />}
     </View>
   );
 });

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { createUseStyles, useFontScale, useIsTablet } from '../../context/theme/ThemeContext';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../context/theme/tokens';
@@ -43,21 +43,11 @@ export const ComparisonCard = memoizeByContent(function ComparisonCard({
   const styles = useStyles();
   const formatText = useFormatText();
   const layout = useRowLayout(table.columns.length);
-  const isInline = layout === 'inline';
   return (
     <>
       <SectionHeader title={formatText(table.title)} />
       <Card style={styles.card}>
-        {layout !== 'grid' && (
-          <View aria-hidden style={[styles.cells, styles.header]}>
-            {isInline && <View style={styles.inlineLabel} />}
-            {table.columns.map(column => (
-              <Text key={column} variant="caption" style={[styles.cell, isInline && styles.inlineCell]}>
-                {column}
-              </Text>
-            ))}
-          </View>
-        )}
+        {layout !== 'grid' && <ColumnTitles columns={table.columns} isInline={layout === 'inline'} />}
         {table.rows.map((row, index) => (
           <TableRow key={index} row={row} columns={table.columns} layout={layout} onApply={onApply} />
         ))}
@@ -68,6 +58,26 @@ export const ComparisonCard = memoizeByContent(function ComparisonCard({
         ) : null}
       </Card>
     </>
+  );
+});
+
+const ColumnTitles = memoizeByContent(function ColumnTitles({
+  columns,
+  isInline,
+}: {
+  columns: string[];
+  isInline: boolean;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={[styles.cells, styles.header]}>
+      {isInline && <View style={styles.inlineLabel} />}
+      {columns.map(column => (
+        <Text key={column} variant="caption" style={isInline ? styles.inlineCell : styles.cell}>
+          {column}
+        </Text>
+      ))}
+    </View>
   );
 });
 
@@ -96,7 +106,7 @@ const TableRow = memoizeByContent(function TableRow({
         <Text variant="strong">{text}</Text>
       </View>
     ) : (
-      <Text key={index} variant="strong" style={[styles.cell, isInline && styles.inlineCell]}>
+      <Text key={index} variant="strong" style={isInline ? styles.inlineCell : styles.cell}>
         {text}
       </Text>
     ),
@@ -104,13 +114,7 @@ const TableRow = memoizeByContent(function TableRow({
   const rowStyle = [styles.row, isInline && styles.cells, isSelected && styles.selectedRow];
   const content = (
     <>
-      <View style={[styles.label, isInline && styles.inlineLabel]}>
-        {color && <Swatch color={color} />}
-        <Text variant={layout === 'columns' ? 'caption' : 'label'} color="text" style={styles.labelText}>
-          {label}
-        </Text>
-        {isSelected && <Icon glyph={Check} size={16} />}
-      </View>
+      <RowLabel label={label} color={color} isSelected={isSelected} layout={layout} />
       {isInline ? cells : <View style={layout === 'grid' ? styles.grid : styles.cells}>{cells}</View>}
     </>
   );
@@ -125,6 +129,24 @@ const TableRow = memoizeByContent(function TableRow({
   ) : (
     <View accessible role="group" aria-label={description} style={rowStyle}>
       {content}
+    </View>
+  );
+});
+
+interface RowLabelProps extends Pick<ComparisonRow, 'color' | 'isSelected'> {
+  label: string;
+  layout: RowLayout;
+}
+
+const RowLabel = memo(function RowLabel({ label, color, isSelected, layout }: RowLabelProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.label, layout === 'inline' && styles.inlineLabel]}>
+      {color && <Swatch color={color} />}
+      <Text variant={layout === 'columns' ? 'caption' : 'label'} color="text" style={styles.labelText}>
+        {label}
+      </Text>
+      {isSelected && <Icon glyph={Check} size={16} />}
     </View>
   );
 });
@@ -147,5 +169,5 @@ const useStyles = createUseStyles(colors => ({
     paddingVertical: SPACING.xs,
   },
   gridCell: { minWidth: '47%', maxWidth: '100%' },
-  inlineCell: { textAlign: 'right' },
+  inlineCell: { flex: 1, textAlign: 'right' },
 }));
