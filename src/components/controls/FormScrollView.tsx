@@ -49,7 +49,7 @@ export function FormScrollView({
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={32}
-      contentContainerStyle={styles.growing}
+      contentContainerStyle={styles.container}
       onScroll={event => {
         viewport.current.offset = event.nativeEvent.contentOffset.y;
         onScroll?.(event);
@@ -65,11 +65,15 @@ export function FormScrollView({
       }}
       {...props}
     >
-      <View ref={contentRef} style={contentContainerStyle}>
+      <View ref={contentRef} style={[styles.content, contentContainerStyle]}>
         <RevealInputContext value={revealInput}>{children}</RevealInputContext>
       </View>
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ growing: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  // A row centers content that has a maximum width, and lays it out once; a column would measure it first.
+  container: { flexGrow: 1, flexDirection: 'row', justifyContent: 'center' },
+  content: { width: '100%' },
+});

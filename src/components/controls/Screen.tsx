@@ -54,19 +54,19 @@ function Body({
   const isFocused = useIsFocused();
   const frameInset = useBottomInset();
   const bottomInset = hasFooter ? 0 : frameInset;
-  const column = [styles.content, !isWide && styles.column];
+  const contentStyle = [styles.content, !isWide && styles.column];
   return (
     <View style={styles.body}>
       {isScrollable ? (
         <FormScrollView
           ref={scrollRef}
-          contentContainerStyle={[column, styles.growing, { paddingBottom: bottomInset + SPACING.lg }]}
+          contentContainerStyle={[contentStyle, { paddingBottom: bottomInset + SPACING.lg }]}
           {...scrollProps}
         >
           {children}
         </FormScrollView>
       ) : (
-        <View style={[column, styles.body, { paddingBottom: bottomInset }]}>{children}</View>
+        <View style={[contentStyle, styles.centered, styles.body, { paddingBottom: bottomInset }]}>{children}</View>
       )}
       {isFocused && <ToastOutlet bottomInset={bottomInset} />}
     </View>
@@ -85,6 +85,7 @@ function BottomBar({ isWide, children }: Pick<ScreenProps, 'isWide' | 'children'
       <View
         style={[
           styles.bottomBarContent,
+          styles.centered,
           !isWide && styles.column,
           { paddingBottom: Math.max(bottomInset, SPACING.md) },
         ]}
@@ -99,9 +100,9 @@ function BottomBar({ isWide, children }: Pick<ScreenProps, 'isWide' | 'children'
 const useStyles = createUseStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
-  growing: { flexGrow: 1 },
   content: { width: '100%', paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, gap: SPACING.md },
-  column: { maxWidth: MAX_COLUMN_WIDTH, alignSelf: 'center' },
+  column: { maxWidth: MAX_COLUMN_WIDTH },
+  centered: { alignSelf: 'center' },
   bottomBar: {
     backgroundColor: colors.surface,
     borderTopWidth: StyleSheet.hairlineWidth,

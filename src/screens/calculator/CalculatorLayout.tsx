@@ -1,4 +1,14 @@
-import { useCallback, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  createContext,
+  memo,
+  useCallback,
+  useContext,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { Keyboard, type ScrollView, StyleSheet, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
 import { FormScrollView } from '../../components/controls/FormScrollView';
 import { Screen } from '../../components/controls/Screen';
@@ -13,8 +23,7 @@ export interface CalculatorLayoutHandle {
   scrollToResult(): void;
 }
 
-interface CalculatorLayoutProps {
-  ref: Ref<CalculatorLayoutHandle>;
+interface CalculatorContent {
   result: CalculatorResult;
   inputs: ReactNode;
   output: ReactNode;
@@ -22,8 +31,28 @@ interface CalculatorLayoutProps {
   actions?: ReactNode;
 }
 
+interface FrameProps {
+  ref: Ref<CalculatorLayoutHandle>;
+  hasEstimate: boolean;
+}
+
+/** Carries the content past the memoized `Frame`, so that a keystroke renders neither the screen nor its scroll views. */
+const ContentContext = createContext<CalculatorContent | null>(null);
+
+function useContent(): CalculatorContent {
+  return useContext(ContentContext) as CalculatorContent;
+}
+
 /** On a phone, inputs above the result in one scroll view; on a tablet, two panes side by side. */
-export function CalculatorLayout({ ref, result, inputs, output, actions }: CalculatorLayoutProps): ReactNode {
+export function CalculatorLayout({ ref, ...content }: CalculatorContent & Pick<FrameProps, 'ref'>): ReactNode {
+  return (
+    <ContentContext value={content}>
+      <Frame ref={ref} hasEstimate={content.result.kind === 'estimate'} />
+    </ContentContext>
+  );
+}
+
+const Frame = memo(function Frame({ ref, hasEstimate }: FrameProps): ReactNode {
   const isTablet = useIsTablet();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
@@ -45,50 +74,59 @@ export function CalculatorLayout({ ref, result, inputs, output, actions }: Calcu
     const footer = (
       <View style={styles.tabletFooter}>
         <View style={styles.pane}>
-          <ResultBar result={result} />
+          <TabletResultBar />
         </View>
-        <View style={styles.pane}>{actions}</View>
+        <View style={styles.pane}>
+          <Slot name="actions" />
+        </View>
       </View>
     );
     return (
       <Screen isScrollable={false} isWide footer={footer}>
         <View style={styles.panes}>
           <FormScrollView style={styles.pane} contentContainerStyle={styles.paneContent}>
-            {inputs}
+            <Slot name="inputs" />
           </FormScrollView>
           <FormScrollView ref={scrollRef} style={styles.pane} contentContainerStyle={styles.paneContent}>
-            {output}
+            <Slot name="output" />
           </FormScrollView>
         </View>
       </Screen>
     );
   }
-  const footer = (
-    <PhoneFooter result={result} actions={actions} isOutputInView={isOutputInView} onShowResult={scrollToResult} />
-  );
+  const footer = <PhoneFooter isOutputInView={isOutputInView} onShowResult={scrollToResult} />;
   return (
     <Screen footer={footer} scrollRef={scrollRef} scrollProps={{ onScroll: trackScroll, scrollEventThrottle: 32 }}>
-      {inputs}
+      <Slot name="inputs" />
       <View
         // However short a result is, the screen must scroll far enough for the actions to appear.
-        style={[styles.output, result.kind === 'estimate' && { minHeight: windowHeight * 0.75 }]}
+        style={[styles.output, hasEstimate && { minHeight: windowHeight * 0.75 }]}
         onLayout={event => {
           outputY.current = event.nativeEvent.layout.y;
         }}
       >
-        {output}
+        <Slot name="output" />
       </View>
     </Screen>
   );
+});
+
+function Slot({ name }: { name: 'inputs' | 'output' | 'actions' }): ReactNode {
+  return useContent()[name];
 }
 
-interface PhoneFooterProps extends Pick<CalculatorLayoutProps, 'result' | 'actions'> {
+function TabletResultBar(): ReactNode {
+  return <ResultBar result={useContent().result} />;
+}
+
+interface PhoneFooterProps {
   isOutputInView: boolean;
   onShowResult(): void;
 }
 
 /** The live answer while the inputs are in view; the actions once the result is. */
-function PhoneFooter({ result, actions, isOutputInView, onShowResult }: PhoneFooterProps): ReactNode {
+function PhoneFooter({ isOutputInView, onShowResult }: PhoneFooterProps): ReactNode {
+  const { result, actions } = useContent();
   const isTyping = useFocusedInput() !== null;
   const showsOutput = isOutputInView && !isTyping;
   return showsOutput && actions ? (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Card } from '../../components/controls/Card';
@@ -18,7 +18,7 @@ interface HardStopProps {
 }
 
 /** Shows the safety text inline while a stop is in force, and opens the sheet when one begins. */
-export function HardStop({ hazards, onClear }: HardStopProps): ReactNode {
+export const HardStop = memo(function HardStop({ hazards, onClear }: HardStopProps): ReactNode {
   const navigation = useNavigation();
   const { haptics } = useServices();
   const sheet = useSheet();
@@ -77,7 +77,7 @@ export function HardStop({ hazards, onClear }: HardStopProps): ReactNode {
       </Sheet>
     </>
   );
-}
+});
 
 function ClearanceForm({ hazard, onConfirm }: { hazard: Hazard; onConfirm(): void }): ReactNode {
   const [isChecked, setIsChecked] = useState(false);

@@ -1,12 +1,12 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useEffect, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import { Button } from '../../components/controls/Button';
 import { Card } from '../../components/controls/Card';
 import { Text } from '../../components/controls/Text';
 import { useSheet } from '../../components/controls/useSheet';
 import { useAppDispatch, useAppSelector } from '../../context/store/hooks';
 import { chooseCounty, chooseZone } from '../../context/store/settingsSlice';
-import { CLIMATE_ZONES } from '../../utils/data/climateZones';
+import { CLIMATE_ZONES, type ClimateZone } from '../../utils/data/climateZones';
 import { CountySheet } from '../reference/zones/CountySheet';
 import type { FormAccessoryProps } from './formAccessories';
 
@@ -15,10 +15,13 @@ import type { FormAccessoryProps } from './formAccessories';
  * Replacing a remembered zone takes a tap.
  */
 export function RememberZone({ values }: FormAccessoryProps): ReactNode {
+  return <ZoneControls zone={CLIMATE_ZONES.find(candidate => candidate === values.zone)} />;
+}
+
+const ZoneControls = memo(function ZoneControls({ zone }: { zone: ClimateZone | undefined }): ReactNode {
   const dispatch = useAppDispatch();
   const { zone: rememberedZone, codeEdition } = useAppSelector(state => state.settings);
   const countySheet = useSheet();
-  const zone = CLIMATE_ZONES.find(candidate => candidate === values.zone);
 
   useEffect(() => {
     if (zone && rememberedZone === null) {
@@ -38,4 +41,4 @@ export function RememberZone({ values }: FormAccessoryProps): ReactNode {
       <CountySheet sheet={countySheet} edition={codeEdition} onChoose={county => dispatch(chooseCounty(county))} />
     </>
   );
-}
+});
