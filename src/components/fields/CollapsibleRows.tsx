@@ -1,13 +1,14 @@
-import { Fragment, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useServices } from '../../context/services/ServicesContext';
 import type { FieldView } from '../../utils/forms/describeFields';
-import type { FormValues, ListField, RowSummary } from '../../utils/forms/fields';
-import { moveRow } from '../../utils/forms/listRows';
+import type { ChoiceOption, FormValues, ListField, RowSummary } from '../../utils/forms/fields';
+import { hasRowError, moveRow } from '../../utils/forms/listRows';
 import { Divider } from '../controls/Card';
 import { useShowToast } from '../controls/Toast';
-import { CollapsibleRow } from './CollapsibleRow';
-import { ReorderableRows } from './ReorderableRows';
+import { useStableCallback } from '../controls/useStableCallback';
+import { CollapsibleRow, type RowControls } from './CollapsibleRow';
+import { useRowDrag } from './useRowDrag';
 
 interface CollapsibleRowsProps {
   field: ListField;
@@ -35,53 +36,57 @@ export function CollapsibleRows({
   const showToast = useShowToast();
   const { rowLabel, isReorderable, minRowCount = 0 } = field;
 
-  function moveRowTo(fromIndex: number, toIndex: number): void {
+  const moveRowTo = useStableCallback((fromIndex: number, toIndex: number) => {
     const previousIndexes = moveRow([...rows.keys()], fromIndex, toIndex);
     onExpand(expandedIndex === undefined ? undefined : previousIndexes.indexOf(expandedIndex));
     onChange(moveRow(rows, fromIndex, toIndex));
     haptics.play('selection');
     AccessibilityInfo.announceForAccessibility(`Moved to position ${toIndex + 1} of ${rows.length}`);
-  }
+  });
 
-  function removeRow(index: number): void {
+  const removeRow = useStableCallback((index: number) => {
     onExpand(undefined);
     onChange(rows.filter((_, otherIndex) => otherIndex !== index));
     showToast({
       message: `Removed ${rowLabel} ${index + 1}`,
       action: { label: 'Undo', onPress: () => onChange(rows) },
     });
-  }
+  });
 
-  function renderRow(index: number, handle?: ReactNode): ReactNode {
-    const views = rowViews[index] ?? [];
-    const isExpanded = index === expandedIndex;
-    return (
-      <CollapsibleRow
-        rowName={`${rowLabel} ${index + 1}`}
-        views={views}
-        summary={summaries[index]}
-        isExpanded={isExpanded}
-        handle={handle}
-        onToggle={() => onExpand(isExpanded ? undefined : index)}
-        onMoveUp={isReorderable && index > 0 ? () => moveRowTo(index, index - 1) : undefined}
-        onMoveDown={isReorderable && index < rows.length - 1 ? () => moveRowTo(index, index + 1) : undefined}
-        onRemove={rows.length > minRowCount ? () => removeRow(index) : undefined}
-      >
-        {renderFields(views)}
-      </CollapsibleRow>
-    );
-  }
+  const toggleRow = useStableCallback((index: number) => onExpand(index === expandedIndex ? undefined : index));
+
+  const rowCount = rows.length;
+  const rowDrag = useRowDrag(rowCount, moveRowTo);
+  const controls = useMemo(
+    (): RowControls => ({
+      rowLabel,
+      rowCount,
+      rowDrag: isReorderable ? rowDrag : undefined,
+      onToggle: toggleRow,
+      onRemove: rowCount > minRowCount ? removeRow : undefined,
+    }),
+    [rowLabel, rowCount, minRowCount, isReorderable, rowDrag, toggleRow, removeRow],
+  );
 
   return (
-    rows.length > 0 && (
+    rowCount > 0 && (
       <View>
-        {isReorderable ? (
-          <ReorderableRows rowLabel={rowLabel} rowCount={rows.length} renderRow={renderRow} onMove={moveRowTo} />
-        ) : (
-          rows.map((_, index) => <Fragment key={index}>{renderRow(index)}</Fragment>)
-        )}
+        {rowViews.map((views, index) => (
+          <CollapsibleRow
+            key={index}
+            index={index}
+            controls={controls}
+            heading={{ option: findChosenOption(views), summary: summaries[index], hasError: hasRowError(views) }}
+            fields={index === expandedIndex ? renderFields(views) : undefined}
+          />
+        ))}
         <Divider />
       </View>
     )
   );
+}
+
+function findChosenOption(views: FieldView[]): ChoiceOption | undefined {
+  const choice = views.find(({ field }) => field.kind === 'choice');
+  return choice?.options?.find(({ value }) => value === choice.value);
 }

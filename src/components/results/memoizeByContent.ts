@@ -1,4 +1,5 @@
 import { memo, type FunctionComponent, type NamedExoticComponent } from 'react';
+import { hasEqualContent } from '../../utils/hasEqualContent';
 
 /**
  * Memoizes a component whose props are plain data. A result is rebuilt on every keystroke, so
@@ -8,10 +9,6 @@ export function memoizeByContent<Props extends object>(
   component: FunctionComponent<Props>,
 ): NamedExoticComponent<Props> {
   return memo(component, (previous, next) =>
-    (Object.keys({ ...previous, ...next }) as (keyof Props)[]).every(
-      key =>
-        previous[key] === next[key] ||
-        (typeof next[key] === 'object' && JSON.stringify(previous[key]) === JSON.stringify(next[key])),
-    ),
+    (Object.keys({ ...previous, ...next }) as (keyof Props)[]).every(key => hasEqualContent(previous[key], next[key])),
   );
 }

@@ -1,4 +1,5 @@
 import type { CalculationContext } from '../calculators/context';
+import { hasEqualContent } from '../hasEqualContent';
 import type { RichText } from '../units/quantity';
 import { getSectionFields, type Area } from './area';
 import type { ChoiceOption, Field, FieldIssue, FieldValue, FormValues, ParsedInputs } from './fields';
@@ -53,10 +54,6 @@ export function areViewListsEqual(first: FieldView[], second: FieldView[]): bool
   return (
     first.length === second.length && first.every((view, index) => areViewsEqual(view, second[index] as FieldView))
   );
-}
-
-function hasEqualContent(first: unknown, second: unknown): boolean {
-  return first === second || JSON.stringify(first) === JSON.stringify(second);
 }
 
 function describeField(field: Field, form: FormState, path: string): FieldView {
