@@ -40,6 +40,12 @@ test('Retry removes the storage banner once the data loads', async () => {
   expect(screen.queryByText('Your saved data did not load')).toBeNull();
 });
 
+test('the banner says that changes to a corrupt business profile are not kept', async () => {
+  await renderApp({ records: { businessProfile: { name: 5 } } });
+
+  expect(screen.getByText(/Changes to your business profile last only until the app closes/)).toBeOnTheScreen();
+});
+
 test('a failed write shows a banner and is retried without a tap', async () => {
   spyOn(console, 'error').mockImplementation(() => {});
   const services = await renderApp({ path: ATTIC_PATH });

@@ -9,6 +9,7 @@ const initialState: StorageStatus = {
   isAvailable: true,
   unreadableCount: 0,
   newerVersionCount: 0,
+  protectedKeys: [],
   hasWriteFailed: false,
 };
 

@@ -17,6 +17,9 @@ interface StorageProblem {
   isDismissible: boolean;
 }
 
+/** The records that stay editable, with their defaults, when their stored form fails to load. */
+const EDITABLE_RECORD_NAMES = { settings: 'settings', businessProfile: 'business profile' };
+
 /** Shows a storage problem below `children`, on every screen. */
 export function StorageBanner({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
@@ -54,6 +57,7 @@ function describeProblem({
   hasWriteFailed,
   unreadableCount,
   newerVersionCount,
+  protectedKeys,
 }: StorageStatus): StorageProblem | undefined {
   if (!isAvailable) {
     return {
@@ -72,18 +76,26 @@ function describeProblem({
   if (unreadableCount > 0) {
     return {
       title: `${formatCount(unreadableCount, 'saved item')} could not be read`,
-      body: 'Nothing was deleted, and everything else loaded.',
+      body: `Nothing was deleted, and everything else loaded.${describeUnsavedChanges(protectedKeys)}`,
       isDismissible: true,
     };
   }
   if (newerVersionCount > 0) {
     return {
       title: `${formatCount(newerVersionCount, 'saved item')} came from a newer Depthmark`,
-      body: 'Nothing was deleted. Update the app to open everything.',
+      body: `Nothing was deleted. Update the app to open everything.${describeUnsavedChanges(protectedKeys)}`,
       isDismissible: true,
     };
   }
   return undefined;
+}
+
+/** Returns a sentence with a leading space, or "" when no editable record is protected. */
+function describeUnsavedChanges(protectedKeys: string[]): string {
+  const names = Object.entries(EDITABLE_RECORD_NAMES)
+    .filter(([key]) => protectedKeys.includes(key))
+    .map(([, name]) => name);
+  return names.length > 0 ? ` Changes to your ${names.join(' and ')} last only until the app closes.` : '';
 }
 
 const useStyles = createUseStyles(colors => ({

@@ -38,7 +38,7 @@ export const scenes: Scene[] = [
   { name: 'link-not-found', path: 'calculator/unknown' },
   { name: 'storage-loading', switches: { storage: 'slow' } },
   { name: 'storage-unavailable', switches: { storage: 'list fails' } },
-  { name: 'storage-unreadable', records: { 'projects/damaged': {} } },
+  { name: 'storage-unreadable', records: { 'projects/damaged': {}, businessProfile: {} } },
   {
     name: 'storage-full',
     path: ATTIC_PATH,

@@ -17,6 +17,8 @@ export interface LoadReport {
   isAvailable: boolean;
   unreadableCount: number;
   newerVersionCount: number;
+  /** The keys that failed to load. A change to one of them is never stored. */
+  protectedKeys: string[];
 }
 
 export interface LoadResult {
@@ -102,6 +104,7 @@ export class StorageEngine {
       loaded,
       report: {
         isAvailable: this.isAvailable,
+        protectedKeys: [...this.protectedKeys.keys()],
         newerVersionCount,
         unreadableCount: this.protectedKeys.size - newerVersionCount,
       },
