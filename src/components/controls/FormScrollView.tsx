@@ -74,6 +74,6 @@ export function FormScrollView({
 
 const styles = StyleSheet.create({
   // A row centers content that has a maximum width, and lays it out once; a column would measure it first.
-  container: { flexGrow: 1, flexDirection: 'row', justifyContent: 'center' },
+  container: { flexGrow: 1, flexDirection: 'row', justifyContent: 'center', alignItems: 'flex-start' },
   content: { width: '100%' },
 });

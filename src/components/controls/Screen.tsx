@@ -19,6 +19,8 @@ interface ScreenProps {
   isScrollable?: boolean;
   /** Lets the content use a tablet's full width instead of one column. */
   isWide?: boolean;
+  /** Pass false when nothing in the content grows to fill the screen, which saves a layout pass on each change. */
+  fillsHeight?: boolean;
   scrollRef?: Ref<ScrollView>;
   scrollProps?: Pick<ScrollViewProps, 'onScroll' | 'onLayout' | 'scrollEventThrottle'>;
 }
@@ -47,6 +49,7 @@ function Body({
   hasFooter,
   isScrollable = true,
   isWide,
+  fillsHeight = true,
   scrollRef,
   scrollProps,
 }: Omit<ScreenProps, 'footer'> & { hasFooter: boolean }): ReactNode {
@@ -60,7 +63,11 @@ function Body({
       {isScrollable ? (
         <FormScrollView
           ref={scrollRef}
-          contentContainerStyle={[contentStyle, { paddingBottom: bottomInset + SPACING.lg }]}
+          contentContainerStyle={[
+            contentStyle,
+            fillsHeight && styles.stretched,
+            { paddingBottom: bottomInset + SPACING.lg },
+          ]}
           {...scrollProps}
         >
           {children}
@@ -102,6 +109,7 @@ const useStyles = createUseStyles(colors => ({
   body: { flex: 1 },
   content: { width: '100%', paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, gap: SPACING.md },
   column: { maxWidth: MAX_COLUMN_WIDTH },
+  stretched: { alignSelf: 'stretch' },
   centered: { alignSelf: 'center' },
   bottomBar: {
     backgroundColor: colors.surface,

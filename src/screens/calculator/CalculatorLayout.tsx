@@ -96,7 +96,12 @@ const Frame = memo(function Frame({ ref, hasEstimate }: FrameProps): ReactNode {
   }
   const footer = <PhoneFooter isOutputInView={isOutputInView} onShowResult={scrollToResult} />;
   return (
-    <Screen footer={footer} scrollRef={scrollRef} scrollProps={{ onScroll: trackScroll, scrollEventThrottle: 32 }}>
+    <Screen
+      fillsHeight={false}
+      footer={footer}
+      scrollRef={scrollRef}
+      scrollProps={{ onScroll: trackScroll, scrollEventThrottle: 32 }}
+    >
       <Slot name="inputs" />
       <View
         // However short a result is, the screen must scroll far enough for the actions to appear.
