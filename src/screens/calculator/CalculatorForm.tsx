@@ -1,14 +1,5 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import {
-  useCallback,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type Dispatch,
-  type ReactNode,
-  type SetStateAction,
-} from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { IconButton } from '../../components/controls/Button';
 import { useShowToast } from '../../components/controls/Toast';
 import type { ChangeFieldHandler } from '../../components/fields/FieldList';
@@ -19,7 +10,6 @@ import { IncompleteView } from '../../components/results/IncompleteView';
 import type { FormCalculator } from '../../utils/calculators/calculator';
 import type { CalculationContext } from '../../utils/calculators/context';
 import type { Estimate } from '../../utils/calculators/estimate';
-import { evaluateCalculator } from '../../utils/calculators/evaluateCalculator';
 import type { HazardAnswer } from '../../utils/calculators/hazardAnswers';
 import type { Hazard } from '../../utils/data/hazards';
 import { applyPatch } from '../../utils/forms/applyPatch';
@@ -28,10 +18,11 @@ import { setFieldValue } from '../../utils/forms/setFieldValue';
 import type { ScreenProps } from '../navigation/routes';
 import { CalculatorLayout, type CalculatorLayoutHandle } from './CalculatorLayout';
 import { DeferredEstimate } from './DeferredEstimate';
+import type { CalculatorEntries, EntriesStore } from './entriesStore';
 import { FORM_ACCESSORIES } from './formAccessories';
 import { HardStop } from './HardStop';
+import { useLiveEvaluation, type FormEvaluation } from './liveEvaluation';
 import { useCodeTarget } from './useCodeTarget';
-import type { CalculatorEntries } from './useDraft';
 import { useNextStep } from './useNextStep';
 import { useSavedAreas } from './useSavedAreas';
 
@@ -41,8 +32,7 @@ export type FormScreenProps = ScreenProps<'Calculator'> & { calculator: FormCalc
 
 interface CalculatorFormProps extends FormScreenProps {
   context: CalculationContext;
-  entries: CalculatorEntries;
-  setEntries: Dispatch<SetStateAction<CalculatorEntries>>;
+  entriesStore: EntriesStore;
   /** What the Reset button restores, and the message of its toast. Must be stable. */
   reset: { entries: CalculatorEntries; message: string };
   /** A change of this key remounts the hard stop, which shows a current stop inline without opening its sheet. */
@@ -58,8 +48,7 @@ export function CalculatorForm({
   navigation,
   route,
   context,
-  entries,
-  setEntries,
+  entriesStore,
   reset,
   hardStopKey,
   header,
@@ -67,31 +56,24 @@ export function CalculatorForm({
 }: CalculatorFormProps): ReactNode {
   const showToast = useShowToast();
   const layoutRef = useRef<CalculatorLayoutHandle>(null);
-  const { values } = entries;
-  const { inputs, issues, hazardAnswers, result } = useMemo(
-    () => evaluateCalculator(calculator, entries.values, context, entries.hazardAnswers),
-    [calculator, entries, context],
-  );
+  const { getEntries, updateEntries } = entriesStore;
+  const source = useLiveEvaluation(entriesStore, calculator, context);
 
-  const latestEntries = useRef(entries);
-  latestEntries.current = entries;
   const offerUndo = useCallback(
     (message: string) => {
-      const previousEntries = latestEntries.current;
-      showToast({ message, action: { label: 'Undo', onPress: () => setEntries(previousEntries) } });
+      const previousEntries = getEntries();
+      showToast({ message, action: { label: 'Undo', onPress: () => updateEntries(previousEntries) } });
     },
-    [showToast, setEntries],
+    [showToast, getEntries, updateEntries],
   );
 
   const changeField: ChangeFieldHandler = useCallback(
-    (path, value) =>
-      setEntries(current => ({ ...current, values: setFieldValue(calculator.fields, current.values, path, value) })),
-    [calculator, setEntries],
+    (path, value) => updateEntries({ values: setFieldValue(calculator.fields, getEntries().values, path, value) }),
+    [calculator, getEntries, updateEntries],
   );
   const patchValues = useCallback(
-    (patch: FormValues) =>
-      setEntries(current => ({ ...current, values: applyPatch(calculator.fields, current.values, patch) })),
-    [calculator, setEntries],
+    (patch: FormValues) => updateEntries({ values: applyPatch(calculator.fields, getEntries().values, patch) }),
+    [calculator, getEntries, updateEntries],
   );
   const applySuggestion = useCallback(
     (patch: FormValues) => {
@@ -104,27 +86,28 @@ export function CalculatorForm({
   );
   const answerHazard = useCallback(
     (hazard: Hazard, answer: HazardAnswer) =>
-      setEntries(current => ({ ...current, hazardAnswers: { ...current.hazardAnswers, [hazard]: answer } })),
-    [setEntries],
+      updateEntries({ hazardAnswers: { ...getEntries().hazardAnswers, [hazard]: answer } }),
+    [getEntries, updateEntries],
   );
   const clearHazard = useCallback((hazard: Hazard) => answerHazard(hazard, 'cleared'), [answerHazard]);
 
-  const openNextStep = useNextStep(navigation, route.params.projectId, hazardAnswers);
+  const openNextStep = useNextStep(navigation, route.params.projectId, source);
 
   useEffect(() => {
     const resetEntries = (): void => {
       offerUndo(reset.message);
-      setEntries(reset.entries);
+      updateEntries(reset.entries);
     };
     navigation.setOptions({
       headerRight: () => <IconButton icon={RotateCcw} label="Reset" color="secondaryText" onPress={resetEntries} />,
     });
-  }, [navigation, offerUndo, reset, setEntries]);
+  }, [navigation, offerUndo, reset, updateEntries]);
 
   const onLookUpZone = useCodeTarget(calculator, { navigation, route }, patchValues);
-  const [autoFocusPath] = useState(() =>
-    result.kind === 'incomplete' && result.issue.isEmpty ? result.issue.path : undefined,
-  );
+  const [autoFocusPath] = useState(() => {
+    const { result } = source.getEvaluation();
+    return result.kind === 'incomplete' && result.issue.isEmpty ? result.issue.path : undefined;
+  });
   const savedAreas = useSavedAreas(route.params, context);
   const environment = useMemo(
     () => ({ autoFocusPath, savedAreas, onLookUpZone }),
@@ -132,7 +115,7 @@ export function CalculatorForm({
   );
   const FormAccessory = FORM_ACCESSORIES[calculator.key];
 
-  const inputViews = (
+  const renderInputs = ({ values, inputs, issues, hazardAnswers }: FormEvaluation): ReactNode => (
     <FormEnvironmentContext value={environment}>
       {header}
       <FormGroups groups={calculator.groups} form={{ values, inputs, issues, context }} onChange={changeField}>
@@ -141,7 +124,7 @@ export function CalculatorForm({
       </FormGroups>
     </FormEnvironmentContext>
   );
-  const output = (
+  const renderOutput = ({ result }: FormEvaluation): ReactNode => (
     <>
       {calculator.asksHazards && (
         <HardStop
@@ -162,6 +145,13 @@ export function CalculatorForm({
       )}
     </>
   );
-  const actions = result.kind === 'estimate' ? renderActions(result) : undefined;
-  return <CalculatorLayout ref={layoutRef} result={result} inputs={inputViews} output={output} actions={actions} />;
+  return (
+    <CalculatorLayout
+      ref={layoutRef}
+      source={source}
+      renderInputs={renderInputs}
+      renderOutput={renderOutput}
+      renderActions={renderActions}
+    />
+  );
 }

@@ -1,11 +1,9 @@
 import {
-  createContext,
-  memo,
   useCallback,
-  useContext,
   useImperativeHandle,
   useRef,
   useState,
+  useSyncExternalStore,
   type ReactNode,
   type Ref,
 } from 'react';
@@ -17,49 +15,37 @@ import { ResultBar } from '../../components/results/ResultBar';
 import { useIsTablet } from '../../context/theme/ThemeContext';
 import { SPACING } from '../../context/theme/tokens';
 import { useReducedMotion } from '../../context/theme/useReducedMotion';
-import type { CalculatorResult } from '../../utils/calculators/evaluateCalculator';
+import type { Estimate } from '../../utils/calculators/estimate';
+import { EvaluationSubscriber, type FormEvaluation, type LiveEvaluation } from './liveEvaluation';
 
 export interface CalculatorLayoutHandle {
   scrollToResult(): void;
 }
 
-interface CalculatorContent {
-  result: CalculatorResult;
-  inputs: ReactNode;
-  output: ReactNode;
-  /** The buttons that act on a finished result. */
-  actions?: ReactNode;
-}
-
-interface FrameProps {
+interface CalculatorLayoutProps {
   ref: Ref<CalculatorLayoutHandle>;
-  hasEstimate: boolean;
-}
-
-/** Carries the content past the memoized `Frame`, so that a keystroke renders neither the screen nor its scroll views. */
-const ContentContext = createContext<CalculatorContent | null>(null);
-
-function useContent(): CalculatorContent {
-  return useContext(ContentContext) as CalculatorContent;
+  source: LiveEvaluation;
+  renderInputs(evaluation: FormEvaluation): ReactNode;
+  renderOutput(evaluation: FormEvaluation): ReactNode;
+  /** Renders the buttons that act on a finished result. */
+  renderActions(estimate: Estimate): ReactNode;
 }
 
 /** On a phone, inputs above the result in one scroll view; on a tablet, two panes side by side. */
-export function CalculatorLayout({ ref, ...content }: CalculatorContent & Pick<FrameProps, 'ref'>): ReactNode {
-  return (
-    <ContentContext value={content}>
-      <Frame ref={ref} hasEstimate={content.result.kind === 'estimate'} />
-    </ContentContext>
-  );
-}
-
-const Frame = memo(function Frame({ ref, hasEstimate }: FrameProps): ReactNode {
+export function CalculatorLayout({
+  ref,
+  source,
+  renderInputs,
+  renderOutput,
+  renderActions,
+}: CalculatorLayoutProps): ReactNode {
   const isTablet = useIsTablet();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const outputY = useRef(0);
   const [isOutputInView, setIsOutputInView] = useState(false);
-
   const { height: windowHeight } = useWindowDimensions();
+  const hasEstimate = useSyncExternalStore(source.subscribe, () => source.getEvaluation().result.kind === 'estimate');
 
   const scrollToResult = useCallback(() => {
     Keyboard.dismiss();
@@ -70,14 +56,19 @@ const Frame = memo(function Frame({ ref, hasEstimate }: FrameProps): ReactNode {
   const trackScroll: ScrollViewProps['onScroll'] = ({ nativeEvent: { contentOffset, layoutMeasurement } }) =>
     setIsOutputInView(contentOffset.y + layoutMeasurement.height * 0.6 >= outputY.current);
 
+  const inputs = <EvaluationSubscriber source={source} render={renderInputs} />;
+  const output = <EvaluationSubscriber source={source} render={renderOutput} />;
   if (isTablet) {
     const footer = (
       <View style={styles.tabletFooter}>
         <View style={styles.pane}>
-          <TabletResultBar />
+          <EvaluationSubscriber source={source} render={({ result }) => <ResultBar result={result} />} />
         </View>
         <View style={styles.pane}>
-          <Slot name="actions" />
+          <EvaluationSubscriber
+            source={source}
+            render={({ result }) => result.kind === 'estimate' && renderActions(result)}
+          />
         </View>
       </View>
     );
@@ -85,16 +76,23 @@ const Frame = memo(function Frame({ ref, hasEstimate }: FrameProps): ReactNode {
       <Screen isScrollable={false} isWide footer={footer}>
         <View style={styles.panes}>
           <FormScrollView style={styles.pane} contentContainerStyle={styles.paneContent}>
-            <Slot name="inputs" />
+            {inputs}
           </FormScrollView>
           <FormScrollView ref={scrollRef} style={styles.pane} contentContainerStyle={styles.paneContent}>
-            <Slot name="output" />
+            {output}
           </FormScrollView>
         </View>
       </Screen>
     );
   }
-  const footer = <PhoneFooter isOutputInView={isOutputInView} onShowResult={scrollToResult} />;
+  const footer = (
+    <PhoneFooter
+      source={source}
+      renderActions={renderActions}
+      isOutputInView={isOutputInView}
+      onShowResult={scrollToResult}
+    />
+  );
   return (
     <Screen
       fillsHeight={false}
@@ -102,7 +100,7 @@ const Frame = memo(function Frame({ ref, hasEstimate }: FrameProps): ReactNode {
       scrollRef={scrollRef}
       scrollProps={{ onScroll: trackScroll, scrollEventThrottle: 32 }}
     >
-      <Slot name="inputs" />
+      {inputs}
       <View
         // However short a result is, the screen must scroll far enough for the actions to appear.
         style={[styles.output, hasEstimate && { minHeight: windowHeight * 0.75 }]}
@@ -110,32 +108,24 @@ const Frame = memo(function Frame({ ref, hasEstimate }: FrameProps): ReactNode {
           outputY.current = event.nativeEvent.layout.y;
         }}
       >
-        <Slot name="output" />
+        {output}
       </View>
     </Screen>
   );
-});
-
-function Slot({ name }: { name: 'inputs' | 'output' | 'actions' }): ReactNode {
-  return useContent()[name];
 }
 
-function TabletResultBar(): ReactNode {
-  return <ResultBar result={useContent().result} />;
-}
-
-interface PhoneFooterProps {
+interface PhoneFooterProps extends Pick<CalculatorLayoutProps, 'source' | 'renderActions'> {
   isOutputInView: boolean;
   onShowResult(): void;
 }
 
 /** The live answer while the inputs are in view; the actions once the result is. */
-function PhoneFooter({ isOutputInView, onShowResult }: PhoneFooterProps): ReactNode {
-  const { result, actions } = useContent();
+function PhoneFooter({ source, renderActions, isOutputInView, onShowResult }: PhoneFooterProps): ReactNode {
+  const { result } = useSyncExternalStore(source.subscribe, source.getEvaluation);
   const isTyping = useFocusedInput() !== null;
   const showsOutput = isOutputInView && !isTyping;
-  return showsOutput && actions ? (
-    actions
+  return showsOutput && result.kind === 'estimate' ? (
+    renderActions(result)
   ) : (
     <ResultBar result={result} onShowResult={showsOutput ? undefined : onShowResult} />
   );

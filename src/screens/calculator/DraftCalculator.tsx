@@ -6,8 +6,9 @@ import type { CalculationContext } from '../../utils/calculators/context';
 import { listBagCounts } from '../../utils/projects/jobMeasurements';
 import { CalculatorActions } from './CalculatorActions';
 import { CalculatorForm, type FormScreenProps } from './CalculatorForm';
+import { DraftAutosave, useDraftEntries } from './draft';
+import { EMPTY_ENTRIES } from './entriesStore';
 import { SaveSheet, type SaveSheetHandle } from './SaveSheet';
-import { EMPTY_ENTRIES, useDraft } from './useDraft';
 
 const RESET = { entries: EMPTY_ENTRIES, message: 'Inputs cleared' };
 
@@ -15,34 +16,33 @@ const RESET = { entries: EMPTY_ENTRIES, message: 'Inputs cleared' };
 export function DraftCalculator(props: FormScreenProps): ReactNode {
   const { calculator, route } = props;
   const context = useProjectContext(route.params.projectId);
-  const [entries, setEntries] = useDraft(calculator);
+  const entriesStore = useDraftEntries(calculator);
   const [saveCount, setSaveCount] = useState(0);
   const saveSheetRef = useRef<SaveSheetHandle>(null);
 
-  const latestInput = useRef({ ...entries, context });
-  latestInput.current = { ...entries, context };
   const requestSave = useCallback(
-    (shouldAddToList: boolean) => saveSheetRef.current?.requestSave({ ...latestInput.current, shouldAddToList }),
-    [],
+    (shouldAddToList: boolean) =>
+      saveSheetRef.current?.requestSave({ ...entriesStore.getEntries(), context, shouldAddToList }),
+    [entriesStore, context],
   );
   const resetHazardAnswers = useCallback(() => {
-    setEntries(current => ({ ...current, hazardAnswers: {} }));
+    entriesStore.updateEntries({ hazardAnswers: {} });
     setSaveCount(count => count + 1);
-  }, [setEntries]);
+  }, [entriesStore]);
 
   return (
     <>
       <CalculatorForm
         {...props}
         context={context}
-        entries={entries}
-        setEntries={setEntries}
+        entriesStore={entriesStore}
         reset={RESET}
         hardStopKey={saveCount}
         renderActions={({ lineItems }) => (
           <CalculatorActions saveLabel="Save to project" hasListButton={lineItems.length > 0} onSave={requestSave} />
         )}
       />
+      <DraftAutosave calculator={calculator} entriesStore={entriesStore} />
       <SaveSheet
         ref={saveSheetRef}
         calculator={calculator}

@@ -1,10 +1,11 @@
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { Text } from '../../components/controls/Text';
 import { useShowToast } from '../../components/controls/Toast';
 import { useServices } from '../../context/services/ServicesContext';
 import { useAppSelector } from '../../context/store/hooks';
 import { selectProject } from '../../context/store/projectSelectors';
 import { useCalculationContext } from '../../context/store/useCalculationContext';
+import { hasEqualContent } from '../../utils/hasEqualContent';
 import { isOnShoppingList, listAllCalculations } from '../../utils/projects/projectChanges';
 import { saveEstimate } from '../../utils/projects/saveEstimate';
 import { restoreContext } from '../../utils/projects/savedCalculations';
@@ -15,6 +16,7 @@ import { DiscardGuard } from '../projects/DiscardGuard';
 import { useChangeProject } from '../projects/useProject';
 import { CalculatorActions } from './CalculatorActions';
 import { CalculatorForm, type FormScreenProps } from './CalculatorForm';
+import { createEntriesStore } from './entriesStore';
 
 /** A form calculator on the saved calculation that the route names. It never reads or writes the draft. */
 export function SavedCalculationEditor(props: FormScreenProps): ReactNode {
@@ -45,16 +47,26 @@ function Editor({
     entries: { values: calculation.values, hazardAnswers: calculation.hazardAnswers },
     message: 'Back to the saved inputs',
   });
-  const [entries, setEntries] = useState(reset.entries);
+  const [entriesStore] = useState(() => createEntriesStore(reset.entries));
+  const hasChanges = useSyncExternalStore(
+    entriesStore.subscribe,
+    () => !hasEqualContent(entriesStore.getEntries(), reset.entries),
+  );
   const isSavedRef = useRef(false);
 
   useEffect(() => navigation.setOptions({ title: label }), [navigation, label]);
 
-  const latestInput = useRef({ ...entries, context });
-  latestInput.current = { ...entries, context };
   const saveChanges = useCallback(
     (shouldAddToList: boolean) => {
-      const request = { ...latestInput.current, id, label, calculator, now: clock.getNow(), shouldAddToList };
+      const request = {
+        ...entriesStore.getEntries(),
+        context,
+        id,
+        label,
+        calculator,
+        now: clock.getNow(),
+        shouldAddToList,
+      };
       changeProject(projectId, current => saveEstimate(current, request));
       haptics.play('success');
       showToast(
@@ -68,7 +80,7 @@ function Editor({
       isSavedRef.current = true;
       navigation.popTo('Project', { projectId });
     },
-    [calculator, changeProject, clock, haptics, id, label, navigation, projectId, showToast],
+    [calculator, changeProject, clock, context, entriesStore, haptics, id, label, navigation, projectId, showToast],
   );
 
   const isOnList = isOnShoppingList(project, id);
@@ -77,8 +89,7 @@ function Editor({
       <CalculatorForm
         {...props}
         context={context}
-        entries={entries}
-        setEntries={setEntries}
+        entriesStore={entriesStore}
         reset={reset}
         header={
           <Text variant="caption">{`Saved in ${project.name}. It keeps the prices and material figures it was saved with.`}</Text>
@@ -91,7 +102,7 @@ function Editor({
           />
         )}
       />
-      <DiscardGuard hasChanges={JSON.stringify(entries) !== JSON.stringify(reset.entries)} isSavedRef={isSavedRef} />
+      <DiscardGuard hasChanges={hasChanges} isSavedRef={isSavedRef} />
     </>
   );
 }

@@ -1,23 +1,22 @@
-import { useCallback, useRef } from 'react';
+import { useCallback } from 'react';
 import { saveDraft } from '../../context/store/draftsSlice';
 import { useAppStore } from '../../context/store/hooks';
 import { selectTargetProject } from '../../context/store/projectSelectors';
 import type { FormCalculator } from '../../utils/calculators/calculator';
 import type { NextStep } from '../../utils/calculators/estimate';
-import { collectUnsureAnswers, type HazardAnswers } from '../../utils/calculators/hazardAnswers';
+import { collectUnsureAnswers } from '../../utils/calculators/hazardAnswers';
 import { findCalculator } from '../../utils/calculators/registry';
 import { replaceValues } from '../../utils/forms/applyPatch';
 import type { ScreenProps } from '../navigation/routes';
+import type { LiveEvaluation } from './liveEvaluation';
 
 /** Returns a stable handler that opens a next step's calculator with its inputs filled in. */
 export function useNextStep(
   navigation: ScreenProps<'Calculator'>['navigation'],
   projectId: string | undefined,
-  hazardAnswers: HazardAnswers,
+  source: LiveEvaluation,
 ): (nextStep: NextStep) => void {
   const store = useAppStore();
-  const latestAnswers = useRef(hazardAnswers);
-  latestAnswers.current = hazardAnswers;
   return useCallback(
     ({ calculatorKey, values }) => {
       const { inputVersion, asksHazards, fields } = findCalculator(calculatorKey) as FormCalculator;
@@ -25,7 +24,7 @@ export function useNextStep(
       const draft = state.drafts[calculatorKey];
       // Saving resets a draft's answers, but the job's "Not sure" still applies to its next step.
       const savedAnswers = selectTargetProject(state, projectId)?.calculations.map(saved => saved.hazardAnswers);
-      const answers = { ...collectUnsureAnswers(savedAnswers ?? []), ...latestAnswers.current };
+      const answers = { ...collectUnsureAnswers(savedAnswers ?? []), ...source.getEvaluation().hazardAnswers };
       store.dispatch(
         saveDraft({
           id: calculatorKey,
@@ -38,6 +37,6 @@ export function useNextStep(
       );
       navigation.push('Calculator', { calculatorKey, projectId });
     },
-    [navigation, projectId, store],
+    [navigation, projectId, source, store],
   );
 }
