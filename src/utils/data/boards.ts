@@ -15,7 +15,30 @@ export interface BoardProduct {
   stock: StockBoard[];
 }
 
-export const SHEET_AREA_SQ_FT = 32;
+export interface Sheet {
+  name: string;
+  widthFt: number;
+  lengthFt: number;
+  areaSqFt: number;
+}
+
+function createSheet(widthFt: number, lengthFt: number): Sheet {
+  return { name: `${widthFt}×${lengthFt}`, widthFt, lengthFt, areaSqFt: widthFt * lengthFt };
+}
+
+/** Sizes of foam board and drywall. Those other than 4×8 are not verified. */
+export const SHEETS = {
+  '2x8': createSheet(2, 8),
+  '4x8': createSheet(4, 8),
+  '4x9': createSheet(4, 9),
+  '4x10': createSheet(4, 10),
+  '4x12': createSheet(4, 12),
+};
+
+export type SheetSize = keyof typeof SHEETS;
+
+export const STOCK_SHEET_SIZE: SheetSize = '4x8';
+export const SHEET_AREA_SQ_FT = SHEETS[STOCK_SHEET_SIZE].areaSqFt;
 
 function createStock(rows: [thicknessIn: number, rValue: number][]): StockBoard[] {
   return rows.map(([thicknessIn, rValue]) => ({ thicknessIn, rValue }));

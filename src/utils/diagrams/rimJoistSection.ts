@@ -1,3 +1,4 @@
+import type { Sheet } from '../data/boards';
 import { formatText } from '../units/format';
 import { richText, toQuantity, type RichText } from '../units/quantity';
 import type { UnitSystem } from '../units/units';
@@ -6,8 +7,9 @@ import { drawCallouts, type Callout } from './callouts';
 import { drawSolid, drawSpeckled } from './materialFills';
 import type { Box, Diagram, Shape } from './shapes';
 
-/** A 4×8 sheet ripped into full-length strips, each crosscut into pieces. */
+/** A sheet ripped into full-length strips, each crosscut into pieces. */
 export interface CuttingLayout {
+  sheet: Sheet;
   pieceWidthIn: number;
   pieceHeightIn: number;
   piecesPerStrip: number;
@@ -23,9 +25,6 @@ export interface RimJoistGeometry {
   board?: { layerCount: number; edgeGapIn: number; layout: CuttingLayout };
 }
 
-export const SHEET_LENGTH_IN = 96;
-export const SHEET_WIDTH_IN = 48;
-
 const SECTION_WIDTH = 196;
 const LABEL_X = SECTION_WIDTH + 18;
 const SECTION_HEIGHT = 124;
@@ -33,7 +32,6 @@ const FOUNDATION_HEIGHT = 24;
 const RIM_IN = 1.5;
 const SUBFLOOR_IN = 0.75;
 const SHEET_Y = SECTION_HEIGHT + 16;
-const SHEET_SCALE = SECTION_WIDTH / SHEET_LENGTH_IN;
 
 /** Section along one bay at the rim and, for board, the cuts in one sheet. */
 export function drawRimJoistSection(geometry: RimJoistGeometry, unitSystem: UnitSystem): Diagram {
@@ -61,13 +59,13 @@ export function drawRimJoistSection(geometry: RimJoistGeometry, unitSystem: Unit
     const { pieceWidthIn, pieceHeightIn, piecesPerStrip, stripsPerSheet } = board.layout;
     callouts.push({
       x: SECTION_WIDTH,
-      y: SHEET_Y + (SHEET_WIDTH_IN * SHEET_SCALE) / 2.5,
+      y: SHEET_Y + getSheetHeight(board.layout) / 2.5,
       text: `${piecesPerStrip * stripsPerSheet} per sheet`,
       detail: format(richText`${toQuantity(pieceWidthIn, 'fractionIn')} × ${toQuantity(pieceHeightIn, 'fractionIn')}`),
       color: 'text',
     });
   }
-  const height = board ? SHEET_Y + SHEET_WIDTH_IN * SHEET_SCALE + 2 : SECTION_HEIGHT;
+  const height = board ? SHEET_Y + getSheetHeight(board.layout) + 2 : SECTION_HEIGHT;
   return {
     height,
     shapes: [
@@ -92,10 +90,17 @@ function drawBoardLayers(fill: Box, layerCount: number, edgeGap: number): Shape[
   ).flat();
 }
 
+/** The sheet's length is drawn as wide as the section. */
+function getSheetHeight({ sheet }: CuttingLayout): number {
+  return (SECTION_WIDTH * sheet.widthFt) / sheet.lengthFt;
+}
+
 /** The offcut along two edges stays pale. */
-function drawCuttingLayout({ pieceWidthIn, pieceHeightIn, piecesPerStrip, stripsPerSheet }: CuttingLayout): Shape[] {
-  const width = piecesPerStrip * pieceWidthIn * SHEET_SCALE;
-  const height = stripsPerSheet * pieceHeightIn * SHEET_SCALE;
+function drawCuttingLayout(layout: CuttingLayout): Shape[] {
+  const { sheet, pieceWidthIn, pieceHeightIn, piecesPerStrip, stripsPerSheet } = layout;
+  const scale = SECTION_WIDTH / (sheet.lengthFt * 12);
+  const width = piecesPerStrip * pieceWidthIn * scale;
+  const height = stripsPerSheet * pieceHeightIn * scale;
   let cuts = '';
   for (let index = 1; index <= piecesPerStrip; index += 1) {
     cuts += `M${((width * index) / piecesPerStrip).toFixed(1)} ${SHEET_Y}v${height}`;
@@ -109,7 +114,7 @@ function drawCuttingLayout({ pieceWidthIn, pieceHeightIn, piecesPerStrip, strips
       x: 0,
       y: SHEET_Y,
       width: SECTION_WIDTH,
-      height: SHEET_WIDTH_IN * SHEET_SCALE,
+      height: getSheetHeight(layout),
       fill: 'board',
       opacity: 0.3,
     },

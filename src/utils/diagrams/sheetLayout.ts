@@ -1,3 +1,4 @@
+import type { Sheet } from '../data/boards';
 import { formatCount } from '../units/format';
 import { roundDown, roundToDecimals, roundUp } from '../units/rounding';
 import type { UnitSystem } from '../units/units';
@@ -9,14 +10,13 @@ import { DIAGRAM_WIDTH, type Box, type Diagram, type Shape } from './shapes';
 export interface SheetLayoutGeometry {
   lengthFt: number;
   heightFt: number;
+  sheet: Sheet;
   boardName: string;
   boardIn: number;
   layerCount: number;
   labelR: number;
 }
 
-const SHEET_WIDTH_FT = 4;
-const SHEET_HEIGHT_FT = 8;
 /** A larger surface is cropped, so that single sheets stay visible. */
 const MAX_DRAWN_LENGTH_FT = 64;
 const MAX_DRAWN_HEIGHT_FT = 32;
@@ -24,9 +24,9 @@ const MAX_SURFACE_HEIGHT = 130;
 const EDGE_WIDTH = 120;
 const EDGE_UNITS_PER_IN = 6;
 
-/** Elevation of 4×8 sheets with the cut ones shaded, above an edge view of the layers. */
+/** Elevation of upright sheets with the cut ones shaded, above an edge view of the layers. */
 export function drawSheetLayout(geometry: SheetLayoutGeometry, unitSystem: UnitSystem): Diagram {
-  const { lengthFt, heightFt, boardIn, layerCount } = geometry;
+  const { lengthFt, heightFt, sheet, boardIn, layerCount } = geometry;
   const format = createQuantityFormatter(unitSystem);
   const drawnLengthFt = Math.min(lengthFt, MAX_DRAWN_LENGTH_FT);
   const drawnHeightFt = Math.min(heightFt, MAX_DRAWN_HEIGHT_FT);
@@ -35,8 +35,8 @@ export function drawSheetLayout(geometry: SheetLayoutGeometry, unitSystem: UnitS
   const surface = { x: (DIAGRAM_WIDTH - width) / 2, y: 2, width, height: drawnHeightFt * scale };
   const bottomY = surface.y + surface.height;
 
-  const wholeCount = roundDown(lengthFt / SHEET_WIDTH_FT) * roundDown(heightFt / SHEET_HEIGHT_FT);
-  const cutCount = roundUp(lengthFt / SHEET_WIDTH_FT) * roundUp(heightFt / SHEET_HEIGHT_FT) - wholeCount;
+  const wholeCount = roundDown(lengthFt / sheet.widthFt) * roundDown(heightFt / sheet.lengthFt);
+  const cutCount = roundUp(lengthFt / sheet.widthFt) * roundUp(heightFt / sheet.lengthFt) - wholeCount;
   const size = `${format(roundToDecimals(lengthFt, 1), 'ft')} × ${format(roundToDecimals(heightFt, 1), 'ft')}`;
   const isCropped = drawnLengthFt < lengthFt || drawnHeightFt < heightFt;
   const layoutText = isCropped
@@ -51,7 +51,7 @@ export function drawSheetLayout(geometry: SheetLayoutGeometry, unitSystem: UnitS
   return {
     height: middleY + rowHeight / 2 + 2,
     shapes: [
-      ...drawSheets(surface, scale, layerCount > 1),
+      ...drawSheets(surface, sheet, scale, layerCount > 1),
       ...drawHorizontalDimension({
         startX: surface.x,
         endX: surface.x + width,
@@ -67,10 +67,10 @@ export function drawSheetLayout(geometry: SheetLayoutGeometry, unitSystem: UnitS
   };
 }
 
-function drawSheets(surface: Box, scale: number, hasInnerLayer: boolean): Shape[] {
+function drawSheets(surface: Box, sheet: Sheet, scale: number, hasInnerLayer: boolean): Shape[] {
   const { x, y, width, height } = surface;
-  const sheetWidth = SHEET_WIDTH_FT * scale;
-  const sheetHeight = SHEET_HEIGHT_FT * scale;
+  const sheetWidth = sheet.widthFt * scale;
+  const sheetHeight = sheet.lengthFt * scale;
   const wholeWidth = roundDown(width / sheetWidth) * sheetWidth;
   const cutHeight = Math.max(0, height - roundDown(height / sheetHeight) * sheetHeight);
   const traceSeams = (offset: number): string => {

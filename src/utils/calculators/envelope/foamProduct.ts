@@ -38,6 +38,7 @@ export function createFoamProductFields<Inputs extends FoamProductInputs>(
       ...override,
       key: 'foamRPerInch',
       label: 'Foam R per inch',
+      metricLabel: 'Foam RSI per mm',
       unit: 'rPerIn',
       min: 2,
       max: 8,

@@ -37,6 +37,10 @@ export function createFacingField<Inputs extends { material: string }>(defaultVa
   };
 }
 
+export function hasFacedBatts({ material, facing }: { material?: string; facing?: BattFacing }): boolean {
+  return material === 'fiberglass' && facing === 'kraft';
+}
+
 /** Declare it after the framing and the material. */
 export function createBattField<Inputs extends BattInputs>(): ChoiceField<Inputs> {
   return {

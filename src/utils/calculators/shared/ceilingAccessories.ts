@@ -3,8 +3,9 @@ import type { NumberField } from '../../forms/fields';
 import { formatText } from '../../units/format';
 import { richText, toQuantity, type RichText } from '../../units/quantity';
 import type { LineItem, Notice } from '../estimate';
+import { createRowField } from './fieldBuilders';
 
-export const BAFFLE_LENGTH_FT = 4;
+const BAFFLE_LENGTH_FT = 4;
 /** IRC R806.3. */
 export const MIN_VENT_GAP_IN = 1;
 
@@ -38,6 +39,10 @@ export function createVentGapField<Inputs>(): NumberField<Inputs> {
     min: MIN_VENT_GAP_IN,
     minMessage: richText`Code needs at least ${toQuantity(MIN_VENT_GAP_IN, 'in')} of air under the deck`,
   };
+}
+
+export function createBaffleLengthField<Inputs extends { baffleLengthFt: number }>(): NumberField<Inputs> {
+  return createRowField('baffleLengthFt', 'Baffle length', 'ft', { defaultValue: BAFFLE_LENGTH_FT, min: 1, max: 12 });
 }
 
 export function createBaffleLineItem(

@@ -1,30 +1,38 @@
 import { BOARD_TYPES, BOARDS, type BoardType, type StockBoard } from '../../data/boards';
 import type { SectionLayer } from '../../diagrams/layeredSection';
-import type { ChoiceField, NumberField } from '../../forms/fields';
+import type { ChoiceField, FieldGroup } from '../../forms/fields';
 import { richText, toQuantity, type RichText } from '../../units/quantity';
 import type { Installation, Step, Suggestion } from '../estimate';
-import { createWasteField } from './commonFields';
+import {
+  createBoardTapeFields,
+  createBoardTapeLineItem,
+  createCapFastenerFields,
+  createCapFastenerLineItem,
+  type BoardTapeInputs,
+  type CapFastenerInputs,
+} from './boardAccessories';
+import { showWhen } from './fieldBuilders';
 import type { Takeoff } from './packages';
 import { meetsRequirements, type Requirements } from './requirements';
 import {
-  createBoardTapeLineItem,
-  createCapFastenerLineItem,
-  DEFAULT_SHEET_WASTE_PCT,
+  createSheetFields,
   getBoardName,
   getBoardThicknessOptions,
   getStockBoard,
   takeOffSheets,
+  type SheetInputs,
 } from './rigidBoard';
 
 export interface Board extends StockBoard {
   type: BoardType;
 }
 
-export interface OptionalBoardInputs {
+export type BoardOnFramingInputs = SheetInputs & BoardTapeInputs & CapFastenerInputs;
+
+export interface OptionalBoardInputs extends BoardOnFramingInputs {
   boardType: BoardType | 'none';
   /** A stock thickness in inches, as a choice value. */
   boardThickness: string;
-  boardWastePct: number;
 }
 
 export function hasBoard({ boardType }: Partial<OptionalBoardInputs>): boolean {
@@ -57,12 +65,18 @@ export function createOptionalBoardFields<Inputs extends OptionalBoardInputs>(la
   ];
 }
 
-export function createBoardWasteField<Inputs>(isVisible?: (inputs: Partial<Inputs>) => boolean): NumberField<Inputs> {
+/** The sheets, tape and cap fasteners of board over framing, shown while `isVisible` holds. */
+export function createBoardOnFramingGroup<Inputs extends BoardOnFramingInputs>(
+  isVisible: (inputs: Partial<Inputs>) => boolean,
+): FieldGroup<Inputs> {
   return {
-    ...createWasteField<Inputs>(DEFAULT_SHEET_WASTE_PCT),
-    key: 'boardWastePct',
-    label: 'Board waste',
-    isVisible,
+    isAdvanced: true,
+    title: 'Board, tape and fasteners',
+    fields: showWhen(isVisible, [
+      ...createSheetFields<Inputs>(),
+      ...createBoardTapeFields<Inputs>(),
+      ...createCapFastenerFields<Inputs>(),
+    ]),
   };
 }
 
@@ -99,14 +113,22 @@ export function createBoardInstallation(part: string, board: Board, areaSqFt: nu
 }
 
 /** Sheets, tape and cap fasteners for board over framing. Empty without a board. */
-export function takeOffBoardOnFraming(board: Board | undefined, areaSqFt: number, wastePct: number): Takeoff {
+export function takeOffBoardOnFraming(
+  board: Board | undefined,
+  areaSqFt: number,
+  inputs: BoardOnFramingInputs,
+): Takeoff {
   if (!board) {
     return { steps: [], lineItems: [] };
   }
-  const { steps, lineItems, sheetCount } = takeOffSheets(board.type, board.thicknessIn, areaSqFt, wastePct);
+  const { steps, lineItems, sheetCount } = takeOffSheets(board.type, board.thicknessIn, areaSqFt, inputs);
   return {
     steps,
-    lineItems: [...lineItems, createBoardTapeLineItem(sheetCount), createCapFastenerLineItem(sheetCount)],
+    lineItems: [
+      ...lineItems,
+      createBoardTapeLineItem(sheetCount, inputs),
+      createCapFastenerLineItem(sheetCount, inputs),
+    ],
   };
 }
 

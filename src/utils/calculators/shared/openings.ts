@@ -69,6 +69,14 @@ export function createOpeningsField<Inputs>(extraPresets: ListField['rowPresets'
   };
 }
 
+export function hasOpenings({ openings = [] }: Partial<WallAreaInputs>): boolean {
+  return openings.length > 0;
+}
+
+export function measureOpeningPerimeterFt(openings: Opening[]): number {
+  return openings.reduce((sum, { widthFt, heightFt, count }) => sum + 2 * (widthFt + heightFt) * count, 0);
+}
+
 /** Subtracts the openings from the wall, and refuses openings that the wall cannot hold. */
 export function measureNetWall({ area, openings }: WallAreaInputs): NetWall | InputError {
   const wallStep = createAreaStep('Wall area', area);

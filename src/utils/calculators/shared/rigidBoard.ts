@@ -1,33 +1,26 @@
-import { BOARD_TYPES, BOARDS, SHEET_AREA_SQ_FT, type BoardType, type StockBoard } from '../../data/boards';
-import type { ChoiceField, ChoiceOption } from '../../forms/fields';
-import { formatCount, formatNumber, formatTradeSize } from '../../units/format';
+import {
+  BOARD_TYPES,
+  BOARDS,
+  SHEETS,
+  STOCK_SHEET_SIZE,
+  type BoardType,
+  type SheetSize,
+  type StockBoard,
+} from '../../data/boards';
+import type { ChoiceField, ChoiceOption, Field } from '../../forms/fields';
+import { formatTradeSize } from '../../units/format';
 import { richText, toQuantity } from '../../units/quantity';
-import { roundToDecimals, roundUp } from '../../units/rounding';
 import type { LineItem } from '../estimate';
+import { createWasteField } from './commonFields';
+import { getSizedProductKey } from './packageSizes';
 import { addWaste, countPackages, type Takeoff } from './packages';
 
 export const DEFAULT_SHEET_WASTE_PCT = 10;
-const FASTENERS_PER_BOX = 250;
-const ANCHORS_PER_BOX = 100;
 
-export interface BoardRates {
-  tapeFtPerSheet: number;
-  tapeRollFt: number;
-  fastenersPerSheet: number;
-  adhesiveTubesPerSheet: number;
-  anchorsPerSheet: number;
+export interface SheetInputs {
+  sheetSize: SheetSize;
+  boardWastePct: number;
 }
-
-/** The tape roll, adhesive and anchor figures are not verified. */
-export const DEFAULT_BOARD_RATES: BoardRates = {
-  /** Half the perimeter of a 4×8 sheet, since two sheets share each seam. */
-  tapeFtPerSheet: 12,
-  tapeRollFt: 165,
-  /** 12 in on the edges and 16 in in the field, on framing at 16 in on center. */
-  fastenersPerSheet: 34,
-  adhesiveTubesPerSheet: 1,
-  anchorsPerSheet: 6,
-};
 
 export interface BoardInputs {
   boardType: BoardType;
@@ -78,13 +71,35 @@ export function getBoardName(boardType: BoardType, thicknessIn: number): string 
   return `${BOARDS[boardType].name} board, ${formatTradeSize(thicknessIn)}`;
 }
 
-export function createSheetLineItem(boardType: BoardType, thicknessIn: number, sheetCount: number): LineItem {
+export function createSheetSizeField<Inputs>(
+  key = 'sheetSize',
+  label = 'Sheet size',
+  sizes: SheetSize[] = ['2x8', '4x8', '4x9', '4x10'],
+): ChoiceField<Inputs> {
+  const options = sizes.map(value => ({ value, label: SHEETS[value].name }));
+  return { kind: 'choice', key, label, defaultValue: STOCK_SHEET_SIZE, options };
+}
+
+export function createSheetFields<Inputs extends SheetInputs>(wasteLabel = 'Board waste'): Field<Inputs>[] {
+  return [
+    createSheetSizeField(),
+    { ...createWasteField<Inputs>(DEFAULT_SHEET_WASTE_PCT), key: 'boardWastePct', label: wasteLabel },
+  ];
+}
+
+export function createSheetLineItem(
+  boardType: BoardType,
+  thicknessIn: number,
+  sheetCount: number,
+  sheetSize = STOCK_SHEET_SIZE,
+): LineItem {
+  const { name, areaSqFt } = SHEETS[sheetSize];
   return {
-    productKey: `board/${boardType}/${thicknessIn}`,
-    name: `${getBoardName(boardType, thicknessIn)}, 4×8`,
+    productKey: getSizedProductKey(`board/${boardType}/${thicknessIn}`, sheetSize, STOCK_SHEET_SIZE),
+    name: `${getBoardName(boardType, thicknessIn)}, ${name}`,
     quantity: sheetCount,
     unit: 'sheet',
-    packageAreaSqFt: SHEET_AREA_SQ_FT,
+    packageAreaSqFt: areaSqFt,
   };
 }
 
@@ -92,67 +107,13 @@ export function takeOffSheets(
   boardType: BoardType,
   thicknessIn: number,
   areaSqFt: number,
-  wastePct: number,
+  { sheetSize, boardWastePct }: SheetInputs,
 ): Takeoff & { sheetCount: number } {
-  const waste = addWaste(areaSqFt, wastePct);
-  const { count, step } = countPackages('Board to buy', waste.areaSqFt, SHEET_AREA_SQ_FT, 'sheet');
+  const waste = addWaste(areaSqFt, boardWastePct);
+  const { count, step } = countPackages('Board to buy', waste.areaSqFt, SHEETS[sheetSize].areaSqFt, 'sheet');
   return {
     sheetCount: count,
     steps: [...waste.steps, step],
-    lineItems: [createSheetLineItem(boardType, thicknessIn, count)],
+    lineItems: [createSheetLineItem(boardType, thicknessIn, count, sheetSize)],
   };
-}
-
-/** `edgeFt` is the tape that the surface's outer edges take beyond the seams. */
-export function createBoardTapeLineItem(
-  sheetCount: number,
-  { tapeFtPerSheet, tapeRollFt } = DEFAULT_BOARD_RATES,
-  edgeFt = 0,
-): LineItem {
-  const rollFt = roundToDecimals(tapeRollFt, 1);
-  const edges = edgeFt > 0 ? richText` + ${toQuantity(edgeFt, 'ft')} of edges` : '';
-  return {
-    productKey: rollFt === DEFAULT_BOARD_RATES.tapeRollFt ? 'board-tape' : `board-tape/${rollFt}`,
-    name: `Seam tape, ${rollFt} ft`,
-    quantity: roundUp((sheetCount * tapeFtPerSheet + edgeFt) / rollFt),
-    unit: 'roll',
-    note: richText`${formatCount(sheetCount, 'sheet')} × ${toQuantity(tapeFtPerSheet, 'ft')}${edges}`,
-  };
-}
-
-export function createCapFastenerLineItem(sheetCount: number, { fastenersPerSheet } = DEFAULT_BOARD_RATES): LineItem {
-  return {
-    productKey: 'cap-fasteners',
-    name: `Cap fasteners, box of ${FASTENERS_PER_BOX}`,
-    quantity: roundUp((sheetCount * fastenersPerSheet) / FASTENERS_PER_BOX),
-    unit: 'box',
-    note: describeRatePerSheet(sheetCount, fastenersPerSheet),
-  };
-}
-
-export function createBoardAdhesiveLineItem(
-  sheetCount: number,
-  { adhesiveTubesPerSheet } = DEFAULT_BOARD_RATES,
-): LineItem {
-  return {
-    productKey: 'board-adhesive',
-    name: 'Foam board adhesive, 10 oz',
-    quantity: roundUp(sheetCount * adhesiveTubesPerSheet),
-    unit: 'tube',
-    note: describeRatePerSheet(sheetCount, adhesiveTubesPerSheet),
-  };
-}
-
-export function createBoardAnchorLineItem(sheetCount: number, { anchorsPerSheet } = DEFAULT_BOARD_RATES): LineItem {
-  return {
-    productKey: 'board-anchors',
-    name: `Masonry insulation anchors, box of ${ANCHORS_PER_BOX}`,
-    quantity: roundUp((sheetCount * anchorsPerSheet) / ANCHORS_PER_BOX),
-    unit: 'box',
-    note: describeRatePerSheet(sheetCount, anchorsPerSheet),
-  };
-}
-
-function describeRatePerSheet(sheetCount: number, ratePerSheet: number): string {
-  return `${formatCount(sheetCount, 'sheet')} × ${formatNumber(ratePerSheet, 3)} each`;
 }

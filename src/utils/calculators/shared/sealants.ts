@@ -1,7 +1,9 @@
+import type { NumberField } from '../../forms/fields';
 import { richText, toQuantity } from '../../units/quantity';
 import { roundUp } from '../../units/rounding';
 import type { PackageUnit } from '../../units/units';
 import type { LineItem } from '../estimate';
+import { createRowField } from './fieldBuilders';
 
 export interface Sealant {
   name: string;
@@ -20,6 +22,17 @@ export const SEALANTS = {
 } satisfies Record<string, Sealant>;
 
 export type SealantKey = keyof typeof SEALANTS;
+
+export interface FoamCanInputs {
+  canYieldFt: number;
+}
+
+export function createCanYieldField<Inputs extends FoamCanInputs>(): NumberField<Inputs> {
+  return createRowField('canYieldFt', 'Gap sealed per can', 'ft', {
+    defaultValue: SEALANTS['foam-can'].yieldFt,
+    min: 5,
+  });
+}
 
 export function createSealantLineItem(
   productKey: SealantKey,

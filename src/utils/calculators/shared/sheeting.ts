@@ -2,6 +2,8 @@ import type { ChoiceField, NumberField } from '../../forms/fields';
 import { richText, toQuantity, type RichText } from '../../units/quantity';
 import { roundUp } from '../../units/rounding';
 import type { LineItem, Step } from '../estimate';
+import { createRowField } from './fieldBuilders';
+import { createLinearLineItem, type LinearProduct } from './packageSizes';
 import { addWaste, countPackages, type Takeoff } from './packages';
 
 export interface SheetingRoll {
@@ -22,7 +24,13 @@ export type PolyethyleneRollSize = keyof typeof POLYETHYLENE_ROLLS;
 /** IRC R408.3. */
 export const DEFAULT_LAP_IN = 6;
 export const DEFAULT_SHEETING_WASTE_PCT = 10;
-const SHEETING_TAPE_ROLL_FT = 180;
+/** The roll length is not verified. */
+const SHEETING_TAPE: LinearProduct = {
+  productKey: 'sheeting-tape',
+  name: 'Vapor barrier tape',
+  unit: 'roll',
+  stockLengthFt: 180,
+};
 
 export interface SheetingJob {
   /** Names the product without its roll size: "6 mil polyethylene". */
@@ -89,17 +97,24 @@ export function takeOffPolyethylene({
   });
 }
 
+export interface SheetingTapeInputs {
+  sheetingTapeRollFt: number;
+}
+
+export function createSheetingTapeField<Inputs extends SheetingTapeInputs>(): NumberField<Inputs> {
+  return createRowField('sheetingTapeRollFt', 'Barrier tape roll', 'ft', {
+    defaultValue: SHEETING_TAPE.stockLengthFt,
+    min: 10,
+    max: 500,
+  });
+}
+
 export function createSheetingTapeLineItem(
   lengthFt: number,
+  { sheetingTapeRollFt }: SheetingTapeInputs,
   note: RichText = richText`${toQuantity(roundUp(lengthFt), 'ft')} of seams`,
 ): LineItem {
-  return {
-    productKey: 'sheeting-tape',
-    name: `Vapor barrier tape, ${SHEETING_TAPE_ROLL_FT} ft`,
-    quantity: roundUp(lengthFt / SHEETING_TAPE_ROLL_FT),
-    unit: 'roll',
-    note,
-  };
+  return createLinearLineItem(SHEETING_TAPE, roundUp(lengthFt / sheetingTapeRollFt), sheetingTapeRollFt, note);
 }
 
 export function describeRoll({ widthFt, lengthFt }: SheetingRoll): RichText {

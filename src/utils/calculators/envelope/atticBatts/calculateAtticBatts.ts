@@ -1,4 +1,4 @@
-import { BATT_DENSITIES_LB_PER_CU_FT, type Batt, type BattFacing } from '../../../data/batts';
+import type { BattFacing } from '../../../data/batts';
 import type { LayeredSection } from '../../../diagrams/layeredSection';
 import { createAreaValue, type Area } from '../../../forms/area';
 import { joinRichText, richText, toQuantity } from '../../../units/quantity';
@@ -16,7 +16,7 @@ import { createAreaStep } from '../../shared/packages';
 import { createSumSteps } from '../../shared/requirements';
 import { getRToAdd } from '../atticBlownIn/blowPlan';
 import { createAtticBattSection } from './atticBattSection';
-import { LEVELING_LB_PER_CU_FT, takeOffLeveling } from './levelBays';
+import { takeOffLeveling, type LevelingInputs } from './levelBays';
 import { planAtticLayers, type AtticLayerJob, type AtticLayers, type AtticProduct } from './planAtticLayers';
 import {
   createLayerSteps,
@@ -24,8 +24,10 @@ import {
   takeOffAtticLayers,
   type AtticPackaging,
 } from './takeOffAtticLayers';
+import { weighAtticLayers } from './weighAtticLayers';
 
-export interface AtticBattInputs extends FramingInputs, ExistingInsulationInputs, AtticAccessoryInputs, AtticPackaging {
+export interface AtticBattInputs
+  extends FramingInputs, ExistingInsulationInputs, AtticAccessoryInputs, AtticPackaging, LevelingInputs {
   area: Area;
   targetR: number;
   material: AtticProduct;
@@ -69,11 +71,11 @@ export function calculateAtticBatts(inputs: AtticBattInputs, context: Calculatio
   const layerCount = (first ? 1 : 0) + (crosswise?.layerCount ?? 0);
   const layerRValues = [existing?.rValue ?? 0, first?.rValue ?? 0, layers.addedR - (first?.rValue ?? 0)];
   const [sumStep] = createSumSteps(layerRValues);
-  const leveling = takeOffLeveling(layers, area.areaSqFt, inputs.spacingIn, context);
+  const leveling = takeOffLeveling(layers, area.areaSqFt, inputs.spacingIn, inputs, context);
   const load = checkCeilingLoad({
     drywall: inputs.drywall,
     spacingIn: inputs.spacingIn,
-    addedLbPerSqFt: getWeightLbPerSqFt(layers),
+    addedLbPerSqFt: weighAtticLayers(layers, inputs),
     existingLbPerSqFt: existing?.weightLbPerSqFt,
   });
   return {
@@ -154,17 +156,6 @@ function createRoomStep(inputs: AtticBattInputs, roomIn: number, existing?: Exis
     value: toQuantity(roomIn, 'fractionIn'),
     formula: richText`${joistDepth} joists${existing ? richText` − ${existingDepth} existing` : ''}`,
   };
-}
-
-/** Counts the crosswise layer in full, although the joists carry part of it. */
-function getWeightLbPerSqFt({ first, crosswise, levelingIn }: AtticLayers): number {
-  const weighBatt = ({ material, thicknessIn }: Batt): number =>
-    (BATT_DENSITIES_LB_PER_CU_FT[material] * thicknessIn) / 12;
-  return (
-    (first ? weighBatt(first.batt) : 0) +
-    (crosswise ? weighBatt(crosswise.batt) * crosswise.layerCount : 0) +
-    (LEVELING_LB_PER_CU_FT * levelingIn) / 12
-  );
 }
 
 function listLayerNotices({ first, crosswise }: AtticLayers): Notice[] {

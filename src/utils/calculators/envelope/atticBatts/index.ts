@@ -6,8 +6,10 @@ import { createFacingField, createPackageAreaField, getPackageGuidance } from '.
 import { createDrywallField } from '../../shared/ceilingLoad';
 import { createExistingInsulationFields, createTargetField, createWasteField } from '../../shared/commonFields';
 import { measureExistingLayer } from '../../shared/existingLayer';
+import { showWhen } from '../../shared/fieldBuilders';
 import { createFramingFields } from '../../shared/framingFields';
 import { calculateAtticBatts, createAtticLayerJob, type AtticBattInputs } from './calculateAtticBatts';
+import { createLevelingFields } from './levelBays';
 import { planAtticLayers, type AtticLayers } from './planAtticLayers';
 import { CROSSWISE_SPACING_IN } from './takeOffAtticLayers';
 
@@ -30,6 +32,10 @@ function previewLayers(inputs: Partial<AtticBattInputs>): AtticLayers | undefine
   }
   const job = createAtticLayerJob(inputs as AtticBattInputs, measureExistingLayer(inputs));
   return job.rToAdd > 0 ? planAtticLayers(job) : undefined;
+}
+
+function needsLeveling(inputs: Partial<AtticBattInputs>): boolean {
+  return (previewLayers(inputs)?.levelingIn ?? 0) > 0;
 }
 
 const PACKAGE_FIELDS: NumberField<AtticBattInputs>[] = [
@@ -84,7 +90,15 @@ export const atticBatts = defineCalculator({
         defaultSpacingIn: 24,
       }),
     },
-    { isAdvanced: true, title: 'Packages', fields: [...PACKAGE_FIELDS, createWasteField(0)] },
+    {
+      isAdvanced: true,
+      title: 'Packages',
+      fields: [
+        ...PACKAGE_FIELDS,
+        createWasteField(0),
+        ...showWhen(needsLeveling, createLevelingFields<AtticBattInputs>()),
+      ],
+    },
     { isAdvanced: true, fields: [createDrywallField()] },
     createAtticAccessoryGroup<AtticBattInputs>(),
   ],

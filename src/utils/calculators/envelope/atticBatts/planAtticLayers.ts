@@ -28,8 +28,19 @@ export interface AtticLayers {
 /** A first layer that stops further below the joist tops leaves an air channel under the crosswise layer. */
 const MAX_VOID_IN = 1;
 
-/** Returns the layers that reach `rToAdd` with the least label R, which stands in for cost. */
-export function planAtticLayers({ product, facing, roomIn, rToAdd }: AtticLayerJob): AtticLayers {
+/** The form and the calculation ask for the same plan several times a keystroke. */
+let lastPlan: { key: string; layers: AtticLayers } | undefined;
+
+/** Returns the layers that reach `job.rToAdd` with the least label R, which stands in for cost. */
+export function planAtticLayers(job: AtticLayerJob): AtticLayers {
+  const key = `${job.product}/${job.facing}/${job.roomIn}/${job.rToAdd}`;
+  if (lastPlan?.key !== key) {
+    lastPlan = { key, layers: chooseLayers(job) };
+  }
+  return lastPlan.layers;
+}
+
+function chooseLayers({ product, facing, roomIn, rToAdd }: AtticLayerJob): AtticLayers {
   const material = product === 'fiberglass-rolls' ? 'fiberglass' : product;
   const unfacedBatts = product === 'fiberglass-rolls' ? ATTIC_ROLLS : listStockBatts(material, 'unfaced');
   const rollFits = product === 'fiberglass-rolls' ? listFittingBatts(ATTIC_ROLLS, roomIn, 'floor') : [];

@@ -71,3 +71,21 @@ test('a wall taller than the longest stud is an error', () => {
     message: expect.stringContaining('taller than the longest stud'),
   });
 });
+
+test('typed framing rates apply', () => {
+  const rates = { studsPerCorner: 3, studsPerOpening: 4, plateLengthFt: 12, nailsPerStud: 8, nailsPerBox: 500 };
+  expect(getQuantities(calculate({ ...rates, anchorsPerPlate: 6, plateAnchorsPerBox: 25 }))).toMatchObject({
+    'lumber/2x4/8': 111, // 90 bays + 1 + 4 × 3 + 2 × 4
+    'lumber/2x4/12': 11, // 120 ÷ 12, and 2 × 6 ft ÷ 12 ft of headers
+    'treated-lumber/2x4/12': 10,
+    'framing-nails/500': 2, // 111 × 8 ÷ 500
+    'concrete-anchors/25': 3, // 10 × 6 ÷ 25
+  });
+});
+
+test('1,042.8 sq ft is 22 sheets of 4×12 drywall, with 22 × 48 screws in 3 boxes of 500', () => {
+  expect(getQuantities(calculate({ drywallSize: '4x12', screwsPerBox: 500 }))).toMatchObject({
+    'drywall/0.5/4x12': 22,
+    'drywall-screws/500': 3,
+  });
+});

@@ -11,6 +11,7 @@ import {
   takeOffBattPackages,
   type SelectedBatt,
 } from '../../shared/battChoice';
+import { createBoardAdhesiveLineItem, createBoardTapeLineItem } from '../../shared/boardAccessories';
 import {
   createBoardInstallation,
   createBoardLayer,
@@ -29,11 +30,13 @@ import {
   describeInstalledR,
   meetsRequirements,
 } from '../../shared/requirements';
-import { createBoardAdhesiveLineItem, createBoardTapeLineItem, takeOffSheets } from '../../shared/rigidBoard';
+import { takeOffSheets } from '../../shared/rigidBoard';
 import { THERMAL_BARRIER_NOTICE } from '../../shared/sprayFoamTakeoff';
+import { takeOffWallFraming } from '../../shared/wallFraming';
+import { measureWallRun } from '../../shared/wallRuns';
 import { WATER_NOTICE } from '../notices';
 import { BASEMENT_STUD_SIZES, type BasementInputs } from './fields';
-import { listDrywallLineItems, takeOffFraming } from './takeOffFraming';
+import { DRYWALL_IN, listDrywallLineItems } from './takeOffDrywall';
 
 interface FramedWall extends Takeoff {
   kind: 'framed-wall';
@@ -41,7 +44,6 @@ interface FramedWall extends Takeoff {
 }
 
 const CONCRETE_IN = 8;
-const DRYWALL_IN = 0.5;
 
 const NO_POLYETHYLENE_NOTICE: Notice = {
   tone: 'warning',
@@ -73,7 +75,7 @@ export function calculateBasementWalls(
   const selected = framed?.cavity.selected;
   const installed = { cavityR: selected?.rValue ?? 0, continuousR: board.rValue };
   const check = checkRequirements(context, 'basement', inputs, installed);
-  const sheets = takeOffSheets(board.type, board.thicknessIn, wall.areaSqFt, inputs.boardWastePct);
+  const sheets = takeOffSheets(board.type, board.thicknessIn, wall.areaSqFt, inputs);
   const sheetCount = toQuantity(sheets.sheetCount, 'sheet');
   const framedDepthIn = framed ? getFramingMember(inputs).depthIn + DRYWALL_IN : 0;
   return {
@@ -100,8 +102,8 @@ export function calculateBasementWalls(
     ],
     lineItems: [
       ...sheets.lineItems,
-      createBoardAdhesiveLineItem(sheets.sheetCount),
-      createBoardTapeLineItem(sheets.sheetCount),
+      createBoardAdhesiveLineItem(sheets.sheetCount, inputs),
+      createBoardTapeLineItem(sheets.sheetCount, inputs),
       ...(framed?.lineItems ?? []),
     ],
     notices: [
@@ -138,16 +140,22 @@ function planFramedWall(inputs: BasementInputs, board: Board, areaSqFt: number):
   if (selected.kind === 'input-error') {
     return selected;
   }
-  const framing = takeOffFraming(inputs);
+  const { framingSize, spacingIn } = inputs;
+  const run = measureWallRun(inputs);
+  const framing = takeOffWallFraming(
+    { studSize: framingSize, plateSize: framingSize, spacingIn, studRowCount: 1, plateRowCount: 1, isOnConcrete: true },
+    run,
+    inputs,
+  );
   if (framing.kind === 'input-error') {
     return framing;
   }
   const batts = takeOffBattPackages(selected.batt, areaSqFt, inputs);
-  const drywall = inputs.hasDrywall ? listDrywallLineItems(areaSqFt, inputs.boardWastePct) : [];
+  const drywall = inputs.hasDrywall ? listDrywallLineItems(areaSqFt, inputs.boardWastePct, inputs) : [];
   return {
     kind: 'framed-wall',
     cavity: { inputs, cavityKind: 'wall', selected, continuousR: board.rValue },
-    steps: [...framing.steps, ...batts.steps],
+    steps: [...run.steps, ...framing.steps, ...batts.steps],
     lineItems: [...framing.lineItems, ...batts.lineItems, ...drywall],
   };
 }

@@ -2,27 +2,38 @@ import type { FramingSize } from '../../../data/framing';
 import type { Field, FieldGroup } from '../../../forms/fields';
 import type { BattInputs } from '../../shared/battChoice';
 import { createBattCoverageField, createBattField, createBattMaterialField } from '../../shared/battFields';
-import { createCountField, createWasteField } from '../../shared/commonFields';
-import { createBoardWasteField } from '../../shared/continuousBoard';
+import { createBoardAdhesiveField, createBoardTapeFields, type BoardTapeInputs } from '../../shared/boardAccessories';
+import { createWasteField } from '../../shared/commonFields';
+import { showWhen } from '../../shared/fieldBuilders';
 import { createFramingFields } from '../../shared/framingFields';
-import { createOpeningsField, createWallAreaField, type WallAreaInputs } from '../../shared/openings';
+import { createOpeningsField, createWallAreaField } from '../../shared/openings';
 import { createRequirementFields, type Requirements } from '../../shared/requirements';
-import { createBoardFields, type BoardInputs } from '../../shared/rigidBoard';
+import { createBoardFields, createSheetFields, type BoardInputs, type SheetInputs } from '../../shared/rigidBoard';
+import type { WallFramingInputs } from '../../shared/wallFraming';
+import { createPlateAnchorFields, createWallFramingFields } from '../../shared/wallFramingFields';
 import { createWallHeightField, type WallRunInputs } from '../../shared/wallRuns';
+import { createDrywallFields, type DrywallInputs } from './takeOffDrywall';
 
 /** There is no `facing`: a faced batt would trap moisture against the board. */
-export interface BasementInputs extends WallAreaInputs, WallRunInputs, Requirements, BoardInputs, BattInputs {
+export interface BasementInputs
+  extends
+    WallFramingInputs,
+    WallRunInputs,
+    Requirements,
+    BoardInputs,
+    SheetInputs,
+    BoardTapeInputs,
+    BattInputs,
+    DrywallInputs {
   framingSize: FramingSize;
   hasFramedWall: boolean;
   hasDrywall: boolean;
-  cornerCount: number;
-  boardWastePct: number;
 }
 
 export const BASEMENT_STUD_SIZES: FramingSize[] = ['2x4', '2x6'];
 
-function showWithFramedWall(field: Field<BasementInputs>): Field<BasementInputs> {
-  return { ...field, isVisible: inputs => inputs.hasFramedWall === true && field.isVisible?.(inputs) !== false };
+function hasFramedWall(inputs: Partial<BasementInputs>): boolean {
+  return inputs.hasFramedWall === true;
 }
 
 const FRAMED_WALL_FIELDS: Field<BasementInputs>[] = [
@@ -36,8 +47,9 @@ const FRAMED_WALL_FIELDS: Field<BasementInputs>[] = [
   createBattField(),
 ];
 
-const ADVANCED_FRAMED_WALL_FIELDS: Field<BasementInputs>[] = [
-  createCountField('cornerCount', 'Corners', 4),
+const FINISH_FIELDS: Field<BasementInputs>[] = [
+  createBattCoverageField('wall'),
+  { ...createWasteField<BasementInputs>(0), label: 'Batt waste' },
   {
     kind: 'toggle',
     key: 'hasDrywall',
@@ -45,8 +57,7 @@ const ADVANCED_FRAMED_WALL_FIELDS: Field<BasementInputs>[] = [
     hint: 'The foam’s thermal barrier',
     defaultValue: true,
   },
-  createBattCoverageField('wall'),
-  { ...createWasteField<BasementInputs>(0), label: 'Batt waste' },
+  ...showWhen<BasementInputs>(inputs => inputs.hasDrywall === true, createDrywallFields()),
 ];
 
 export const BASEMENT_GROUPS: FieldGroup<BasementInputs>[] = [
@@ -66,14 +77,25 @@ export const BASEMENT_GROUPS: FieldGroup<BasementInputs>[] = [
         hint: 'Built inside the board',
         defaultValue: true,
       },
-      ...FRAMED_WALL_FIELDS.map(showWithFramedWall),
+      ...showWhen(hasFramedWall, FRAMED_WALL_FIELDS),
     ],
   },
   {
     isAdvanced: true,
+    title: 'Board, adhesive and tape',
     fields: [
-      { ...createBoardWasteField<BasementInputs>(), label: 'Sheet waste' },
-      ...ADVANCED_FRAMED_WALL_FIELDS.map(showWithFramedWall),
+      ...createSheetFields<BasementInputs>('Sheet waste'),
+      createBoardAdhesiveField(),
+      ...createBoardTapeFields<BasementInputs>(),
     ],
   },
+  {
+    isAdvanced: true,
+    title: 'Framing',
+    fields: showWhen(hasFramedWall, [
+      ...createWallFramingFields<BasementInputs>(4),
+      ...createPlateAnchorFields<BasementInputs>(),
+    ]),
+  },
+  { isAdvanced: true, title: 'Batts and drywall', fields: showWhen(hasFramedWall, FINISH_FIELDS) },
 ];

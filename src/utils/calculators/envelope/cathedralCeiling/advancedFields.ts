@@ -1,15 +1,17 @@
-import type { Field, FieldGuidance } from '../../../forms/fields';
+import type { Field, FieldGroup, FieldGuidance } from '../../../forms/fields';
 import type { CalculationContext } from '../../context';
-import { createPackageAreaField } from '../../shared/battFields';
+import { createPackageAreaField, hasFacedBatts } from '../../shared/battFields';
 import { getBattPackage } from '../../shared/battFit';
-import { BAFFLE_LENGTH_FT, MIN_VENT_GAP_IN } from '../../shared/ceilingAccessories';
+import { createBaffleLengthField, MIN_VENT_GAP_IN } from '../../shared/ceilingAccessories';
 import { createWasteField } from '../../shared/commonFields';
-import { createBoardWasteField, hasBoard } from '../../shared/continuousBoard';
+import { createBoardOnFramingGroup, hasBoard } from '../../shared/continuousBoard';
 import { createDensePackFields } from '../../shared/densePackFields';
 import { DENSE_PACK_CELLULOSE_LB_PER_CU_FT } from '../../shared/densePackTakeoff';
+import { createRowField, showWhen } from '../../shared/fieldBuilders';
+import { createBaffleStapleField, createFlangeStapleField, createStapleBoxField } from '../../shared/staples';
 import { createFoamProductFields } from '../foamProduct';
 import { fillBay } from './fillBay';
-import { getFoamType, isFoam, isVented, type CathedralInputs } from './inputs';
+import { getFoamType, isFoam, isVented, STOCK_FURRING_LENGTH_FT, type CathedralInputs } from './inputs';
 
 /** A typed package area belongs to one batt, so it resets with anything that selects the batt. */
 const BATT_SELECTION_KEYS = [
@@ -35,38 +37,41 @@ function getBagGuidance(inputs: Partial<CathedralInputs>, { zone }: CalculationC
   return { prefill: batt && getBattPackage(batt, Number(inputs.spacing)).areaSqFt };
 }
 
-export const ADVANCED_FIELDS: Field<CathedralInputs>[] = [
-  {
-    kind: 'number',
-    key: 'baffleDepthIn',
-    label: 'Baffle depth',
+/** The batts of an unvented roof are unfaced, so only a vented one takes staples. */
+const VENTED_ROOF_FIELDS: Field<CathedralInputs>[] = [
+  createRowField('baffleDepthIn', 'Baffle depth', 'in', {
     hint: 'A deeper baffle widens the gap',
-    unit: 'in',
-    layout: 'row',
     defaultValue: MIN_VENT_GAP_IN,
     max: 6,
-    isVisible: isVented,
-  },
-  {
-    kind: 'number',
-    key: 'baffleLengthFt',
-    label: 'Baffle length',
-    unit: 'ft',
-    layout: 'row',
-    defaultValue: BAFFLE_LENGTH_FT,
-    min: 1,
-    max: 12,
-    isVisible: isVented,
-  },
+  }),
+  createBaffleLengthField(),
+  createBaffleStapleField(),
+  ...showWhen<CathedralInputs>(hasFacedBatts, [createFlangeStapleField()]),
+  createStapleBoxField(),
+];
+
+const FILL_FIELDS: Field<CathedralInputs>[] = [
   {
     ...createPackageAreaField<CathedralInputs>('packageAreaSqFt', 'Area per bag', BATT_SELECTION_KEYS),
     isVisible: ({ material }) => material === 'fiberglass' || material === 'mineral-wool',
     getGuidance: getBagGuidance,
   },
-  ...[{ ...density, min: DENSE_PACK_CELLULOSE_LB_PER_CU_FT }, bagWeight, rPerInch].map(
-    (field): Field<CathedralInputs> => ({ ...field, isVisible: ({ material }) => material === 'dense-pack' }),
+  ...showWhen<CathedralInputs>(
+    ({ material }) => material === 'dense-pack',
+    [{ ...density, min: DENSE_PACK_CELLULOSE_LB_PER_CU_FT }, bagWeight, rPerInch],
   ),
   { ...createWasteField<CathedralInputs>(0), isVisible: ({ material }) => !isFoam(material) },
-  createBoardWasteField<CathedralInputs>(hasBoard),
   ...createFoamProductFields<CathedralInputs>('material', getFoamType),
+  createRowField('furringLengthFt', 'Furring length', 'ft', {
+    defaultValue: STOCK_FURRING_LENGTH_FT,
+    min: 4,
+    max: 20,
+    isVisible: ({ furringIn = 0 }) => furringIn > 0,
+  }),
+];
+
+export const ADVANCED_GROUPS: FieldGroup<CathedralInputs>[] = [
+  { isAdvanced: true, title: 'Baffles and staples', fields: showWhen(isVented, VENTED_ROOF_FIELDS) },
+  { isAdvanced: true, title: 'In the bays', fields: FILL_FIELDS },
+  createBoardOnFramingGroup<CathedralInputs>(hasBoard),
 ];

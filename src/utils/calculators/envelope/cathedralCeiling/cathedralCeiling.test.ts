@@ -44,7 +44,7 @@ describe('what fits', () => {
   test('a 2 in baffle widens a 1 in gap and names the line item', () => {
     const estimate = calculate({ baffleDepthIn: 2 });
     expect(getStepValues(estimate)['Room for insulation']).toBe('7¼ in');
-    expect(estimate.lineItems.at(-1).name).toContain('2 in deep');
+    expect(estimate.lineItems.find(({ productKey }) => productKey.startsWith('baffle/')).name).toContain('2 in deep');
   });
 
   test('dense-pack fills the depth: 8.25 × 3.5 = R-28.8', () => {
@@ -111,11 +111,29 @@ describe('quantities', () => {
     expect(getQuantities(calculate({ material: 'dense-pack', densityLbPerCuFt: 4, bagWeightLb: 30 }))).toEqual({
       'loose-fill/cellulose/30': 40,
       'rigid-baffle/16/1': 90,
+      staples: 1, // 90 × 10 ÷ 1,250
     });
   });
 
   test('480 sq ft takes 480 ÷ 56.83 = 9 bags, and 30 bays take 3 baffles each', () => {
-    expect(getQuantities(calculate())).toEqual({ 'batt/fiberglass-r30c/15.5': 9, 'baffle/16/1': 90 });
+    expect(getQuantities(calculate())).toEqual({ 'batt/fiberglass-r30c/15.5': 9, 'baffle/16/1': 90, staples: 2 });
+  });
+
+  test.each([
+    ['faced batts and baffles take 480 × 144 ÷ 16 ÷ 4 + 90 × 10 = 1,980', {}, 20],
+    ['unfaced batts leave the 900 for the baffles', { facing: 'unfaced' }, 9],
+    ['typed rates take 480 × 144 ÷ 16 ÷ 6 + 90 × 4 = 1,080', { stapleSpacingIn: 12, staplesPerBaffle: 4 }, 11],
+  ])('staples in boxes of 100: %s', (_description, values, boxCount) => {
+    expect(getQuantities(calculate({ staplesPerBox: 100, ...values }))['staples/100']).toBe(boxCount);
+  });
+
+  test('an unvented roof has no baffles and no facing to staple', () => {
+    const estimate = calculate({ roofType: 'unvented', deckFoamIn: 3.5 }, { zone: '5A' });
+    expect(getQuantities(estimate)).not.toHaveProperty('staples');
+  });
+
+  test('32 rafters of 12 ft take 32 pieces of 12 ft furring', () => {
+    expect(getQuantities(calculate({ furringIn: 1.5, furringLengthFt: 12 }))['furring/1.5/12']).toBe(32);
   });
 
   test('a 12 ft run at 9 in 12 is a 15 ft slope, less two 2 × 4 skylights', () => {

@@ -11,7 +11,7 @@ import {
   createTargetField,
 } from '../../shared/commonFields';
 import { createOptionalBoardFields } from '../../shared/continuousBoard';
-import { ADVANCED_FIELDS } from './advancedFields';
+import { ADVANCED_GROUPS } from './advancedFields';
 import { isFoam, isVented, MATERIAL_NAMES, type CathedralInputs } from './inputs';
 import { MAX_FURRING_IN } from './waysToTarget';
 
@@ -202,5 +202,5 @@ export const CATHEDRAL_GROUPS: FieldGroup<CathedralInputs>[] = [
       ...createOptionalBoardFields<CathedralInputs>('Board under the rafters'),
     ],
   },
-  { isAdvanced: true, fields: ADVANCED_FIELDS },
+  ...ADVANCED_GROUPS,
 ];

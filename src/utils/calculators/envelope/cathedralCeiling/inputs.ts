@@ -4,6 +4,7 @@ import type { FoamType } from '../../../data/sprayFoams';
 import type { Spacing } from '../../shared/commonFields';
 import type { OptionalBoardInputs } from '../../shared/continuousBoard';
 import type { DensePackProductInputs } from '../../shared/densePackFields';
+import type { BaffleStapleInputs } from '../../shared/staples';
 import type { FoamProductInputs } from '../foamProduct';
 
 export type CathedralMaterial = BattMaterial | 'dense-pack' | FoamType;
@@ -15,6 +16,8 @@ export const MATERIAL_NAMES: Record<CathedralMaterial, string> = {
   'open-cell': 'Open-cell foam',
   'closed-cell': 'Closed-cell foam',
 };
+
+export const STOCK_FURRING_LENGTH_FT = 8;
 
 export function isFoam(material?: CathedralMaterial): material is FoamType {
   return material === 'open-cell' || material === 'closed-cell';
@@ -50,7 +53,7 @@ export interface BayInputs extends OptionalBoardInputs, DensePackProductInputs, 
   deckFoamIn: number;
 }
 
-export interface CathedralInputs extends BayInputs {
+export interface CathedralInputs extends BayInputs, BaffleStapleInputs {
   measuredBy: 'run' | 'slope';
   ridgeLengthFt: number;
   runFt: number;
@@ -62,6 +65,7 @@ export interface CathedralInputs extends BayInputs {
   targetR: number;
   wastePct: number;
   baffleLengthFt: number;
+  furringLengthFt: number;
   /** From the package of batts in hand. */
   packageAreaSqFt?: number;
 }

@@ -1,8 +1,8 @@
 import type { CrawlGeometry } from '../../../diagrams/crawlSection';
 import { richText, toQuantity } from '../../../units/quantity';
-import { roundUp } from '../../../units/rounding';
 import type { CalculationContext } from '../../context';
-import type { ComparisonTable, Estimate, InputError, LineItem, Notice } from '../../estimate';
+import type { ComparisonTable, Estimate, InputError, Notice } from '../../estimate';
+import { createBoardAnchorLineItem, createBoardTapeLineItem } from '../../shared/boardAccessories';
 import {
   createBoardInstallation,
   createBoardStep,
@@ -12,7 +12,7 @@ import {
 } from '../../shared/continuousBoard';
 import { describeCost } from '../../shared/describeCost';
 import { checkRequirements, createWaysToTarget } from '../../shared/requirements';
-import { createBoardAnchorLineItem, createBoardTapeLineItem, takeOffSheets } from '../../shared/rigidBoard';
+import { takeOffSheets } from '../../shared/rigidBoard';
 import {
   createSheetingTapeLineItem,
   describeRoll,
@@ -20,12 +20,10 @@ import {
   type PolyethyleneRollSize,
 } from '../../shared/sheeting';
 import { COMBUSTION_NOTICE, FOAM_COVER_NOTICE, WATER_NOTICE } from '../notices';
+import { createPinLineItem } from './barrierPins';
 import type { CrawlInputs } from './fields';
 import { measureCrawlSpace, type CrawlSpace } from './measureCrawlSpace';
 import { takeOffBarrier } from './takeOffBarrier';
-
-/** Not verified. */
-const PINS_PER_BOX = 100;
 
 const CRAWL_NOTICES: Notice[] = [
   WATER_NOTICE,
@@ -58,7 +56,7 @@ export function calculateCrawlEncapsulation(
   const board = getBoard(inputs.boardType, inputs.boardThickness);
   const requirements = { targetR: inputs.targetR, continuousTargetR: 0 };
   const check = checkRequirements(context, 'crawl', requirements, { cavityR: 0, continuousR: board.rValue });
-  const sheets = takeOffSheets(board.type, board.thicknessIn, boardAreaSqFt, inputs.boardWastePct);
+  const sheets = takeOffSheets(board.type, board.thicknessIn, boardAreaSqFt, inputs);
   const barrier = takeOffBarrier(inputs, crawlSpace);
   const rollWidth = toQuantity(POLYETHYLENE_ROLLS[inputs.rollSize].widthFt, 'ft');
   const jointCount = barrier.rollCount - 1;
@@ -100,11 +98,11 @@ export function calculateCrawlEncapsulation(
     ],
     lineItems: [
       ...sheets.lineItems,
-      createBoardAnchorLineItem(sheets.sheetCount),
-      createBoardTapeLineItem(sheets.sheetCount),
+      createBoardAnchorLineItem(sheets.sheetCount, inputs),
+      createBoardTapeLineItem(sheets.sheetCount, inputs),
       ...barrier.lineItems,
-      createSheetingTapeLineItem(tapeLength.value),
-      createPinLineItem(perimeterFt, inputs.pinSpacingIn),
+      createSheetingTapeLineItem(tapeLength.value, inputs),
+      createPinLineItem(perimeterFt, inputs),
       {
         productKey: 'crawl-vent-cover',
         name: 'Foundation vent cover',
@@ -158,16 +156,5 @@ function compareRolls(inputs: CrawlInputs, crawlSpace: CrawlSpace, context: Calc
     columns: ['Rolls', 'Area bought', 'Cost'],
     rows,
     footnote: 'Tap a size to switch. Costs come from your price book.',
-  };
-}
-
-function createPinLineItem(perimeterFt: number, pinSpacingIn: number): LineItem {
-  const pinCount = roundUp((perimeterFt * 12) / pinSpacingIn);
-  return {
-    productKey: 'barrier-pins',
-    name: `Barrier wall pins, box of ${PINS_PER_BOX}`,
-    quantity: roundUp(pinCount / PINS_PER_BOX),
-    unit: 'box',
-    note: richText`${toQuantity(pinCount, 'number')} pins, one every ${toQuantity(pinSpacingIn, 'in')}`,
   };
 }

@@ -1,18 +1,27 @@
 import type { Area } from '../../../forms/area';
 import type { FieldGroup } from '../../../forms/fields';
 import { richText, toQuantity } from '../../../units/quantity';
+import {
+  createBoardAnchorFields,
+  createBoardTapeFields,
+  type BoardAnchorInputs,
+  type BoardTapeInputs,
+} from '../../shared/boardAccessories';
 import { createCountField, createTargetField, createWasteField } from '../../shared/commonFields';
-import { createBoardWasteField } from '../../shared/continuousBoard';
-import { createBoardFields, type BoardInputs } from '../../shared/rigidBoard';
+import { createBoardFields, createSheetFields, type BoardInputs, type SheetInputs } from '../../shared/rigidBoard';
 import {
   createLapField,
   createRollSizeField,
+  createSheetingTapeField,
   DEFAULT_LAP_IN,
   DEFAULT_SHEETING_WASTE_PCT,
   type PolyethyleneRollSize,
+  type SheetingTapeInputs,
 } from '../../shared/sheeting';
+import { createPinFields, type PinInputs } from './barrierPins';
 
-export interface CrawlInputs extends BoardInputs {
+export interface CrawlInputs
+  extends BoardInputs, SheetInputs, BoardTapeInputs, BoardAnchorInputs, SheetingTapeInputs, PinInputs {
   area: Area;
   /** Undefined takes the perimeter of a rectangular floor. */
   perimeterFt?: number;
@@ -26,9 +35,7 @@ export interface CrawlInputs extends BoardInputs {
   termiteGapIn: number;
   turnUpIn: number;
   lapIn: number;
-  pinSpacingIn: number;
   wastePct: number;
-  boardWastePct: number;
 }
 
 /** IRC R408.3. */
@@ -104,6 +111,7 @@ export const CRAWL_GROUPS: FieldGroup<CrawlInputs>[] = [
   },
   {
     isAdvanced: true,
+    title: 'Barrier, tape and pins',
     fields: [
       {
         kind: 'number',
@@ -133,19 +141,18 @@ export const CRAWL_GROUPS: FieldGroup<CrawlInputs>[] = [
         min: DEFAULT_LAP_IN,
         minMessage: richText`Code needs laps of at least ${toQuantity(DEFAULT_LAP_IN, 'in')}`,
       },
-      {
-        kind: 'number',
-        key: 'pinSpacingIn',
-        label: 'Barrier pin spacing',
-        hint: 'Along the walls',
-        unit: 'in',
-        layout: 'row',
-        defaultValue: 24,
-        min: 6,
-        max: 96,
-      },
       { ...createWasteField<CrawlInputs>(DEFAULT_SHEETING_WASTE_PCT), label: 'Barrier waste' },
-      createBoardWasteField(),
+      createSheetingTapeField(),
+      ...createPinFields<CrawlInputs>(),
+    ],
+  },
+  {
+    isAdvanced: true,
+    title: 'Board, tape and anchors',
+    fields: [
+      ...createSheetFields<CrawlInputs>(),
+      ...createBoardTapeFields<CrawlInputs>(),
+      ...createBoardAnchorFields<CrawlInputs>(),
     ],
   },
 ];

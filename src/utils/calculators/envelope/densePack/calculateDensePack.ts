@@ -80,15 +80,15 @@ export function calculateDensePack(
   const fill = takeOffDensePack(material, waste.areaSqFt, depthIn, densityLbPerCuFt);
   const run = measureWallRun(inputs);
   const holes = countHoles(inputs, run);
-  const sheets = takeOffBoardOnFraming(board, wall.areaSqFt, inputs.boardWastePct);
+  const sheets = takeOffBoardOnFraming(board, wall.areaSqFt, inputs);
   const bags = toQuantity(fill.bagCount, 'bag');
-  const weight = toQuantity(Math.max(1, Math.round(fill.weightLb)), 'lb');
+  const totalR = toQuantity(installed.cavityR + installed.continuousR, 'r');
   return {
     kind: 'estimate',
     summary: {
       value: bags,
       caption: `of ${name.toLowerCase()}`,
-      detail: check.shortfall ?? richText`${weight} through ${toQuantity(holes.holeCount, 'hole')}`,
+      detail: check.shortfall ?? richText`${totalR}, ${toQuantity(holes.holeCount, 'hole')} to drill`,
       badge: isDenseEnough ? check.badge : { tone: 'warning', text: 'Density too low' },
     },
     synopsis: richText`${describeInstalledR(installed)} · ${toQuantity(wall.areaSqFt, 'sqFt')} · ${bags}`,

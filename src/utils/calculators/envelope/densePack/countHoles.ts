@@ -1,5 +1,5 @@
 import { richText, toQuantity } from '../../../units/quantity';
-import { roundUp } from '../../../units/rounding';
+import { createBoxLineItem, type BoxedProduct } from '../../shared/packageSizes';
 import { countBays, type Takeoff } from '../../shared/packages';
 import type { WallRun } from '../../shared/wallRuns';
 import type { DensePackInputs } from './fields';
@@ -11,12 +11,12 @@ export interface Holes extends Takeoff {
   holeCount: number;
 }
 
-/** Not verified. */
-const PLUGS_PER_PACK = 50;
+/** The pack size is not verified. */
+export const WALL_PLUGS: BoxedProduct = { productKey: 'wall-plugs', name: 'Wall plugs', unit: 'pack', stockCount: 50 };
 
 /** Blocking adds one hole to every bay, and an opening adds one to each bay that it divides. */
 export function countHoles(
-  { method, blockingRowCount, storyCount, spacingIn, openings }: DensePackInputs,
+  { method, blockingRowCount, storyCount, spacingIn, openings, plugsPerPack }: DensePackInputs,
   run: WallRun,
 ): Holes {
   const holesPerCavity = method === 'tube' ? 1 : 2;
@@ -49,13 +49,12 @@ export function countHoles(
       },
     ],
     lineItems: [
-      {
-        productKey: 'wall-plugs',
-        name: `Wall plugs, pack of ${PLUGS_PER_PACK}`,
-        quantity: roundUp(holeCount / PLUGS_PER_PACK),
-        unit: 'pack',
-        note: richText`${toQuantity(holeCount, 'hole')}; match your bit, often ${toQuantity(2.5, 'fractionIn')}`,
-      },
+      createBoxLineItem(
+        WALL_PLUGS,
+        holeCount,
+        plugsPerPack,
+        richText`${toQuantity(holeCount, 'hole')}; match your bit, often ${toQuantity(2.5, 'fractionIn')}`,
+      ),
     ],
   };
 }

@@ -2,7 +2,7 @@ import { FIBER_COLORS } from '../../../data/looseFillMaterials';
 import type { FieldGroup } from '../../../forms/fields';
 import { createCountField, createWasteField } from '../../shared/commonFields';
 import {
-  createBoardWasteField,
+  createBoardOnFramingGroup,
   createOptionalBoardFields,
   hasBoard,
   type OptionalBoardInputs,
@@ -15,8 +15,10 @@ import {
 } from '../../shared/densePackFields';
 import { createFramingFields, type FramingInputs } from '../../shared/framingFields';
 import { createOpeningsField, createWallAreaField, type WallAreaInputs } from '../../shared/openings';
+import { createBoxSizeField } from '../../shared/packageSizes';
 import { createRequirementFields, type Requirements } from '../../shared/requirements';
 import { createWallHeightField, type WallRunInputs } from '../../shared/wallRuns';
+import { WALL_PLUGS } from './countHoles';
 
 export interface DensePackInputs
   extends WallAreaInputs, WallRunInputs, FramingInputs, Requirements, OptionalBoardInputs, DensePackProductInputs {
@@ -25,6 +27,7 @@ export interface DensePackInputs
   blockingRowCount: number;
   storyCount: number;
   wastePct: number;
+  plugsPerPack: number;
 }
 
 const PRODUCT_FIELDS = createDensePackFields<DensePackInputs>('fiber');
@@ -79,8 +82,9 @@ export const DENSE_PACK_GROUPS: FieldGroup<DensePackInputs>[] = [
       PRODUCT_FIELDS.bagWeight,
       PRODUCT_FIELDS.rPerInch,
       createWasteField(0),
+      createBoxSizeField('plugsPerPack', 'Plugs per pack', WALL_PLUGS),
       ...createOptionalBoardFields<DensePackInputs>('Board under new siding'),
-      createBoardWasteField<DensePackInputs>(hasBoard),
     ],
   },
+  createBoardOnFramingGroup<DensePackInputs>(hasBoard),
 ];

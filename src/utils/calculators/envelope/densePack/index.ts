@@ -7,7 +7,7 @@ export const densePack = defineCalculator({
   key: 'dense-pack',
   category: 'envelope',
   title: 'Dense-pack',
-  description: 'Pounds, bags and drill holes',
+  description: 'Weight, bags and drill holes',
   icon: 'drill',
   keywords: ['retrofit', 'drill and fill', 'cellulose', 'fiberglass', 'existing walls', 'blown', 'plugs'],
   inputVersion: 1,

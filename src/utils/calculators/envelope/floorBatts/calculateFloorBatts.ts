@@ -95,7 +95,7 @@ export function calculateFloorBatts(
   const check = checkRequirements(context, 'floor', inputs, installed);
   const batts = takeOffBattPackages(batt, area.areaSqFt, inputs);
   const wires = takeOffSupportWires(area.areaSqFt, spacingIn, inputs);
-  const sheets = takeOffBoardOnFraming(board, area.areaSqFt, inputs.boardWastePct);
+  const sheets = takeOffBoardOnFraming(board, area.areaSqFt, inputs);
   const bags = toQuantity(batts.packageCount, 'bag');
   const wireCount = toQuantity(wires.wireCount, 'number');
   return {

@@ -8,7 +8,7 @@ import {
   createFacingField,
 } from '../../shared/battFields';
 import { createWasteField } from '../../shared/commonFields';
-import { createBoardWasteField, createOptionalBoardFields, hasBoard } from '../../shared/continuousBoard';
+import { createBoardOnFramingGroup, createOptionalBoardFields, hasBoard } from '../../shared/continuousBoard';
 import { createFramingFields } from '../../shared/framingFields';
 import { createRequirementFields } from '../../shared/requirements';
 import { calculateFloorBatts, SPACE_BELOW_NAMES, type FloorBattInputs } from './calculateFloorBatts';
@@ -54,13 +54,10 @@ export const floorBatts = defineCalculator({
     },
     {
       isAdvanced: true,
-      fields: [
-        ...createSupportWireFields<FloorBattInputs>(),
-        createBattCoverageField('floor'),
-        createWasteField(0),
-        createBoardWasteField<FloorBattInputs>(hasBoard),
-      ],
+      title: 'Wires and batts',
+      fields: [...createSupportWireFields<FloorBattInputs>(), createBattCoverageField('floor'), createWasteField(0)],
     },
+    createBoardOnFramingGroup<FloorBattInputs>(hasBoard),
   ],
   asksHazards: true,
   calculate: calculateFloorBatts,

@@ -1,17 +1,19 @@
 import type { NumberField } from '../../../forms/fields';
 import { richText, toQuantity } from '../../../units/quantity';
 import { roundUp } from '../../../units/rounding';
+import { createBoxLineItem, createBoxSizeField } from '../../shared/packageSizes';
 import { countBays, type Takeoff } from '../../shared/packages';
 
 export interface SupportWireInputs {
   wireSpacingIn: number;
   joistSpanFt: number;
+  wiresPerBox: number;
 }
 
 /** The spacing, the span and the box size are not verified. */
 const DEFAULT_WIRE_SPACING_IN = 18;
 const DEFAULT_JOIST_SPAN_FT = 12;
-const WIRES_PER_BOX = 100;
+const WIRE_BOX = { unit: 'box', stockCount: 100 } as const;
 
 export function createSupportWireFields<Inputs extends SupportWireInputs>(): NumberField<Inputs>[] {
   return [
@@ -37,6 +39,7 @@ export function createSupportWireFields<Inputs extends SupportWireInputs>(): Num
       min: 2,
       max: 60,
     },
+    createBoxSizeField('wiresPerBox', 'Wires per box', WIRE_BOX),
   ];
 }
 
@@ -44,15 +47,19 @@ export function createSupportWireFields<Inputs extends SupportWireInputs>(): Num
 export function takeOffSupportWires(
   areaSqFt: number,
   spacingIn: number,
-  { wireSpacingIn, joistSpanFt }: SupportWireInputs,
+  { wireSpacingIn, joistSpanFt, wiresPerBox }: SupportWireInputs,
 ): Takeoff & { wireCount: number } {
   const span = toQuantity(joistSpanFt, 'ft');
   const bays = toQuantity(countBays(areaSqFt / joistSpanFt, spacingIn), 'bay');
   const wiresPerBay = roundUp((joistSpanFt * 12) / wireSpacingIn) + 1;
   const wireCount = bays.value * wiresPerBay;
-  const wires = toQuantity(wireCount, 'number');
-  const boxCount = roundUp(wireCount / WIRES_PER_BOX);
   const wireLengthIn = [12, 16].find(lengthIn => spacingIn <= lengthIn + 0.5) ?? 24;
+  const boxes = createBoxLineItem(
+    { ...WIRE_BOX, productKey: `support-wire/${wireLengthIn}`, name: `Support wires for ${wireLengthIn} in o.c.` },
+    wireCount,
+    wiresPerBox,
+    richText`${toQuantity(wireCount, 'number')} wires, one every ${toQuantity(wireSpacingIn, 'in')}`,
+  );
   return {
     wireCount,
     steps: [
@@ -68,18 +75,10 @@ export function takeOffSupportWires(
       },
       {
         label: 'Wires to buy',
-        value: toQuantity(boxCount, 'box'),
-        formula: richText`${bays} × ${wiresPerBay} ÷ ${WIRES_PER_BOX} per box, rounded up`,
+        value: toQuantity(boxes.quantity, 'box'),
+        formula: richText`${bays} × ${wiresPerBay} ÷ ${toQuantity(wiresPerBox, 'number')} per box, rounded up`,
       },
     ],
-    lineItems: [
-      {
-        productKey: `support-wire/${wireLengthIn}`,
-        name: `Support wires for ${wireLengthIn} in o.c., box of ${WIRES_PER_BOX}`,
-        quantity: boxCount,
-        unit: 'box',
-        note: richText`${wires} wires, one every ${toQuantity(wireSpacingIn, 'in')}`,
-      },
-    ],
+    lineItems: [boxes],
   };
 }

@@ -1,6 +1,6 @@
 import { getZoneName } from '../../../data/climateZones';
 import { FIBER_COLORS } from '../../../data/looseFillMaterials';
-import type { BuildingGeometry, BuildingPart } from '../../../diagrams/buildingSection';
+import type { BuildingGeometry } from '../../../diagrams/buildingSection';
 import type { Area } from '../../../forms/area';
 import { formatCount, formatText } from '../../../units/format';
 import { richText, toQuantity } from '../../../units/quantity';
@@ -15,6 +15,7 @@ import {
   type Step,
   type Suggestion,
 } from '../../estimate';
+import { hasFacedBatts } from '../../shared/battFields';
 import { CLEARANCE_NOTICES } from '../../shared/ceilingAccessories';
 import { getCodeBadge } from '../../shared/codeCheck';
 import { describeBoard, findThinnestBoard } from '../../shared/continuousBoard';
@@ -22,9 +23,9 @@ import { meetsRequirements } from '../../shared/requirements';
 import { DEFAULT_WALL_HEIGHT_FT, measureWallRun } from '../../shared/wallRuns';
 import { FLOOR_FACING_NOTICE, FOAM_COVER_NOTICE, GARAGE_SEPARATION_NOTICE, KRAFT_FACING_NOTICE } from '../notices';
 import { listRetarderNotices } from '../wallBatts/wallNotices';
-import { getPartRequirements, PARTS, toBoardChoice, type GarageInputs } from './inputs';
+import { getPartRequirements, PART_KEYS, PARTS, toBoardChoice, type GarageInputs } from './inputs';
 import { planPart, type PartPlan } from './planParts';
-import { combineLineItems, hasFacedBatts, takeOffDoorKits } from './takeOffJob';
+import { combineLineItems, takeOffDoorKits } from './takeOffJob';
 
 const KNEE_WALL_NOTICE: Notice = {
   tone: 'warning',
@@ -44,7 +45,7 @@ export function calculateGarageBonusRoom(
   context: CalculationContext,
 ): Estimate<BuildingGeometry> | InputError {
   const plans: PartPlan[] = [];
-  for (const part of (Object.keys(PARTS) as BuildingPart[]).filter(key => inputs[`${key}Included`])) {
+  for (const part of PART_KEYS.filter(key => inputs[`${key}Included`])) {
     const plan = planPart(part, inputs, context);
     if (plan.kind === 'input-error') {
       return plan;
@@ -87,6 +88,7 @@ export function calculateGarageBonusRoom(
         ? [
             { label: 'Insulated area', value: area },
             { label: 'Bags of batts', value: toQuantity(bagCount, 'number') },
+            ...plans.flatMap(plan => plan.totals ?? []),
           ]
         : [],
     lineItems,

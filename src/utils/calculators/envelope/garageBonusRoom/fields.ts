@@ -1,35 +1,31 @@
 import { BOARDS } from '../../../data/boards';
 import type { FramingSize } from '../../../data/framing';
 import type { BuildingPart } from '../../../diagrams/buildingSection';
-import type { ChoiceOption, Field, FieldGroup, FieldGuidance } from '../../../forms/fields';
+import type { ChoiceOption, Field, FieldGroup } from '../../../forms/fields';
+import { formatCount } from '../../../units/format';
 import { richText, toQuantity } from '../../../units/quantity';
-import { createEaveLengthField } from '../../shared/atticAccessories';
-import {
-  createBattMaterialField,
-  createFacingField,
-  createPackageAreaField,
-  getPackageGuidance,
-} from '../../shared/battFields';
-import { createVentGapField } from '../../shared/ceilingAccessories';
+import { createBattMaterialField, createFacingField } from '../../shared/battFields';
 import {
   createCountField,
   createFramingOptions,
   createSpacingField,
   createTargetField,
-  createWasteField,
 } from '../../shared/commonFields';
-import { createBoardWasteField, describeBoard } from '../../shared/continuousBoard';
+import { describeBoard } from '../../shared/continuousBoard';
 import { createOpeningsField, createWallAreaField } from '../../shared/openings';
 import { createContinuousTargetField } from '../../shared/requirements';
-import { CROSSWISE_SPACING_IN } from '../atticBatts/takeOffAtticLayers';
-import { createSupportWireFields } from '../floorBatts/supportWires';
-import { PARTS, toBoardChoice, type BoardChoice, type GarageInputs } from './inputs';
-import { findPartBatt, planCeilingLayers } from './selectBatts';
+import { ADVANCED_GROUPS } from './advancedFields';
+import {
+  DEFAULT_KITS_PER_DOUBLE_DOOR,
+  PARTS,
+  showWithPart,
+  toBoardChoice,
+  type BoardChoice,
+  type GarageInputs,
+} from './inputs';
 
 interface PartForm {
   part: BuildingPart;
-  /** Starts the labels of the part's fields. */
-  prefix: string;
   measurements: Field<GarageInputs>[];
   member: string;
   sizes: FramingSize[];
@@ -49,7 +45,7 @@ const BOARD_OPTIONS: ChoiceOption[] = [
   ),
 ];
 
-const WALL_FRAMING: Omit<PartForm, 'part' | 'prefix' | 'measurements'> = {
+const WALL_FRAMING: Omit<PartForm, 'part' | 'measurements'> = {
   member: 'studs',
   sizes: ['2x4', '2x6', '2x8'],
   defaultSize: '2x4',
@@ -61,7 +57,6 @@ const PART_FORMS: PartForm[] = [
   {
     ...WALL_FRAMING,
     part: 'wall',
-    prefix: 'Wall',
     measurements: [
       createWallAreaField('Wall area'),
       createOpeningsField([{ label: 'Double garage door', values: { widthFt: 16, heightFt: 7 } }]),
@@ -69,7 +64,6 @@ const PART_FORMS: PartForm[] = [
   },
   {
     part: 'floor',
-    prefix: 'Floor',
     measurements: [{ kind: 'area', key: 'floorArea', label: 'Floor area' }],
     member: 'joists',
     sizes: ['2x6', '2x8', '2x10', '2x12'],
@@ -80,7 +74,6 @@ const PART_FORMS: PartForm[] = [
   {
     ...WALL_FRAMING,
     part: 'kneeWall',
-    prefix: 'Knee wall',
     measurements: [
       { kind: 'number', key: 'kneeWallLengthFt', label: 'Length, all sides', unit: 'ft', isHalfWidth: true },
       { kind: 'number', key: 'kneeWallHeightFt', label: 'Knee wall height', unit: 'ft', isHalfWidth: true, max: 12 },
@@ -89,7 +82,6 @@ const PART_FORMS: PartForm[] = [
   },
   {
     part: 'slope',
-    prefix: 'Slope',
     measurements: [
       { kind: 'number', key: 'roomLengthFt', label: 'Room length', unit: 'ft', isHalfWidth: true },
       { kind: 'number', key: 'slopeLengthFt', label: 'Slope length', unit: 'ft', isHalfWidth: true, max: 60 },
@@ -112,7 +104,6 @@ const PART_FORMS: PartForm[] = [
   },
   {
     part: 'ceiling',
-    prefix: 'Ceiling',
     measurements: [{ kind: 'area', key: 'ceilingArea', label: 'Ceiling area' }],
     member: 'joists',
     sizes: ['2x4', '2x6', '2x8', '2x10'],
@@ -122,12 +113,8 @@ const PART_FORMS: PartForm[] = [
   },
 ];
 
-function showWithPart(part: BuildingPart, field: Field<GarageInputs>): Field<GarageInputs> {
-  return { ...field, isVisible: inputs => inputs[`${part}Included`] === true };
-}
-
-function createPartGroup({ part, prefix, ...form }: PartForm): FieldGroup<GarageInputs> {
-  const { name, assembly, boardPosition } = PARTS[part];
+function createPartGroup({ part, ...form }: PartForm): FieldGroup<GarageInputs> {
+  const { name, labelPrefix, assembly, boardPosition } = PARTS[part];
   // No code edition has a continuous requirement for a ceiling.
   const continuousKey = assembly === 'attic' ? undefined : `${part}ContinuousR`;
   const fields: Field<GarageInputs>[] = [
@@ -135,14 +122,14 @@ function createPartGroup({ part, prefix, ...form }: PartForm): FieldGroup<Garage
     {
       kind: 'choice',
       key: `${part}Framing`,
-      label: `${prefix} ${form.member}`,
+      label: `${labelPrefix} ${form.member}`,
       defaultValue: form.defaultSize,
       options: createFramingOptions(form.sizes),
     },
     {
       ...createTargetField<GarageInputs>(assembly, form.targetR, form.presets),
       key: `${part}TargetR`,
-      label: `${prefix} target`,
+      label: `${labelPrefix} target`,
       min: continuousKey ? 0 : 1,
       codeLookup: { assembly, continuousKey },
     },
@@ -160,27 +147,7 @@ function createPartGroup({ part, prefix, ...form }: PartForm): FieldGroup<Garage
       options: BOARD_OPTIONS,
     });
   }
-  return { title: name, fields: fields.map(field => showWithPart(part, field)) };
-}
-
-/** A typed package area belongs to one batt, so it resets with anything that selects the part's batt. */
-function createPackageField(
-  part: BuildingPart,
-  key: string,
-  label: string,
-  getGuidance: (inputs: GarageInputs) => FieldGuidance,
-): Field<GarageInputs> {
-  const resetsOn = [
-    'material',
-    'facing',
-    'spacing',
-    `${part}Framing`,
-    part === 'slope' ? 'ventGapIn' : `${part}TargetR`,
-  ];
-  return showWithPart(part, {
-    ...createPackageAreaField<GarageInputs>(key, label, resetsOn),
-    getGuidance: inputs => (inputs[`${part}TargetR`] === undefined ? {} : getGuidance(inputs as GarageInputs)),
-  });
+  return { title: name, fields: showWithPart(part, fields) };
 }
 
 function createPartToggle(part: BuildingPart, hint: string, defaultValue = false): Field<GarageInputs> {
@@ -202,33 +169,16 @@ export const GARAGE_GROUPS: FieldGroup<GarageInputs>[] = [
   {
     title: 'Garage door kits',
     fields: [
-      { ...createCountField<GarageInputs>('singleDoorCount', 'Single doors'), hint: 'One kit each', max: 20 },
-      { ...createCountField<GarageInputs>('doubleDoorCount', 'Double doors'), hint: 'Two kits each', max: 20 },
+      { ...createCountField<GarageInputs>('singleDoorCount', 'Single doors'), hint: '1 kit each', max: 20 },
+      {
+        ...createCountField<GarageInputs>('doubleDoorCount', 'Double doors'),
+        max: 20,
+        getGuidance: ({ kitsPerDoubleDoor = DEFAULT_KITS_PER_DOUBLE_DOOR }) => ({
+          hint: `${formatCount(kitsPerDoubleDoor, 'kit')} each`,
+        }),
+      },
     ],
   },
   { fields: [createBattMaterialField(), createFacingField('kraft'), createSpacingField('Framing spacing', '16')] },
-  {
-    isAdvanced: true,
-    fields: [
-      showWithPart('slope', { ...createVentGapField<GarageInputs>(), max: 2 }),
-      showWithPart('ceiling', createEaveLengthField()),
-      ...createSupportWireFields<GarageInputs>().map(field => showWithPart('floor', field)),
-      { ...createWasteField<GarageInputs>(0), label: 'Batt waste' },
-      createBoardWasteField(),
-    ],
-  },
-  {
-    isAdvanced: true,
-    title: 'Area per bag',
-    fields: [
-      ...PART_FORMS.map(({ part, prefix }) =>
-        createPackageField(part, `${part}PackageAreaSqFt`, `${prefix} bag`, inputs =>
-          getPackageGuidance(findPartBatt(part, inputs), Number(inputs.spacing)),
-        ),
-      ),
-      createPackageField('ceiling', 'crosswisePackageAreaSqFt', 'Crosswise bag', inputs =>
-        getPackageGuidance(planCeilingLayers(inputs).crosswise?.batt, CROSSWISE_SPACING_IN),
-      ),
-    ],
-  },
+  ...ADVANCED_GROUPS,
 ];

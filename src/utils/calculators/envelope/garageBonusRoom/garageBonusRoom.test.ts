@@ -118,3 +118,35 @@ test('openings larger than the walls are an error', () => {
     'openings',
   );
 });
+
+test('slopes take 288 × 144 ÷ 16 ÷ 4 + 72 baffles × 10 = 1,368 staples, or 2 boxes', () => {
+  expect(getQuantities(calculate({ ...NO_PARTS, ...SLOPES })).staples).toBe(2);
+});
+
+test('36 bays of 6 ft take 3 baffles of 2 ft each', () => {
+  expect(getQuantities(calculate({ ...NO_PARTS, ...SLOPES, baffleLengthFt: 2 }))['baffle/16/1']).toBe(108);
+});
+
+test('2 double doors at 3 kits each take 6', () => {
+  expect(getQuantities(calculate({ doubleDoorCount: 2, kitsPerDoubleDoor: 3 }))['garage-door-kit']).toBe(6);
+});
+
+describe('the ceiling load', () => {
+  const MINERAL_WOOL = { material: 'mineral-wool', spacing: '24' };
+  const getLoad = values => formatUs(calculate(values).totals.find(({ label }) => label === 'Ceiling load')?.value);
+
+  test('R-23 and R-30 mineral wool weigh 12¾ in × 2 lb per cu ft', () => {
+    expect(getLoad(MINERAL_WOOL)).toBe('2.13 lb per sq ft');
+  });
+
+  test('leveling cellulose counts: 10¾ in × 2 + 2 in × 1.27 lb per cu ft', () => {
+    expect(getLoad({ ...MINERAL_WOOL, ceilingFraming: '2x10', ceilingTargetR: 38 })).toBe('2 lb per sq ft');
+  });
+
+  test.each([
+    ['half-inch', true],
+    ['five-eighths', false],
+  ])('2.13 lb per sq ft on %s drywall at 24 in may sag: %s', (drywall, maySag) => {
+    expect(getNoticeTitles(calculate({ ...MINERAL_WOOL, drywall })).includes('The ceiling may sag')).toBe(maySag);
+  });
+});

@@ -2,18 +2,20 @@ import { FRAMING_MEMBERS } from '../../../data/framing';
 import type { BuildingPart } from '../../../diagrams/buildingSection';
 import { richText, toQuantity } from '../../../units/quantity';
 import type { CalculationContext } from '../../context';
-import type { InputError, Installation, Notice, Step } from '../../estimate';
+import type { Figure, InputError, Installation, Notice, Step } from '../../estimate';
 import { createEaveBaffleLineItem } from '../../shared/atticAccessories';
 import { createBattInstallation, createBattStep, leavesVoid, takeOffBattPackages } from '../../shared/battChoice';
-import { BAFFLE_LENGTH_FT } from '../../shared/ceilingAccessories';
-import { createBoardInstallation, createBoardStep, takeOffBoardOnFraming } from '../../shared/continuousBoard';
+import { checkCeilingLoad } from '../../shared/ceilingLoad';
+import { createBoardInstallation, createBoardStep } from '../../shared/continuousBoard';
 import { measureNetWall } from '../../shared/openings';
 import { createAreaStep, type Takeoff } from '../../shared/packages';
 import type { InstalledR } from '../../shared/requirements';
+import { takeOffSheets } from '../../shared/rigidBoard';
 import { takeOffLeveling } from '../atticBatts/levelBays';
 import { createLayerSteps, listAtticInstallations, takeOffAtticLayers } from '../atticBatts/takeOffAtticLayers';
+import { weighAtticLayers } from '../atticBatts/weighAtticLayers';
 import { fillBay } from '../cathedralCeiling/fillBay';
-import type { CathedralInputs } from '../cathedralCeiling/inputs';
+import { STOCK_FURRING_LENGTH_FT, type CathedralInputs } from '../cathedralCeiling/inputs';
 import { measureCeiling } from '../cathedralCeiling/measureCeiling';
 import { listInstallations, takeOffCeiling } from '../cathedralCeiling/takeOffCeiling';
 import { takeOffSupportWires } from '../floorBatts/supportWires';
@@ -26,6 +28,9 @@ export interface PartPlan extends Takeoff, InstalledR {
   areaSqFt: number;
   installations: Installation[];
   notices?: Notice[];
+  totals?: Figure[];
+  /** Baffles that run end to end and are stapled to the deck. */
+  baffleCount?: number;
 }
 
 /** Plans one part with the functions of the calculator for that part. */
@@ -71,7 +76,7 @@ function planFramedPart(
     wastePct,
     packageAreaSqFt: inputs[`${part}PackageAreaSqFt`],
   });
-  const sheets = takeOffBoardOnFraming(board, areaSqFt, inputs.boardWastePct);
+  const sheets = board && takeOffSheets(board.type, board.thicknessIn, areaSqFt, inputs);
   const wires = part === 'floor' ? takeOffSupportWires(areaSqFt, spacingIn, inputs) : undefined;
   return {
     kind: 'part',
@@ -86,9 +91,9 @@ function planFramedPart(
       ...batts.steps,
       ...(wires?.steps ?? []),
       ...(board ? [createBoardStep('Board', board)] : []),
-      ...sheets.steps,
+      ...(sheets?.steps ?? []),
     ],
-    lineItems: [...batts.lineItems, ...sheets.lineItems, ...(wires?.lineItems ?? [])],
+    lineItems: [...batts.lineItems, ...(sheets?.lineItems ?? []), ...(wires?.lineItems ?? [])],
     installations: [
       createBattInstallation(name, selected, areaSqFt),
       ...(board ? [createBoardInstallation(name, board, areaSqFt)] : []),
@@ -128,6 +133,7 @@ function planSlopes(inputs: GarageInputs, context: CalculationContext): PartPlan
       ...takeoff.steps,
     ],
     lineItems: takeoff.lineItems,
+    baffleCount: takeoff.baffleCount,
     installations: listInstallations(cathedralInputs, bay, ceiling).map(installation => ({
       ...installation,
       part: PARTS.slope.name,
@@ -137,23 +143,14 @@ function planSlopes(inputs: GarageInputs, context: CalculationContext): PartPlan
 
 /** A vented roof with uncompressed batts. The cathedral calculator covers the other assemblies. */
 function toCathedralInputs(inputs: GarageInputs): CathedralInputs {
-  const { material, facing, spacing, slopeLengthFt, slopeCount, ventGapIn, wastePct, boardWastePct } = inputs;
   const board = getPartBoard(inputs, 'slope');
   return {
-    material,
-    facing,
-    spacing,
-    slopeLengthFt,
-    slopeCount,
-    ventGapIn,
-    wastePct,
-    boardWastePct,
+    ...inputs,
     measuredBy: 'slope',
     ridgeLengthFt: inputs.roomLengthFt,
     targetR: inputs.slopeTargetR,
     rafterSize: inputs.slopeFraming,
-    baffleDepthIn: ventGapIn,
-    baffleLengthFt: BAFFLE_LENGTH_FT,
+    baffleDepthIn: inputs.ventGapIn,
     packageAreaSqFt: inputs.slopePackageAreaSqFt,
     boardType: board?.type ?? 'none',
     boardThickness: String(board?.thicknessIn ?? 0),
@@ -165,6 +162,7 @@ function toCathedralInputs(inputs: GarageInputs): CathedralInputs {
     pitch: 0,
     measuredDepthIn: 0,
     furringIn: 0,
+    furringLengthFt: STOCK_FURRING_LENGTH_FT,
     deckFoamIn: 0,
   };
 }
@@ -179,7 +177,12 @@ function planCeiling(inputs: GarageInputs, context: CalculationContext): PartPla
     firstPackageAreaSqFt: inputs.ceilingPackageAreaSqFt,
     crosswisePackageAreaSqFt: inputs.crosswisePackageAreaSqFt,
   });
-  const leveling = takeOffLeveling(layers, areaSqFt, spacingIn, context);
+  const leveling = takeOffLeveling(layers, areaSqFt, spacingIn, inputs, context);
+  const load = checkCeilingLoad({
+    drywall: inputs.drywall,
+    spacingIn,
+    addedLbPerSqFt: weighAtticLayers(layers, inputs),
+  });
   return {
     kind: 'part',
     part: 'ceiling',
@@ -192,7 +195,8 @@ function planCeiling(inputs: GarageInputs, context: CalculationContext): PartPla
       ...leveling.lineItems,
       createEaveBaffleLineItem(inputs.eaveLengthFt ?? 0, spacingIn),
     ],
-    notices: leveling.notices,
+    notices: [...load.notices, ...leveling.notices],
+    totals: load.totals,
     installations: listAtticInstallations(PARTS.ceiling.name, layers, areaSqFt),
   };
 }

@@ -1,15 +1,14 @@
+import { formatCount } from '../../../units/format';
 import { richText, toQuantity } from '../../../units/quantity';
 import type { LineItem } from '../../estimate';
+import { hasFacedBatts } from '../../shared/battFields';
+import { createBoardTapeLineItem, createCapFastenerLineItem } from '../../shared/boardAccessories';
 import { mergeLineItems } from '../../shared/mergeLineItems';
 import type { Takeoff } from '../../shared/packages';
-import { createBoardTapeLineItem, createCapFastenerLineItem } from '../../shared/rigidBoard';
-import { listWallAccessories } from '../wallBatts/wallAccessories';
+import { createBayStapleLineItem } from '../../shared/staples';
+import { createOpeningFoamLineItem } from '../wallBatts/openingFoam';
 import type { GarageInputs } from './inputs';
 import type { PartPlan } from './planParts';
-
-export function hasFacedBatts({ material, facing }: GarageInputs): boolean {
-  return material === 'fiberglass' && facing === 'kraft';
-}
 
 /** Puts each product on one line. Tape, fasteners and staples are counted once for the job, since parts share a box. */
 export function combineLineItems(inputs: GarageInputs, plans: PartPlan[]): LineItem[] {
@@ -18,20 +17,31 @@ export function combineLineItems(inputs: GarageInputs, plans: PartPlan[]): LineI
   const stapledSqFt = plans
     .filter(({ part }) => part !== 'floor' && part !== 'ceiling')
     .reduce((sum, { areaSqFt }) => sum + areaSqFt, 0);
+  const stapledParts = {
+    facedSqFt: hasFacedBatts(inputs) ? stapledSqFt : 0,
+    spacingIn: Number(inputs.spacing),
+    baffleCount: plans.reduce((sum, { baffleCount = 0 }) => sum + baffleCount, 0),
+  };
   const accessories = [
-    createBoardTapeLineItem(sheetCount),
-    createCapFastenerLineItem(sheetCount),
-    ...listWallAccessories(hasFacedBatts(inputs), stapledSqFt, Number(inputs.spacing), inputs.openings),
+    ...(sheetCount > 0
+      ? [createBoardTapeLineItem(sheetCount, inputs), createCapFastenerLineItem(sheetCount, inputs)]
+      : []),
+    createBayStapleLineItem(stapledParts, inputs),
+    createOpeningFoamLineItem(inputs),
   ];
   const accessoryKeys = new Set(accessories.map(({ productKey }) => productKey));
   return [...lineItems.filter(({ productKey }) => !accessoryKeys.has(productKey)), ...accessories];
 }
 
-export function takeOffDoorKits({ singleDoorCount, doubleDoorCount }: GarageInputs): Takeoff & { kitCount: number } {
-  const kitCount = singleDoorCount + 2 * doubleDoorCount;
+export function takeOffDoorKits({
+  singleDoorCount,
+  doubleDoorCount,
+  kitsPerDoubleDoor,
+}: GarageInputs): Takeoff & { kitCount: number } {
+  const kitCount = singleDoorCount + kitsPerDoubleDoor * doubleDoorCount;
   const terms = [
     ...(singleDoorCount > 0 ? [`${singleDoorCount} single × 1 kit`] : []),
-    ...(doubleDoorCount > 0 ? [`${doubleDoorCount} double × 2 kits`] : []),
+    ...(doubleDoorCount > 0 ? [`${doubleDoorCount} double × ${formatCount(kitsPerDoubleDoor, 'kit')}`] : []),
   ];
   return {
     kitCount,
@@ -42,7 +52,7 @@ export function takeOffDoorKits({ singleDoorCount, doubleDoorCount }: GarageInpu
         name: 'Garage door insulation kit',
         quantity: kitCount,
         unit: 'kit',
-        note: richText`One kit covers a door up to ${toQuantity(9, 'ft')} wide`,
+        note: richText`A single door is up to ${toQuantity(9, 'ft')} wide`,
       },
     ],
   };

@@ -1,16 +1,17 @@
 import { I_JOIST_SIZES } from '../../../data/framing';
 import { SPRAY_FOAMS, type FoamType } from '../../../data/sprayFoams';
 import type { FieldGroup } from '../../../forms/fields';
-import { createBoardWasteField } from '../../shared/continuousBoard';
+import { showWhen } from '../../shared/fieldBuilders';
 import { createFramingFields, type FramingInputs } from '../../shared/framingFields';
 import { createRequirementFields, type Requirements } from '../../shared/requirements';
-import { createBoardFields, type BoardInputs } from '../../shared/rigidBoard';
-import { SEALANTS } from '../../shared/sealants';
+import { createBoardFields, createSheetFields, type BoardInputs, type SheetInputs } from '../../shared/rigidBoard';
+import { createCanYieldField, type FoamCanInputs } from '../../shared/sealants';
 import { createFoamProductFields, type FoamProductInputs } from '../foamProduct';
 
 export type RimMethod = 'board' | FoamType;
 
-export interface RimInputs extends FramingInputs, Requirements, BoardInputs, FoamProductInputs {
+export interface RimInputs
+  extends FramingInputs, Requirements, BoardInputs, SheetInputs, FoamCanInputs, FoamProductInputs {
   perimeterFt: number;
   /** The part of the perimeter that runs along a joist and has no bays. */
   parallelLengthFt?: number;
@@ -18,8 +19,6 @@ export interface RimInputs extends FramingInputs, Requirements, BoardInputs, Foa
   /** Continuous insulation that is already outside the rim. */
   exteriorR: number;
   edgeGapIn: number;
-  canYieldFt: number;
-  boardWastePct: number;
 }
 
 export const METHOD_NAMES: Record<RimMethod, string> = {
@@ -91,7 +90,7 @@ export const RIM_GROUPS: FieldGroup<RimInputs>[] = [
           { value: 'open-cell', label: 'Open-cell', color: 'sprayFoam' },
         ],
       },
-      ...createBoardFields<RimInputs>('xps', 2).map(field => ({ ...field, isVisible: usesBoard })),
+      ...showWhen(usesBoard, createBoardFields<RimInputs>('xps', 2)),
     ],
   },
   {
@@ -109,17 +108,7 @@ export const RIM_GROUPS: FieldGroup<RimInputs>[] = [
         max: 0.5,
         isVisible: usesBoard,
       },
-      {
-        kind: 'number',
-        key: 'canYieldFt',
-        label: 'Gap sealed per can',
-        unit: 'ft',
-        layout: 'row',
-        defaultValue: SEALANTS['foam-can'].yieldFt,
-        min: 5,
-        isVisible: usesBoard,
-      },
-      createBoardWasteField(usesBoard),
+      ...showWhen(usesBoard, [createCanYieldField<RimInputs>(), ...createSheetFields<RimInputs>()]),
       ...createFoamProductFields<RimInputs>('method', ({ method }) => (method === 'board' ? undefined : method)),
     ],
   },

@@ -1,6 +1,7 @@
+import { SHEETS } from '../../../data/boards';
 import { FRAMING_THICKNESS_IN } from '../../../data/framing';
 import { SPRAY_FOAMS, type FoamType } from '../../../data/sprayFoams';
-import { SHEET_LENGTH_IN, SHEET_WIDTH_IN, type RimJoistGeometry } from '../../../diagrams/rimJoistSection';
+import type { RimJoistGeometry } from '../../../diagrams/rimJoistSection';
 import { richText, toQuantity, type RichText } from '../../../units/quantity';
 import { removeFloatError, roundDown, roundUp } from '../../../units/rounding';
 import type { Step } from '../../estimate';
@@ -67,16 +68,16 @@ export function fillRim(inputs: RimInputs, rim: Rim, method: RimMethod): RimFill
 
 /** Each sheet is ripped into full-length strips. A strip lines a parallel run, or is crosscut into bay pieces. */
 function fillWithBoard(inputs: RimInputs, { bayCount, bayWidthIn, depthIn, parallelLengthFt }: Rim): RimFill {
-  const { edgeGapIn, boardWastePct, targetR } = inputs;
+  const { edgeGapIn, boardWastePct, sheetSize, targetR } = inputs;
   const board = getBoard(inputs.boardType, inputs.boardThickness);
   const layerCount = Math.max(1, roundUp(targetR / board.rValue));
   const pieceWidth = toQuantity(removeFloatError(bayWidthIn - 2 * edgeGapIn), 'fractionIn');
   const pieceHeight = toQuantity(removeFloatError(depthIn - 2 * edgeGapIn), 'fractionIn');
-  const sheetLength = toQuantity(SHEET_LENGTH_IN, 'in');
-  const piecesPerStrip = roundDown(SHEET_LENGTH_IN / pieceWidth.value);
-  const stripsPerSheet = roundDown(SHEET_WIDTH_IN / pieceHeight.value);
+  const sheet = SHEETS[sheetSize];
+  const piecesPerStrip = roundDown((sheet.lengthFt * 12) / pieceWidth.value);
+  const stripsPerSheet = roundDown((sheet.widthFt * 12) / pieceHeight.value);
   const bayStripCount = roundUp((bayCount * layerCount) / piecesPerStrip);
-  const parallelStripCount = roundUp((parallelLengthFt * layerCount * 12) / SHEET_LENGTH_IN);
+  const parallelStripCount = roundUp((parallelLengthFt * layerCount) / sheet.lengthFt);
   const strips = toQuantity(bayStripCount + parallelStripCount, 'number');
   const stripsWithWaste = toQuantity(strips.value * (1 + boardWastePct / 100), 'number');
   const sheets = toQuantity(roundUp(stripsWithWaste.value / stripsPerSheet), 'sheet');
@@ -84,6 +85,7 @@ function fillWithBoard(inputs: RimInputs, { bayCount, bayWidthIn, depthIn, paral
   const seam = toQuantity(layerSeamFt * layerCount, 'ft');
   const parallelLength = toQuantity(parallelLengthFt, 'ft');
   const timesLayers = layerCount > 1 ? ` × ${layerCount} layers` : '';
+  const layerSeams = richText`${toQuantity(bayCount, 'bay')} × 2 × (${toQuantity(bayWidthIn, 'fractionIn')} + ${toQuantity(depthIn, 'fractionIn')})${parallelLengthFt > 0 ? richText` + 2 × ${parallelLength}` : ''}`;
 
   const steps: Step[] = [
     {
@@ -98,7 +100,7 @@ function fillWithBoard(inputs: RimInputs, { bayCount, bayWidthIn, depthIn, paral
     },
   ];
   if (parallelLengthFt > 0) {
-    const formula = richText`${parallelLength}${timesLayers} ÷ ${sheetLength}, rounded up`;
+    const formula = richText`${parallelLength}${timesLayers} ÷ ${toQuantity(sheet.lengthFt, 'ft')}, rounded up`;
     steps.push({ label: 'Strips for parallel runs', value: toQuantity(parallelStripCount, 'number'), formula });
   }
   if (boardWastePct > 0) {
@@ -117,7 +119,7 @@ function fillWithBoard(inputs: RimInputs, { bayCount, bayWidthIn, depthIn, paral
     {
       label: 'Edges to foam',
       value: seam,
-      formula: richText`${toQuantity(bayCount, 'bay')} × 2 × (${toQuantity(bayWidthIn, 'fractionIn')} + ${toQuantity(depthIn, 'fractionIn')})${parallelLengthFt > 0 ? richText` + 2 × ${parallelLength}` : ''}${timesLayers && `,${timesLayers}`}`,
+      formula: layerCount > 1 ? richText`(${layerSeams})${timesLayers}` : layerSeams,
     },
   );
   return {
@@ -137,13 +139,19 @@ function fillWithBoard(inputs: RimInputs, { bayCount, bayWidthIn, depthIn, paral
     },
     steps,
     lineItems: [
-      createSheetLineItem(board.type, board.thicknessIn, sheets.value),
+      createSheetLineItem(board.type, board.thicknessIn, sheets.value, sheetSize),
       createSealantLineItem('foam-can', seam.value, inputs.canYieldFt),
     ],
     board: {
       layerCount,
       edgeGapIn,
-      layout: { pieceWidthIn: pieceWidth.value, pieceHeightIn: pieceHeight.value, piecesPerStrip, stripsPerSheet },
+      layout: {
+        sheet,
+        pieceWidthIn: pieceWidth.value,
+        pieceHeightIn: pieceHeight.value,
+        piecesPerStrip,
+        stripsPerSheet,
+      },
     },
   };
 }
@@ -177,7 +185,7 @@ function fillWithFoam(inputs: RimInputs, rim: Rim, foamType: FoamType): RimFill 
       formula:
         targetThicknessIn < MIN_FOAM_IN
           ? 'The thinnest pass'
-          : richText`${toQuantity(inputs.targetR, 'r')} ÷ ${toQuantity(rPerInch, 'rPerIn')}, rounded up`,
+          : richText`${toQuantity(inputs.targetR, 'r')} ÷ ${toQuantity(rPerInch, 'rPerIn')}, up to the next ${toQuantity(FOAM_INCREMENT_IN, 'fractionIn')}`,
     },
     steps: [areaStep, ...steps],
     lineItems,

@@ -30,11 +30,18 @@ import {
   describeInstalledR,
   type Requirements,
 } from '../../shared/requirements';
+import type { FoamCanInputs } from '../../shared/sealants';
+import { createBayStapleLineItem, type StapleInputs } from '../../shared/staples';
 import { DEFAULT_WALL_HEIGHT_FT, measureWallRun } from '../../shared/wallRuns';
-import { listWallAccessories } from './wallAccessories';
+import { createOpeningFoamLineItem } from './openingFoam';
 import { listWallNotices } from './wallNotices';
 
-export type WallBattInputs = WallAreaInputs & BattInputs & Requirements & OptionalBoardInputs;
+export type WallBattInputs = WallAreaInputs &
+  BattInputs &
+  Requirements &
+  OptionalBoardInputs &
+  StapleInputs &
+  FoamCanInputs;
 
 export const STUD_SIZES: FramingSize[] = ['2x4', '2x6', '2x8'];
 
@@ -59,7 +66,7 @@ export function calculateWallBatts(
   const cavity: BattCavity = { inputs, cavityKind: 'wall', selected, continuousR: installed.continuousR };
   const check = checkRequirements(context, 'wall', inputs, installed);
   const batts = takeOffBattPackages(batt, wall.areaSqFt, inputs);
-  const sheets = takeOffBoardOnFraming(board, wall.areaSqFt, inputs.boardWastePct);
+  const sheets = takeOffBoardOnFraming(board, wall.areaSqFt, inputs);
   const bags = toQuantity(batts.packageCount, 'bag');
   const netArea = toQuantity(wall.areaSqFt, 'sqFt');
   const stockWidth = toQuantity(getBattPackage(batt, spacingIn).widthIn, 'fractionIn');
@@ -91,7 +98,8 @@ export function calculateWallBatts(
     lineItems: [
       ...batts.lineItems,
       ...sheets.lineItems,
-      ...listWallAccessories(batt.facing === 'kraft', wall.areaSqFt, spacingIn, inputs.openings),
+      createBayStapleLineItem({ facedSqFt: batt.facing === 'kraft' ? wall.areaSqFt : 0, spacingIn }, inputs),
+      createOpeningFoamLineItem(inputs),
     ],
     notices: [...listFitNotices(cavity), ...listWallNotices(selected, installed.continuousR, context.zone)],
     suggestions: check.isMet

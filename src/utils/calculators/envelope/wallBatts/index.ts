@@ -5,12 +5,16 @@ import {
   createBattField,
   createBattMaterialField,
   createFacingField,
+  hasFacedBatts,
 } from '../../shared/battFields';
 import { createWasteField } from '../../shared/commonFields';
-import { createBoardWasteField, createOptionalBoardFields, hasBoard } from '../../shared/continuousBoard';
+import { createBoardOnFramingGroup, createOptionalBoardFields, hasBoard } from '../../shared/continuousBoard';
+import { showWhen } from '../../shared/fieldBuilders';
 import { createFramingFields } from '../../shared/framingFields';
-import { createOpeningsField, createWallAreaField } from '../../shared/openings';
+import { createOpeningsField, createWallAreaField, hasOpenings } from '../../shared/openings';
 import { createRequirementFields } from '../../shared/requirements';
+import { createCanYieldField } from '../../shared/sealants';
+import { createFlangeStapleField, createStapleBoxField } from '../../shared/staples';
 import { calculateWallBatts, STUD_SIZES, type WallBattInputs } from './calculateWallBatts';
 
 export const wallBatts = defineCalculator({
@@ -35,8 +39,15 @@ export const wallBatts = defineCalculator({
     },
     {
       isAdvanced: true,
-      fields: [createBattCoverageField('wall'), createWasteField(0), createBoardWasteField<WallBattInputs>(hasBoard)],
+      title: 'Batts',
+      fields: [
+        createBattCoverageField('wall'),
+        createWasteField(0),
+        ...showWhen<WallBattInputs>(hasFacedBatts, [createFlangeStapleField(), createStapleBoxField()]),
+        ...showWhen<WallBattInputs>(hasOpenings, [createCanYieldField()]),
+      ],
     },
+    createBoardOnFramingGroup<WallBattInputs>(hasBoard),
   ],
   asksHazards: true,
   calculate: calculateWallBatts,

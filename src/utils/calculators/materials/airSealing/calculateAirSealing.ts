@@ -16,7 +16,7 @@ import { addLengthWaste } from '../common/lengthWaste';
 import { sumBy } from '../common/sumBy';
 import type { AirSealingInputs } from './inputs';
 import { listLeaks, type Leak, type SealantRole } from './leaks';
-import { GASKETS_PER_PACK, listSealingParts } from './listSealingParts';
+import { createGasketLineItem, listSealingParts } from './listSealingParts';
 
 const SEALANT_NAMES: Record<SealantRole, string> = { foam: 'Foam', caulk: 'Caulk', fire: 'Flue sealant' };
 
@@ -70,18 +70,16 @@ export function calculateAirSealing(inputs: AirSealingInputs): Estimate<HouseLea
   const gapLength = toQuantity(sumBy(leaks, getGapFt), 'ft');
   const outlets = toQuantity(outletCount, 'number');
   const scope = leaks.length > 0 ? richText`${gapLength} of gaps` : richText`${outlets} outlets and switches`;
-  const gasketSteps = parts
-    .filter(({ productKey }) => productKey === 'outlet-gaskets')
-    .map(gaskets => ({
-      label: 'Gaskets to buy',
-      value: getPackages(gaskets),
-      formula: richText`${outlets} outlets and switches ÷ ${GASKETS_PER_PACK} per pack, rounded up`,
-    }));
+  const gasketStep: Step = {
+    label: 'Gaskets to buy',
+    value: getPackages(createGasketLineItem(inputs)),
+    formula: richText`${outlets} outlets and switches ÷ ${inputs.gasketsPerPack} per pack, rounded up`,
+  };
   return {
     kind: 'estimate',
     summary: { value: mainPackages, caption: `of ${mainName}`, detail: scope },
     synopsis: richText`${scope} · ${mainPackages} of ${mainName}`,
-    steps: [...sealants.flatMap(({ steps }) => steps), ...gasketSteps],
+    steps: [...sealants.flatMap(({ steps }) => steps), ...(outletCount > 0 ? [gasketStep] : [])],
     totals: [
       { label: 'Gaps to seal', value: gapLength },
       {

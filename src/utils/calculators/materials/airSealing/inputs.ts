@@ -1,16 +1,16 @@
 import type { Area } from '../../../forms/area';
 
-/** The feet of gap around one leak of each counted kind, by field key. Not verified. */
+/** The feet of gap around one leak of each counted kind, by field key, with the key of its count. Not verified. */
 export const GAP_LENGTHS = {
-  holeGapFt: { label: 'Each hole', defaultFt: 1 },
-  lightGapFt: { label: 'Each light', defaultFt: 4 },
-  ventGapFt: { label: 'Each fan or register', defaultFt: 3 },
-  chaseGapFt: { label: 'Each chase', defaultFt: 8 },
-  flueGapFt: { label: 'Each flue', defaultFt: 10 },
-  hatchGapFt: { label: 'Each hatch', defaultFt: 10 },
-  windowGapFt: { label: 'Each window', defaultFt: 14 },
-  doorGapFt: { label: 'Each door', defaultFt: 17 },
-};
+  holeGapFt: { countKey: 'holeCount', label: 'Each hole', defaultFt: 1 },
+  lightGapFt: { countKey: 'lightCount', label: 'Each light', defaultFt: 4 },
+  ventGapFt: { countKey: 'ventCount', label: 'Each fan or register', defaultFt: 3 },
+  chaseGapFt: { countKey: 'chaseCount', label: 'Each chase', defaultFt: 8 },
+  flueGapFt: { countKey: 'flueCount', label: 'Each flue', defaultFt: 10 },
+  hatchGapFt: { countKey: 'hatchCount', label: 'Each hatch', defaultFt: 10 },
+  windowGapFt: { countKey: 'windowCount', label: 'Each window', defaultFt: 14 },
+  doorGapFt: { countKey: 'doorCount', label: 'Each door', defaultFt: 17 },
+} as const;
 
 export type GapLengthKey = keyof typeof GAP_LENGTHS;
 
@@ -34,6 +34,8 @@ export interface AirSealingInputs extends Record<GapLengthKey, number> {
   outletCount: number;
   baseboardFt: number;
   rimJoistFt: number;
+  rimSeamCount: number;
+  gasketsPerPack: number;
   foamKind: 'gun-foam' | 'foam-can';
   /** Overrides of the length that one package seals. */
   foamYieldFt?: number;

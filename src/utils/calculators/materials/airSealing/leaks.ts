@@ -38,8 +38,14 @@ export function listLeaks(inputs: AirSealingInputs): Leak[] {
     { site: 'lights', name: 'Recessed lights', sealant: 'foam', quantity: inputs.lightCount, gapFt: inputs.lightGapFt },
     { site: 'vents', name: 'Fans and registers', sealant: 'foam', quantity: inputs.ventCount, gapFt: inputs.ventGapFt },
     { site: 'chases', name: 'Open chases', sealant: 'foam', quantity: inputs.chaseCount, gapFt: inputs.chaseGapFt },
-    // The sill and the top and bottom of the joist are three seams.
-    { site: 'rim-joist', name: 'Rim joist', sealant: 'foam', quantity: inputs.rimJoistFt, isLength: true, gapFt: 3 },
+    {
+      site: 'rim-joist',
+      name: 'Rim joist',
+      sealant: 'foam',
+      quantity: inputs.rimJoistFt,
+      isLength: true,
+      gapFt: inputs.rimSeamCount,
+    },
     { site: 'hatches', name: 'Attic hatches', sealant: 'caulk', quantity: inputs.hatchCount, gapFt: inputs.hatchGapFt },
     { site: 'windows', name: 'Windows', sealant: 'caulk', quantity: inputs.windowCount, gapFt: inputs.windowGapFt },
     { site: 'doors', name: 'Doors', sealant: 'caulk', quantity: inputs.doorCount, gapFt: inputs.doorGapFt },

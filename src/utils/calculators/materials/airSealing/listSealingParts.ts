@@ -7,15 +7,25 @@ import {
   createHatchKitLineItem,
   createLightCoverLineItem,
 } from '../../shared/ceilingAccessories';
+import { createBoxLineItem, type BoxedProduct } from '../../shared/packageSizes';
 import { createSheetLineItem } from '../../shared/rigidBoard';
 import type { AirSealingInputs } from './inputs';
 
-/** Not verified. */
-export const GASKETS_PER_PACK = 12;
+/** The pack size is not verified. */
+export const GASKETS: BoxedProduct = {
+  productKey: 'outlet-gaskets',
+  name: 'Outlet and switch gaskets',
+  unit: 'pack',
+  stockCount: 12,
+};
+
+export function createGasketLineItem({ outletCount, gasketsPerPack }: AirSealingInputs): LineItem {
+  return createBoxLineItem(GASKETS, outletCount, gasketsPerPack, `${outletCount} needed`);
+}
 
 /** Returns the covers, flashing, gaskets and weatherstrip. Covers use the attic calculator's product keys. */
 export function listSealingParts(inputs: AirSealingInputs): LineItem[] {
-  const { flueCount, doorCount, outletCount } = inputs;
+  const { flueCount, doorCount } = inputs;
   const covers: LineItem[] = [
     { ...createLightCoverLineItem(inputs.lightCount), note: 'One per recessed light' },
     createHatchKitLineItem(inputs.hatchCount),
@@ -49,13 +59,7 @@ export function listSealingParts(inputs: AirSealingInputs): LineItem[] {
       unit: 'roll',
       note: 'One per window',
     },
-    {
-      productKey: 'outlet-gaskets',
-      name: `Outlet and switch gaskets, pack of ${GASKETS_PER_PACK}`,
-      quantity: roundUp(outletCount / GASKETS_PER_PACK),
-      unit: 'pack',
-      note: `${outletCount} needed`,
-    },
+    createGasketLineItem(inputs),
   ];
   return parts.filter(({ quantity }) => quantity > 0);
 }

@@ -6,6 +6,7 @@ import { roundToDecimals, roundUp } from '../../../units/rounding';
 import type { CalculationContext } from '../../context';
 import type { ComparisonTable, Estimate, InputError, LineItem, Notice, Step } from '../../estimate';
 import { CLEARANCE_NOTICES, createBaffleLineItem, MIN_VENT_GAP_IN } from '../../shared/ceilingAccessories';
+import { createLinearLineItem } from '../../shared/packageSizes';
 import { countBays, createAreaStep } from '../../shared/packages';
 import { getFootprint } from '../common/footprint';
 import { checkVentsFit, describeRidgeShortfall, fitsEaves } from './checkVentsFit';
@@ -76,8 +77,8 @@ export function calculateAtticVentilation(
       { label: 'Intake when done', value: toQuantity(intake.providedSqIn, 'sqIn') },
     ],
     lineItems: [
-      createVentLineItem(plan.exhaustType, exhaust),
-      createVentLineItem(inputs.intakeType, intake),
+      createVentLineItem(plan.exhaustType, exhaust, inputs.ridgePieceLengthFt),
+      createVentLineItem(inputs.intakeType, intake, inputs.stripPieceLengthFt),
       createBaffleLineItem(baffleCount, spacingIn, MIN_VENT_GAP_IN, 'One per bay at the eaves'),
     ],
     notices: [...listVentNotices(inputs, plan, context), BALANCE_NOTICE, ...CLEARANCE_NOTICES],
@@ -139,15 +140,16 @@ function createVentStep(side: VentSide): Step {
   };
 }
 
-function createVentLineItem(ventType: string, side: VentSide): LineItem {
-  const { productName, pieceLengthFt } = side.vent;
-  return {
-    productKey: `vent/${ventType}`,
-    name: productName,
-    quantity: roundUp(side.unitCount / (pieceLengthFt ?? 1)),
-    unit: pieceLengthFt ? 'piece' : 'each',
-    note: pieceLengthFt ? richText`Cut ${getUnits(side)} of slot` : richText`${getUnitArea(side)} each`,
-  };
+/** `pieceLengthFt` applies to a continuous vent only. */
+function createVentLineItem(ventType: string, side: VentSide, pieceLengthFt: number): LineItem {
+  const { productName: name, pieceLengthFt: stockLengthFt } = side.vent;
+  const productKey = `vent/${ventType}`;
+  if (stockLengthFt === undefined) {
+    return { productKey, name, quantity: side.unitCount, unit: 'each', note: richText`${getUnitArea(side)} each` };
+  }
+  const note = richText`Cut ${getUnits(side)} of slot`;
+  const pieceCount = roundUp(side.unitCount / pieceLengthFt);
+  return createLinearLineItem({ productKey, name, unit: 'piece', stockLengthFt }, pieceCount, pieceLengthFt, note);
 }
 
 function compareIntakeVents(inputs: AtticVentilationInputs): ComparisonTable {

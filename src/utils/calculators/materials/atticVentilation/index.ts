@@ -2,7 +2,7 @@ import { drawAtticAirflow } from '../../../diagrams/atticAirflow';
 import type { FieldGroup, NumberField } from '../../../forms/fields';
 import { defineCalculator } from '../../calculator';
 import { createSpacingField } from '../../shared/commonFields';
-import { createNamedOptions, createRowField } from '../common/fieldBuilders';
+import { createNamedOptions, createRowField } from '../../shared/fieldBuilders';
 import { calculateAtticVentilation } from './calculateAtticVentilation';
 import { EXHAUST_VENTS, INTAKE_VENTS, type AtticVentilationInputs } from './inputs';
 import { getRoofLengths } from './ventPlan';
@@ -84,12 +84,18 @@ const ATTIC_VENTILATION_GROUPS: FieldGroup<AtticVentilationInputs>[] = [
   },
   {
     isAdvanced: true,
-    title: 'Net free area and framing',
+    title: 'Vent sizes and framing',
     fields: [
       createRowField('ridgeSqInPerFt', 'Ridge vent rating', 'sqInPerFt', {
         defaultValue: EXHAUST_VENTS.ridge.freeAreaSqIn,
         min: 1,
         max: 50,
+        isVisible: inputs => inputs.exhaustType !== 'box',
+      }),
+      createRowField('ridgePieceLengthFt', 'Ridge vent piece or roll', 'ft', {
+        defaultValue: EXHAUST_VENTS.ridge.pieceLengthFt,
+        min: 1,
+        max: 100,
         isVisible: inputs => inputs.exhaustType !== 'box',
       }),
       createRowField('boxVentSqIn', 'Each box vent', 'sqIn', {
@@ -99,6 +105,12 @@ const ATTIC_VENTILATION_GROUPS: FieldGroup<AtticVentilationInputs>[] = [
         isVisible: inputs => inputs.exhaustType !== 'ridge',
       }),
       createIntakeAreaField('stripSqInPerFt', 'Soffit strip rating', 'sqInPerFt'),
+      createRowField('stripPieceLengthFt', 'Soffit strip piece', 'ft', {
+        defaultValue: INTAKE_VENTS.strip.pieceLengthFt,
+        min: 1,
+        max: 100,
+        isVisible: inputs => inputs.intakeType === 'strip',
+      }),
       createIntakeAreaField('soffitVentSqIn', 'Each soffit vent', 'sqIn'),
       createSpacingField('Rafter spacing', '24'),
     ],

@@ -5,21 +5,21 @@ import type { CalculationContext } from '../../context';
 import type { ComparisonTable, Estimate, LineItem, Notice } from '../../estimate';
 import { CLEARANCE_NOTICES } from '../../shared/ceilingAccessories';
 import { describeCost } from '../../shared/describeCost';
+import { createBoxLineItem } from '../../shared/packageSizes';
 import { FIBER_SAFETY_NOTICE } from '../common/fiberSafety';
 import { sumBy } from '../common/sumBy';
 import { getDuctMinimum, type DuctMinimum } from './ductMinimum';
 import {
+  CLINCH_STAPLES,
   DUCT_LOCATIONS,
   DUCT_WRAPS,
-  getDuctWrap,
-  WRAP_WIDTH_FT,
+  getLabeledWrap,
   type DuctInsulationInputs,
   type DuctWrap,
 } from './inputs';
 import { describeDuctSize, takeOffWrap, type WrapTakeoff } from './takeOffWrap';
 
 const INSTALLED_THICKNESS_RATIO = 0.75;
-const STAPLES_PER_BOX = 1000;
 
 /** Cut lengths, rolls and tape for runs of sheet metal duct, with the installed R against the code's minimum. */
 export function calculateDuctInsulation(
@@ -27,9 +27,9 @@ export function calculateDuctInsulation(
   context: CalculationContext,
 ): Estimate<DuctSectionGeometry> {
   const { codeEdition } = context;
-  const wrap = getDuctWrap(inputs.wrapThickness);
+  const wrap = getLabeledWrap(inputs);
   const minimum = getDuctMinimum(inputs, codeEdition);
-  const takeoff = takeOffWrap(inputs, wrap, inputs.rollLengthFt);
+  const takeoff = takeOffWrap(inputs, wrap);
   const { cuts } = takeoff;
   const meetsCode = wrap.installedR >= minimum.rValue;
   const installedR = toQuantity(wrap.installedR, 'r');
@@ -98,7 +98,7 @@ export function calculateDuctInsulation(
 }
 
 function listAccessories(inputs: DuctInsulationInputs, { cuts, wrapFt }: WrapTakeoff, pieceCount: number): LineItem[] {
-  const seamFt = roundUp(wrapFt + pieceCount * WRAP_WIDTH_FT);
+  const seamFt = roundUp(wrapFt + pieceCount * inputs.rollWidthFt);
   const jointIn = sumBy(
     cuts,
     ({ run, perimeterIn }) => (roundUp(run.lengthFt / inputs.jointSpacingFt) + 1) * perimeterIn,
@@ -112,13 +112,12 @@ function listAccessories(inputs: DuctInsulationInputs, { cuts, wrapFt }: WrapTak
       unit: 'roll',
       note: richText`${toQuantity(seamFt, 'ft')} of seams, around and along each piece`,
     },
-    {
-      productKey: 'clinch-staples',
-      name: 'Outward-clinch staples, box of 1,000',
-      quantity: roundUp((pieceCount * inputs.staplesPerPiece) / STAPLES_PER_BOX),
-      unit: 'box',
-      note: `${inputs.staplesPerPiece} per piece`,
-    },
+    createBoxLineItem(
+      CLINCH_STAPLES,
+      pieceCount * inputs.staplesPerPiece,
+      inputs.staplesPerBox,
+      `${inputs.staplesPerPiece} per piece`,
+    ),
     {
       productKey: 'duct-mastic',
       name: 'Duct mastic, 1 gal',

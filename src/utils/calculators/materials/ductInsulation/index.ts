@@ -3,9 +3,18 @@ import type { Field, FieldGroup, NumberField, ParsedInputs, RowSummary } from '.
 import { toQuantity } from '../../../units/quantity';
 import { defineCalculator } from '../../calculator';
 import { createWasteField } from '../../shared/commonFields';
-import { createNamedOptions, createRowField } from '../common/fieldBuilders';
+import { createNamedOptions, createRowField } from '../../shared/fieldBuilders';
+import { createBoxSizeField } from '../../shared/packageSizes';
 import { calculateDuctInsulation } from './calculateDuctInsulation';
-import { DUCT_LOCATIONS, DUCT_WRAPS, getDuctWrap, type DuctInsulationInputs, type DuctRun } from './inputs';
+import {
+  CLINCH_STAPLES,
+  DUCT_LOCATIONS,
+  DUCT_WRAPS,
+  getDuctWrap,
+  STOCK_WRAP_WIDTH_FT,
+  type DuctInsulationInputs,
+  type DuctRun,
+} from './inputs';
 import { describeDuctSize } from './takeOffWrap';
 
 function createSizeField(key: keyof DuctRun, label: string, shape: DuctRun['shape']): NumberField {
@@ -42,6 +51,23 @@ function summarizeRun(row: ParsedInputs): RowSummary | undefined {
   const run = row as unknown as DuctRun;
   const hasSize = run.shape === 'round' ? run.diameterIn : run.widthIn && run.heightIn;
   return hasSize && run.lengthFt ? { detail: describeDuctSize(run), value: toQuantity(run.lengthFt, 'ft') } : undefined;
+}
+
+/** Shown while a run has `shape`. At its maximum, the longest cut still fits the shortest roll. */
+function createAllowanceField(
+  key: 'roundAllowanceIn' | 'rectangularAllowanceIn',
+  label: string,
+  shape: DuctRun['shape'],
+): NumberField<DuctInsulationInputs> {
+  return createRowField(key, label, 'in', {
+    hint: 'Added to the perimeter',
+    isOptional: true,
+    min: 2,
+    max: 36,
+    resetsOn: ['wrapThickness'],
+    isVisible: ({ runs }) => runs?.some(run => run.shape === shape) ?? true,
+    getGuidance: ({ wrapThickness = '3' }) => ({ prefill: getDuctWrap(wrapThickness)[key] }),
+  });
 }
 
 const DUCT_INSULATION_GROUPS: FieldGroup<DuctInsulationInputs>[] = [
@@ -101,6 +127,9 @@ const DUCT_INSULATION_GROUPS: FieldGroup<DuctInsulationInputs>[] = [
         resetsOn: ['wrapThickness'],
         getGuidance: ({ wrapThickness = '3' }) => ({ prefill: getDuctWrap(wrapThickness).rollLengthFt }),
       }),
+      createRowField('rollWidthFt', 'Wrap roll width', 'ft', { defaultValue: STOCK_WRAP_WIDTH_FT, min: 1, max: 6 }),
+      createAllowanceField('roundAllowanceIn', 'Allowance, round', 'round'),
+      createAllowanceField('rectangularAllowanceIn', 'Allowance, rectangular', 'rectangular'),
       createRowField('tapeRollFt', 'Tape roll length', 'ft', { defaultValue: 150, min: 10, max: 500 }),
       createRowField('staplesPerPiece', 'Staples per piece', 'number', {
         defaultValue: 8,
@@ -108,6 +137,7 @@ const DUCT_INSULATION_GROUPS: FieldGroup<DuctInsulationInputs>[] = [
         min: 0,
         max: 50,
       }),
+      createBoxSizeField('staplesPerBox', 'Staples per box', CLINCH_STAPLES),
       createRowField('jointSpacingFt', 'A joint every', 'ft', {
         defaultValue: 5,
         min: 1,

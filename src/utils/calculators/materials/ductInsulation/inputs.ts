@@ -1,3 +1,5 @@
+import type { BoxedProduct } from '../../shared/packageSizes';
+
 export interface DuctWrap {
   thicknessIn: number;
   /** At 25% compression, which is the figure that the code counts. */
@@ -16,7 +18,15 @@ export const DUCT_WRAPS: DuctWrap[] = [
   { thicknessIn: 3, installedR: 8.3, roundAllowanceIn: 17, rectangularAllowanceIn: 14.5, rollLengthFt: 50 },
 ];
 
-export const WRAP_WIDTH_FT = 4;
+export const STOCK_WRAP_WIDTH_FT = 4;
+
+/** The box size is not verified. */
+export const CLINCH_STAPLES: BoxedProduct = {
+  productKey: 'clinch-staples',
+  name: 'Outward-clinch staples',
+  unit: 'box',
+  stockCount: 1000,
+};
 
 export const DUCT_LOCATIONS = {
   attic: { name: 'Attic' },
@@ -40,10 +50,14 @@ export interface DuctInsulationInputs {
   isReturnOnly: boolean;
   sealsJoints: boolean;
   wastePct: number;
-  /** An override from the roll's label. */
+  rollWidthFt: number;
+  /** Overrides from the roll's label. */
   rollLengthFt?: number;
+  roundAllowanceIn?: number;
+  rectangularAllowanceIn?: number;
   tapeRollFt: number;
   staplesPerPiece: number;
+  staplesPerBox: number;
   jointSpacingFt: number;
   masticFtPerPail: number;
 }
@@ -54,4 +68,15 @@ export function getDuctWrap(wrapThickness: string): DuctWrap {
     throw new RangeError(`DUCT_WRAPS has no wrap with wrapThickness=${wrapThickness}`);
   }
   return wrap;
+}
+
+/** Returns the selected wrap with the figures typed from its label. */
+export function getLabeledWrap(inputs: DuctInsulationInputs): DuctWrap {
+  const wrap = getDuctWrap(inputs.wrapThickness);
+  return {
+    ...wrap,
+    rollLengthFt: inputs.rollLengthFt ?? wrap.rollLengthFt,
+    roundAllowanceIn: inputs.roundAllowanceIn ?? wrap.roundAllowanceIn,
+    rectangularAllowanceIn: inputs.rectangularAllowanceIn ?? wrap.rectangularAllowanceIn,
+  };
 }

@@ -1,10 +1,11 @@
 import { joinRichText, richText, toQuantity, type RichText } from '../../../units/quantity';
 import { roundDown, roundToDecimals, roundUp } from '../../../units/rounding';
 import type { LineItem, Step } from '../../estimate';
+import { getSizedProductKey } from '../../shared/packageSizes';
 import type { Takeoff } from '../../shared/packages';
 import { addLengthWaste } from '../common/lengthWaste';
 import { sumBy } from '../common/sumBy';
-import { WRAP_WIDTH_FT, type DuctInsulationInputs, type DuctRun, type DuctWrap } from './inputs';
+import { STOCK_WRAP_WIDTH_FT, type DuctInsulationInputs, type DuctRun, type DuctWrap } from './inputs';
 
 const CUT_INCREMENT_IN = 0.5;
 
@@ -35,12 +36,9 @@ export function describeDuctSize({ shape, diameterIn, widthIn, heightIn }: DuctR
     : richText`${toQuantity(widthIn, 'in')} × ${toQuantity(heightIn, 'in')}`;
 }
 
-export function takeOffWrap(
-  { runs, wastePct }: DuctInsulationInputs,
-  wrap: DuctWrap,
-  rollLengthFt = wrap.rollLengthFt,
-): WrapTakeoff {
-  const cuts = runs.map(run => planCut(run, wrap));
+export function takeOffWrap({ runs, wastePct, rollWidthFt }: DuctInsulationInputs, wrap: DuctWrap): WrapTakeoff {
+  const { rollLengthFt } = wrap;
+  const cuts = runs.map(run => planCut(run, wrap, rollWidthFt));
   const wrapFt = sumBy(cuts, ({ cutLengthIn, pieceCount }) => cutLengthIn * pieceCount) / 12;
   const waste = addLengthWaste(wrapFt, wastePct);
   const byLength = {
@@ -58,14 +56,14 @@ export function takeOffWrap(
     wrapFt,
     rollCount,
     steps: [
-      ...cuts.flatMap(createCutSteps),
+      ...cuts.flatMap(cut => createCutSteps(cut, rollWidthFt)),
       { label: 'Length off the roll', value: toQuantity(wrapFt, 'ft'), formula: joinRichText(terms, ' + ') },
       ...waste.steps,
       ...(isLimitedByPieces
         ? [createRollStep('Rolls by length', byLength), createRollStep('Rolls, in whole pieces', byPieces)]
         : [createRollStep('Rolls to buy', byLength)]),
     ],
-    lineItems: [createWrapLineItem(wrap, roundToDecimals(rollLengthFt, 1), rollCount)],
+    lineItems: [createWrapLineItem(wrap, rollWidthFt, rollCount)],
   };
 }
 
@@ -83,15 +81,15 @@ function createRollStep(label: string, { count, formula }: RollCount): Step {
   return { label, value: toQuantity(count, 'roll'), formula };
 }
 
-function planCut(run: DuctRun, wrap: DuctWrap): RunCut {
+function planCut(run: DuctRun, wrap: DuctWrap, rollWidthFt: number): RunCut {
   const isRound = run.shape === 'round';
   const perimeterIn = isRound ? Math.PI * run.diameterIn : 2 * (run.widthIn + run.heightIn);
   const allowanceIn = isRound ? wrap.roundAllowanceIn : wrap.rectangularAllowanceIn;
   const cutLengthIn = roundUp(perimeterIn + allowanceIn, CUT_INCREMENT_IN);
-  return { run, perimeterIn, allowanceIn, cutLengthIn, pieceCount: roundUp(run.lengthFt / WRAP_WIDTH_FT) };
+  return { run, perimeterIn, allowanceIn, cutLengthIn, pieceCount: roundUp(run.lengthFt / rollWidthFt) };
 }
 
-function createCutSteps({ run, allowanceIn, cutLengthIn, pieceCount }: RunCut): Step[] {
+function createCutSteps({ run, allowanceIn, cutLengthIn, pieceCount }: RunCut, rollWidthFt: number): Step[] {
   const perimeter =
     run.shape === 'round'
       ? richText`π × ${toQuantity(run.diameterIn, 'in')}`
@@ -105,17 +103,20 @@ function createCutSteps({ run, allowanceIn, cutLengthIn, pieceCount }: RunCut): 
     {
       label: 'Pieces',
       value: toQuantity(pieceCount, 'number'),
-      formula: richText`${toQuantity(run.lengthFt, 'ft')} of duct ÷ ${toQuantity(WRAP_WIDTH_FT, 'ft')} roll width, rounded up`,
+      formula: richText`${toQuantity(run.lengthFt, 'ft')} of duct ÷ ${toQuantity(rollWidthFt, 'ft')} roll width, rounded up`,
     },
   ];
 }
 
-function createWrapLineItem({ thicknessIn, installedR }: DuctWrap, rollLengthFt: number, rollCount: number): LineItem {
+function createWrapLineItem(wrap: DuctWrap, rollWidthFt: number, rollCount: number): LineItem {
+  const { thicknessIn, installedR } = wrap;
+  const widthFt = roundToDecimals(rollWidthFt, 1);
+  const lengthFt = roundToDecimals(wrap.rollLengthFt, 1);
   return {
-    productKey: `duct-wrap/${thicknessIn}/${rollLengthFt}`,
-    name: `R-${installedR} duct wrap, ${thicknessIn} in, ${WRAP_WIDTH_FT} × ${rollLengthFt} ft`,
+    productKey: getSizedProductKey(`duct-wrap/${thicknessIn}/${lengthFt}`, widthFt, STOCK_WRAP_WIDTH_FT),
+    name: `R-${installedR} duct wrap, ${thicknessIn} in, ${widthFt} × ${lengthFt} ft`,
     quantity: rollCount,
     unit: 'roll',
-    packageAreaSqFt: WRAP_WIDTH_FT * rollLengthFt,
+    packageAreaSqFt: widthFt * lengthFt,
   };
 }

@@ -6,7 +6,7 @@ import { defineCalculator } from '../../calculator';
 import { createPackageAreaField } from '../../shared/battFields';
 import { createFramingOptions, createSpacingField, createWasteField } from '../../shared/commonFields';
 import { createOpeningsField } from '../../shared/openings';
-import { createNamedOptions, createRowField } from '../common/fieldBuilders';
+import { createNamedOptions, createRowField } from '../../shared/fieldBuilders';
 import { getSelectedStack, getStockPackage, listBattStacks, listStackBatts } from './battStacks';
 import { calculateMineralWool } from './calculateMineralWool';
 import { WOOL_LOCATIONS, type MineralWoolInputs } from './inputs';

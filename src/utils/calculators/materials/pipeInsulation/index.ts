@@ -4,7 +4,7 @@ import { formatCount, formatTradeSize } from '../../../units/format';
 import { toQuantity } from '../../../units/quantity';
 import { defineCalculator } from '../../calculator';
 import { createCountField, createWasteField } from '../../shared/commonFields';
-import { createNamedOptions, createRowField } from '../common/fieldBuilders';
+import { createNamedOptions, createRowField } from '../../shared/fieldBuilders';
 import { calculatePipeInsulation } from './calculatePipeInsulation';
 import {
   getSleeveWall,

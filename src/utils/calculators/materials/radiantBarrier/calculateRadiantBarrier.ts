@@ -10,7 +10,7 @@ import { CLEARANCE_NOTICES } from '../../shared/ceilingAccessories';
 import { createAreaStep } from '../../shared/packages';
 import { takeOffSheeting } from '../../shared/sheeting';
 import { getFootprint } from '../common/footprint';
-import { createStapleLineItem } from '../../shared/staples';
+import { createSheetStapleLineItem } from '../../shared/staples';
 import { FOIL_ROLL_WIDTH_FT, type RadiantBarrierInputs } from './inputs';
 
 type Benefit = 'High' | 'Moderate' | 'Low' | 'Very low';
@@ -100,10 +100,7 @@ export function calculateRadiantBarrier(
       { label: 'Eave to ridge', value: toQuantity(roundToDecimals(slopeLengthFt, 1), 'ft') },
       { label: 'Rows on each slope', value: toQuantity(courseCount, 'number') },
     ],
-    lineItems: [
-      ...takeoff.lineItems,
-      createStapleLineItem(totalArea.value, Number(inputs.spacing), inputs.stapleSpacingIn),
-    ],
+    lineItems: [...takeoff.lineItems, createSheetStapleLineItem(totalArea.value, Number(inputs.spacing), inputs)],
     notices: NOTICES,
     tables: [createBenefitTable(zone)],
     nextSteps: [

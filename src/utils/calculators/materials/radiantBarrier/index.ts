@@ -4,7 +4,8 @@ import { defineCalculator } from '../../calculator';
 import { createZoneField } from '../../shared/zoneField';
 import { createCountField, createSpacingField, createWasteField } from '../../shared/commonFields';
 import { createLapField, DEFAULT_SHEETING_WASTE_PCT, describeRoll } from '../../shared/sheeting';
-import { createRowField } from '../common/fieldBuilders';
+import { createRowField } from '../../shared/fieldBuilders';
+import { createStapleBoxField, createStapleSpacingField } from '../../shared/staples';
 import { getFootprint } from '../common/footprint';
 import { calculateRadiantBarrier } from './calculateRadiantBarrier';
 import { FOIL_ROLL_LENGTHS_FT, FOIL_ROLL_WIDTH_FT, type RadiantBarrierInputs } from './inputs';
@@ -51,7 +52,8 @@ const RADIANT_BARRIER_GROUPS: FieldGroup<RadiantBarrierInputs>[] = [
       createLapField(2),
       createWasteField(DEFAULT_SHEETING_WASTE_PCT),
       createSpacingField('Rafter spacing', '24'),
-      createRowField('stapleSpacingIn', 'Staple every', 'in', { defaultValue: 8, min: 2, max: 24 }),
+      createStapleSpacingField(8),
+      createStapleBoxField(),
     ],
   },
 ];

@@ -1,12 +1,13 @@
 import type { Area } from '../../../forms/area';
 import type { ZoneInputs } from '../../shared/zoneField';
 import type { Spacing } from '../../shared/commonFields';
+import type { StapleInputs } from '../../shared/staples';
 
 /** Common rolls. Not verified. */
 export const FOIL_ROLL_WIDTH_FT = 4;
 export const FOIL_ROLL_LENGTHS_FT = [125, 250];
 
-export interface RadiantBarrierInputs extends ZoneInputs {
+export interface RadiantBarrierInputs extends ZoneInputs, StapleInputs {
   area: Area;
   pitch: number;
   gableCount: number;
@@ -18,5 +19,4 @@ export interface RadiantBarrierInputs extends ZoneInputs {
   lapIn: number;
   wastePct: number;
   spacing: Spacing;
-  stapleSpacingIn: number;
 }

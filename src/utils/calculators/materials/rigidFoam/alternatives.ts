@@ -24,7 +24,7 @@ function createStackPatch({ boardType, board, layerCount }: BoardStack): FormVal
 export function compareBoards(
   selected: BoardStack,
   sheetsPerLayer: number,
-  { designTemperatureF }: RigidFoamInputs,
+  { designTemperatureF, sheetSize }: RigidFoamInputs,
   context: CalculationContext,
 ): ComparisonTable {
   const rows = BOARD_TYPES.flatMap((boardType): ComparisonRow[] => {
@@ -35,7 +35,12 @@ export function compareBoards(
     if (!stack) {
       return [];
     }
-    const sheets = createSheetLineItem(boardType, stack.board.thicknessIn, sheetsPerLayer * stack.layerCount);
+    const sheets = createSheetLineItem(
+      boardType,
+      stack.board.thicknessIn,
+      sheetsPerLayer * stack.layerCount,
+      sheetSize,
+    );
     return [
       {
         label: BOARDS[boardType].name,

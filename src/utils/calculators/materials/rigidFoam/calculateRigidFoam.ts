@@ -1,4 +1,4 @@
-import { BOARDS, SHEET_AREA_SQ_FT } from '../../../data/boards';
+import { BOARDS, SHEETS } from '../../../data/boards';
 import type { SheetLayoutGeometry } from '../../../diagrams/sheetLayout';
 import { createAreaValue, type Area } from '../../../forms/area';
 import { formatCount } from '../../../units/format';
@@ -6,18 +6,16 @@ import { richText, toQuantity } from '../../../units/quantity';
 import { roundUp } from '../../../units/rounding';
 import type { CalculationContext } from '../../context';
 import type { Estimate, LineItem, NextStep, Notice, Step } from '../../estimate';
-import { CLEARANCE_NOTICES } from '../../shared/ceilingAccessories';
-import { getCodeBadge } from '../../shared/codeCheck';
-import { addWaste, countPackages, createAreaStep } from '../../shared/packages';
 import {
   createBoardAdhesiveLineItem,
   createBoardAnchorLineItem,
   createBoardTapeLineItem,
   createCapFastenerLineItem,
-  createSheetLineItem,
-  getBoardName,
-  getStockBoard,
-} from '../../shared/rigidBoard';
+} from '../../shared/boardAccessories';
+import { CLEARANCE_NOTICES } from '../../shared/ceilingAccessories';
+import { getCodeBadge } from '../../shared/codeCheck';
+import { addWaste, countPackages, createAreaStep } from '../../shared/packages';
+import { createSheetLineItem, getBoardName, getStockBoard } from '../../shared/rigidBoard';
 import { THERMAL_BARRIER_NOTICE } from '../../shared/sprayFoamTakeoff';
 import { measurePerimeterFt } from '../common/footprint';
 import { compareBoards, describeStack, suggestCodeStacks } from './alternatives';
@@ -29,7 +27,8 @@ export function calculateRigidFoam(
   inputs: RigidFoamInputs,
   context: CalculationContext,
 ): Estimate<SheetLayoutGeometry> {
-  const { area, boardType } = inputs;
+  const { area, boardType, sheetSize } = inputs;
+  const sheet = SHEETS[sheetSize];
   const location = BOARD_LOCATIONS[inputs.location];
   const board = getStockBoard(boardType, Number(inputs.boardThickness));
   const stack = createBoardStack(boardType, board, Number(inputs.layerCount), inputs.designTemperatureF);
@@ -38,7 +37,7 @@ export function calculateRigidFoam(
   const layer = countPackages(
     layerCount > 1 ? 'Sheets per layer' : 'Sheets to buy',
     waste.areaSqFt,
-    SHEET_AREA_SQ_FT,
+    sheet.areaSqFt,
     'sheet',
   );
   const sheets = toQuantity(layer.count * layerCount, 'sheet');
@@ -73,11 +72,11 @@ export function calculateRigidFoam(
       { label: 'Total thickness', value: toQuantity(stack.thicknessIn, 'fractionIn') },
       {
         label: 'Spare board',
-        value: toQuantity((layer.count * SHEET_AREA_SQ_FT - area.areaSqFt) * layerCount, 'sqFt'),
+        value: toQuantity((layer.count * sheet.areaSqFt - area.areaSqFt) * layerCount, 'sqFt'),
       },
     ],
     lineItems: [
-      createSheetLineItem(boardType, board.thicknessIn, sheets.value),
+      createSheetLineItem(boardType, board.thicknessIn, sheets.value, sheetSize),
       createBoardTapeLineItem(sheets.value, inputs, edgeFt),
       ...listAttachments(inputs, layer.count, sheets.value),
     ],
@@ -97,6 +96,7 @@ export function calculateRigidFoam(
     ],
     geometry: {
       ...getDrawnSurface(area),
+      sheet,
       boardName: name,
       boardIn: board.thicknessIn,
       layerCount,

@@ -1,15 +1,16 @@
 import { drawSheetLayout } from '../../../diagrams/sheetLayout';
-import type { ChoiceOption, FieldGroup, NumberField } from '../../../forms/fields';
+import type { ChoiceOption, FieldGroup } from '../../../forms/fields';
 import { richText, toQuantity } from '../../../units/quantity';
 import { defineCalculator } from '../../calculator';
-import { createWasteField } from '../../shared/commonFields';
 import {
-  createBoardFields,
-  DEFAULT_BOARD_RATES,
-  DEFAULT_SHEET_WASTE_PCT,
-  type BoardRates,
-} from '../../shared/rigidBoard';
-import { createNamedOptions, createRowField } from '../common/fieldBuilders';
+  createBoardAdhesiveField,
+  createBoardAnchorFields,
+  createBoardTapeFields,
+  createCapFastenerFields,
+} from '../../shared/boardAccessories';
+import { createWasteField } from '../../shared/commonFields';
+import { createBoardFields, createSheetSizeField, DEFAULT_SHEET_WASTE_PCT } from '../../shared/rigidBoard';
+import { createNamedOptions, createRowField, showWhen } from '../../shared/fieldBuilders';
 import { POLYISO_DERATE_BELOW_F, POLYISO_DERATE_PCT } from './boardStack';
 import { calculateRigidFoam } from './calculateRigidFoam';
 import { BOARD_LOCATIONS, isOnMasonry, type RigidFoamInputs } from './inputs';
@@ -25,15 +26,6 @@ const FRAMING_ATTACHMENTS: ChoiceOption[] = [
   { value: 'fasteners', label: 'Cap fasteners' },
   { value: 'both', label: 'Adhesive too' },
 ];
-
-function createRateField(
-  key: keyof BoardRates,
-  label: string,
-  unit: NumberField['unit'],
-  options: Partial<NumberField<RigidFoamInputs>>,
-): NumberField<RigidFoamInputs> {
-  return createRowField(key, label, unit, { defaultValue: DEFAULT_BOARD_RATES[key], ...options });
-}
 
 const RIGID_FOAM_GROUPS: FieldGroup<RigidFoamInputs>[] = [
   { fields: [{ kind: 'area', key: 'area', label: 'Area to cover', dimensionLabels: ['Length', 'Height'] }] },
@@ -78,28 +70,17 @@ const RIGID_FOAM_GROUPS: FieldGroup<RigidFoamInputs>[] = [
   },
   {
     isAdvanced: true,
-    title: 'Waste, tape and fastening',
+    title: 'Sheets, tape and fastening',
     fields: [
+      createSheetSizeField(),
       createWasteField(DEFAULT_SHEET_WASTE_PCT),
-      createRateField('tapeFtPerSheet', 'Tape per sheet', 'ft', { min: 1, max: 48 }),
-      createRateField('tapeRollFt', 'Tape roll length', 'ft', { min: 10, max: 500 }),
-      createRateField('adhesiveTubesPerSheet', 'Adhesive tubes per sheet', 'number', {
-        min: 0.1,
-        max: 5,
-        isVisible: inputs => inputs.attachment !== 'fasteners',
-      }),
-      createRateField('fastenersPerSheet', 'Fasteners per sheet', 'number', {
-        isInteger: true,
-        min: 1,
-        max: 100,
-        isVisible: inputs => !isOnMasonry(inputs),
-      }),
-      createRateField('anchorsPerSheet', 'Anchors per sheet', 'number', {
-        isInteger: true,
-        min: 1,
-        max: 50,
-        isVisible: inputs => isOnMasonry(inputs) && inputs.attachment !== 'adhesive',
-      }),
+      ...createBoardTapeFields<RigidFoamInputs>(),
+      ...showWhen<RigidFoamInputs>(inputs => inputs.attachment !== 'fasteners', [createBoardAdhesiveField()]),
+      ...showWhen<RigidFoamInputs>(inputs => !isOnMasonry(inputs), createCapFastenerFields()),
+      ...showWhen<RigidFoamInputs>(
+        inputs => isOnMasonry(inputs) && inputs.attachment !== 'adhesive',
+        createBoardAnchorFields(),
+      ),
     ],
   },
 ];

@@ -1,6 +1,7 @@
 import type { CodeAssembly } from '../../../data/codeMinimums';
 import type { Area } from '../../../forms/area';
-import type { BoardInputs, BoardRates } from '../../shared/rigidBoard';
+import type { BoardAnchorInputs, BoardTapeInputs, CapFastenerInputs } from '../../shared/boardAccessories';
+import type { BoardInputs } from '../../shared/rigidBoard';
 
 interface BoardLocation {
   name: string;
@@ -16,7 +17,7 @@ export const BOARD_LOCATIONS = {
   floor: { name: 'Floor', part: 'Floor', assembly: 'floor', isMasonry: false },
 } satisfies Record<string, BoardLocation>;
 
-export interface RigidFoamInputs extends BoardInputs, BoardRates {
+export interface RigidFoamInputs extends BoardInputs, BoardTapeInputs, CapFastenerInputs, BoardAnchorInputs {
   area: Area;
   location: keyof typeof BOARD_LOCATIONS;
   layerCount: '1' | '2' | '3';

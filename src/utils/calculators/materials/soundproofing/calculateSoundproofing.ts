@@ -4,6 +4,7 @@ import type { CalculationContext } from '../../context';
 import type { Badge, ComparisonTable, Estimate, InputError, Notice } from '../../estimate';
 import { measureNetWall } from '../../shared/openings';
 import { describeCost } from '../../shared/describeCost';
+import { MAX_LUMBER_FT } from '../../shared/wallFraming';
 import { FIBER_SAFETY_NOTICE } from '../common/fiberSafety';
 import { sumBy } from '../common/sumBy';
 import { formatStcRange, SOUND_ASSEMBLIES, type SoundAssembly, type SoundproofingInputs } from './inputs';
@@ -11,6 +12,12 @@ import { takeOffSoundWall } from './takeOffSoundWall';
 
 const DWELLING_SEPARATION_STC = 50;
 const ASSEMBLY_ENTRIES: [string, SoundAssembly][] = Object.entries(SOUND_ASSEMBLIES);
+
+const TALL_WALL_NOTICE: Notice = {
+  tone: 'warning',
+  title: 'Framing lumber is not counted',
+  body: richText`This wall is taller than the longest stud, ${toQuantity(MAX_LUMBER_FT, 'ft')}. Check the height, or have the framing designed.`,
+};
 
 /** The STC range of a preset wall assembly, and the materials that build it. */
 export function calculateSoundproofing(
@@ -47,7 +54,7 @@ export function calculateSoundproofing(
       { label: 'Loud speech is', value: describeSpeech(assembly) },
     ],
     lineItems: takeoff.lineItems,
-    notices: listSoundNotices(inputs, assembly),
+    notices: [...(takeoff.isTooTallToFrame ? [TALL_WALL_NOTICE] : []), ...listSoundNotices(inputs, assembly)],
     tables: [compareAssemblies(inputs, net.areaSqFt, context)],
     suggestions: mayFallShort ? suggestDwellingWalls() : undefined,
     geometry,
@@ -92,7 +99,7 @@ function compareAssemblies(inputs: SoundproofingInputs, netSqFt: number, context
       cells: [formatStcRange(assembly), describeCost(takeOffSoundWall(inputs, assembly, netSqFt).lineItems, context)],
     })),
     footnote:
-      'Tap a wall to switch. Ratings do not add: two upgrades never give the sum of their gains. Costs leave out framing.',
+      'Tap a wall to switch. Ratings do not add: two upgrades never give the sum of their gains. Staggered and double studs include their lumber.',
   };
 }
 
@@ -136,8 +143,8 @@ function listSoundNotices({ openings, isBetweenDwellings }: SoundproofingInputs,
   if (assembly.framing !== 'single') {
     notices.push({
       tone: 'info',
-      title: 'Framing lumber is not counted',
-      body: 'This wall needs two rows of studs that never touch each other.',
+      title: 'Keep the two rows apart',
+      body: 'No stud, block, pipe or box may touch both rows. The lumber is for a wall that carries no load.',
     });
   }
   return [

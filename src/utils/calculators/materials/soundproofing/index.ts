@@ -4,13 +4,22 @@ import { toQuantity } from '../../../units/quantity';
 import { defineCalculator } from '../../calculator';
 import { createPackageAreaField } from '../../shared/battFields';
 import { createCountField, createSpacingField, createWasteField } from '../../shared/commonFields';
+import { createDrywallSizeField } from '../../shared/drywall';
+import { createRowField, showWhen } from '../../shared/fieldBuilders';
 import { createOpeningsField, createWallAreaField } from '../../shared/openings';
 import { DEFAULT_SHEET_WASTE_PCT } from '../../shared/rigidBoard';
 import { SEALANTS } from '../../shared/sealants';
+import { createPlateAnchorFields, createWallFramingFields } from '../../shared/wallFramingFields';
+import { createWallHeightField } from '../../shared/wallRuns';
 import { ACOUSTIC_BATT_PACKAGES } from '../common/acousticBatts';
-import { createRowField } from '../common/fieldBuilders';
 import { calculateSoundproofing } from './calculateSoundproofing';
-import { formatStcRange, SOUND_ASSEMBLIES, type SoundAssembly, type SoundproofingInputs } from './inputs';
+import {
+  formatStcRange,
+  SOUND_ASSEMBLIES,
+  STOCK_CHANNEL_LENGTH_FT,
+  type SoundAssembly,
+  type SoundproofingInputs,
+} from './inputs';
 
 function getAssembly({ assembly = 'channel' }: Partial<SoundproofingInputs>): SoundAssembly {
   return SOUND_ASSEMBLIES[assembly];
@@ -20,8 +29,12 @@ function hasChannel(inputs: Partial<SoundproofingInputs>): boolean {
   return getAssembly(inputs).decoupling !== undefined;
 }
 
+function needsNewFraming(inputs: Partial<SoundproofingInputs>): boolean {
+  return getAssembly(inputs).framing !== 'single';
+}
+
 const SOUNDPROOFING_GROUPS: FieldGroup<SoundproofingInputs>[] = [
-  { fields: [{ ...createWallAreaField('Wall'), hint: undefined }, createOpeningsField()] },
+  { fields: [{ ...createWallAreaField('Wall'), hint: undefined }, createWallHeightField(), createOpeningsField()] },
   {
     fields: [
       {
@@ -40,7 +53,14 @@ const SOUNDPROOFING_GROUPS: FieldGroup<SoundproofingInputs>[] = [
         kind: 'toggle',
         key: 'hasFarDrywall',
         label: 'The far side keeps its drywall',
-        isVisible: inputs => getAssembly(inputs).framing === 'single',
+        isVisible: inputs => !needsNewFraming(inputs),
+      },
+      {
+        kind: 'toggle',
+        key: 'hasFirstStudRow',
+        label: 'One row of studs is built',
+        hint: 'Counts lumber for the second row only',
+        isVisible: inputs => getAssembly(inputs).framing === 'double',
       },
       { kind: 'toggle', key: 'isBetweenDwellings', label: 'Between two homes', hint: 'Needs STC 50' },
       createCountField('boxCount', 'Electrical boxes'),
@@ -62,11 +82,18 @@ const SOUNDPROOFING_GROUPS: FieldGroup<SoundproofingInputs>[] = [
         defaultValue: '0.5',
         options: [0.5, 0.625].map(inches => ({ value: String(inches), label: toQuantity(inches, 'fractionIn') })),
       },
+      createDrywallSizeField(),
       { ...createWasteField(DEFAULT_SHEET_WASTE_PCT), label: 'Drywall waste' },
       createRowField('channelSpacingIn', 'Channel every', 'in', {
         defaultValue: 24,
         min: 12,
         max: 24,
+        isVisible: hasChannel,
+      }),
+      createRowField('channelLengthFt', 'Channel length', 'ft', {
+        defaultValue: STOCK_CHANNEL_LENGTH_FT,
+        min: 4,
+        max: 20,
         isVisible: hasChannel,
       }),
       createRowField('channelLapIn', 'Channel splice lap', 'in', {
@@ -83,6 +110,7 @@ const SOUNDPROOFING_GROUPS: FieldGroup<SoundproofingInputs>[] = [
       }),
       {
         ...createCountField('compoundTubesPerSheet', 'Compound tubes per sheet', 2),
+        hint: 'Of 4×8 drywall',
         min: 1,
         max: 3,
         isVisible: inputs => getAssembly(inputs).isDamped,
@@ -93,6 +121,15 @@ const SOUNDPROOFING_GROUPS: FieldGroup<SoundproofingInputs>[] = [
         max: 300,
       }),
     ],
+  },
+  {
+    isAdvanced: true,
+    title: 'New framing',
+    fields: showWhen(needsNewFraming, [
+      ...createWallFramingFields<SoundproofingInputs>(0),
+      { kind: 'toggle', key: 'isOnConcrete', label: 'Stands on concrete', hint: 'Treated bottom plate and anchors' },
+      ...showWhen<SoundproofingInputs>(inputs => inputs.isOnConcrete === true, createPlateAnchorFields()),
+    ]),
   },
 ];
 

@@ -1,6 +1,8 @@
 import type { SoundWallConstruction } from '../../../diagrams/soundWall';
 import type { Spacing } from '../../shared/commonFields';
-import type { WallAreaInputs } from '../../shared/openings';
+import type { DrywallSheetInputs } from '../../shared/drywall';
+import type { WallFramingInputs } from '../../shared/wallFraming';
+import type { WallRunInputs } from '../../shared/wallRuns';
 
 export interface SoundAssembly extends SoundWallConstruction {
   name: string;
@@ -29,19 +31,26 @@ export const SOUND_ASSEMBLIES = {
   'double-stud': { ...PLAIN_WALL, name: 'Double studs', stcRange: [55, 63], framing: 'double' },
 } satisfies Record<string, SoundAssembly>;
 
+export const STOCK_CHANNEL_LENGTH_FT = 12;
+
 export type SoundAssemblyKey = keyof typeof SOUND_ASSEMBLIES;
 
-export interface SoundproofingInputs extends WallAreaInputs {
+export interface SoundproofingInputs extends WallFramingInputs, WallRunInputs, DrywallSheetInputs {
   assembly: SoundAssemblyKey;
   isBetweenDwellings: boolean;
   /** The far side keeps its drywall. Ignored when the assembly needs new framing. */
   hasFarDrywall: boolean;
+  /** One of the two rows of a double-stud wall is already built. */
+  hasFirstStudRow: boolean;
+  /** Applies to new framing. */
+  isOnConcrete: boolean;
   boxCount: number;
   spacing: Spacing;
   /** In inches, as a choice value. */
   drywallThickness: '0.5' | '0.625';
   wastePct: number;
   channelSpacingIn: number;
+  channelLengthFt: number;
   channelLapIn: number;
   clipSpacingIn: number;
   compoundTubesPerSheet: number;

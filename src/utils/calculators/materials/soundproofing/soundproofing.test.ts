@@ -2,9 +2,11 @@ import {
   calculateEstimate,
   calculateIssue,
   formatUs,
+  getNoticeTitles,
   getQuantities,
   getStepValues,
 } from '../../../../../test/support/calculate';
+import { createAreaValue } from '../../../forms/area';
 import { soundproofing } from '.';
 
 function calculate(values = {}) {
@@ -71,4 +73,53 @@ test.each([
 test('a door taller than the wall is an error', () => {
   const values = { area: [{ lengthFt: 16, widthFt: 8 }], openings: [{ widthFt: 3, heightFt: 9 }] };
   expect(calculateIssue(soundproofing, values).path).toBe('openings.0.heightFt');
+});
+
+test('typed lengths apply: 5 rows × 16 ft ÷ 9.5 ft is 9 channels, and 281.6 ÷ 48 sq ft is 6 sheets', () => {
+  expect(getQuantities(calculate({ channelLengthFt: 10, drywallSize: '4x12' }))).toMatchObject({
+    'resilient-channel/10': 9,
+    'drywall/0.5/4x12': 6,
+  });
+});
+
+test('160 sq ft at 10 ft high is 16 ft long and takes 6 rows of channel', () => {
+  expect(getStepValues(calculate({ area: createAreaValue(160), wallHeightFt: 10 }))).toMatchObject({
+    'Wall length': '16 ft',
+    'Channel rows': '6',
+  });
+});
+
+describe('new framing', () => {
+  const getLumber = values =>
+    Object.fromEntries(Object.entries(getQuantities(calculate(values))).filter(([key]) => key.includes('lumber/')));
+
+  test('staggered studs are two rows of 12 bays + 1, on 2 + 2 pieces of 2×6 plate', () => {
+    expect(getLumber({ assembly: 'staggered' })).toEqual({ 'lumber/2x4/8': 26, 'lumber/2x6/8': 4 });
+  });
+
+  test('double studs are two walls of 13 studs and 4 pieces of plate', () => {
+    expect(getLumber({ assembly: 'double-stud' })).toEqual({ 'lumber/2x4/8': 34 });
+  });
+
+  test('a row that is already built halves the lumber', () => {
+    expect(getLumber({ assembly: 'double-stud', hasFirstStudRow: true })).toEqual({ 'lumber/2x4/8': 17 });
+  });
+
+  test('a door adds 2 studs and 1 piece for its header to each row', () => {
+    const openings = [{ widthFt: 3, heightFt: 7 }];
+    expect(getLumber({ assembly: 'double-stud', openings })).toEqual({ 'lumber/2x4/8': 40 });
+  });
+
+  test('on concrete the bottom plate is treated', () => {
+    expect(getLumber({ assembly: 'staggered', isOnConcrete: true })).toEqual({
+      'lumber/2x4/8': 26,
+      'lumber/2x6/8': 2,
+      'treated-lumber/2x6/8': 2,
+    });
+  });
+
+  test('a wall taller than the longest stud keeps its result and says that lumber is missing', () => {
+    const estimate = calculate({ assembly: 'staggered', area: [{ lengthFt: 16, widthFt: 21 }] });
+    expect(getNoticeTitles(estimate)).toContain('Framing lumber is not counted');
+  });
 });

@@ -1,35 +1,40 @@
-import { SHEET_AREA_SQ_FT } from '../../../data/boards';
-import type { Area } from '../../../forms/area';
-import { formatTradeSize } from '../../../units/format';
+import { SHEET_AREA_SQ_FT, SHEETS } from '../../../data/boards';
 import { richText, toQuantity } from '../../../units/quantity';
 import { roundUp } from '../../../units/rounding';
 import type { LineItem } from '../../estimate';
+import { createDrywallLineItem } from '../../shared/drywall';
+import { measureOpeningPerimeterFt } from '../../shared/openings';
+import { createLinearLineItem } from '../../shared/packageSizes';
 import { addWaste, countPackages, type Takeoff } from '../../shared/packages';
 import { createSealantLineItem } from '../../shared/sealants';
+import { takeOffWallFraming, type WallFrame } from '../../shared/wallFraming';
+import { measureWallRun, type WallRun } from '../../shared/wallRuns';
 import { takeOffAcousticBatts } from '../common/acousticBatts';
-import { sumBy } from '../common/sumBy';
-import type { SoundAssembly, SoundproofingInputs } from './inputs';
+import { STOCK_CHANNEL_LENGTH_FT, type SoundAssembly, type SoundproofingInputs } from './inputs';
 
-const CHANNEL_LENGTH_FT = 12;
-const ASSUMED_WALL_HEIGHT_FT = 8;
-
-interface WallSize {
-  lengthFt: number;
-  heightFt: number;
+export interface SoundWallTakeoff extends Takeoff {
+  sheetCount: number;
+  /** True when the assembly needs new framing that no stock stud is long enough for. It is then not counted. */
+  isTooTallToFrame: boolean;
 }
 
-/** Counts the batts, drywall, channel, clips, compound, sealant and putty pads of one assembly. */
+/** Counts the framing, batts, drywall, channel, clips, compound, sealant and putty pads of one assembly. */
 export function takeOffSoundWall(
   inputs: SoundproofingInputs,
   assembly: SoundAssembly,
   netSqFt: number,
-): Takeoff & { sheetCount: number } {
-  const wall = measureWall(inputs.area);
+): SoundWallTakeoff {
+  const wall = measureWallRun(inputs);
+  const frame = planNewFrame(inputs, assembly);
+  const framing = frame && takeOffWallFraming(frame, wall, inputs);
   const drywall = takeOffDrywall(inputs, assembly, netSqFt);
-  const parts = [takeOffCavity(inputs, assembly, netSqFt), ...takeOffChannel(inputs, assembly, wall), drywall];
-  const perimeterFt =
-    2 * (wall.lengthFt + wall.heightFt) +
-    sumBy(inputs.openings, ({ widthFt, heightFt, count }) => 2 * (widthFt + heightFt) * count);
+  const parts = [
+    ...(framing?.kind === 'framing' ? [framing] : []),
+    takeOffCavity(inputs, assembly, netSqFt),
+    ...takeOffChannel(inputs, assembly, wall),
+    drywall,
+  ];
+  const perimeterFt = 2 * (wall.lengthFt + wall.heightFt) + measureOpeningPerimeterFt(inputs.openings);
   const lineItems: LineItem[] = [
     ...parts.flatMap(part => part.lineItems),
     {
@@ -37,7 +42,7 @@ export function takeOffSoundWall(
       name: 'Damping compound, 28 oz',
       quantity: assembly.isDamped ? roundUp(((2 * netSqFt) / SHEET_AREA_SQ_FT) * inputs.compoundTubesPerSheet) : 0,
       unit: 'tube',
-      note: `${inputs.compoundTubesPerSheet} per sheet of the face layer, both sides`,
+      note: `${inputs.compoundTubesPerSheet} per 4×8 sheet of the face layer, both sides`,
     },
     createSealantLineItem('acoustic-sealant', roundUp(2 * perimeterFt), inputs.sealantYieldFt),
     {
@@ -50,18 +55,28 @@ export function takeOffSoundWall(
   ];
   return {
     sheetCount: drywall.sheetCount,
-    steps: parts.flatMap(part => part.steps),
+    isTooTallToFrame: framing?.kind === 'input-error',
+    steps: [...wall.steps, ...parts.flatMap(part => part.steps)],
     lineItems: lineItems.filter(({ quantity }) => quantity > 0),
   };
 }
 
-/** Returns one wall with the same gross area and the greatest height entered. */
-function measureWall({ areaSqFt, sections }: Area): WallSize {
-  const heightsFt = sections
-    .filter(({ operation }) => operation === 'add')
-    .map(({ shape, widthFt }) => (shape === 'known' ? ASSUMED_WALL_HEIGHT_FT : widthFt));
-  const heightFt = Math.max(...heightsFt);
-  return { lengthFt: areaSqFt / heightFt, heightFt };
+/** Undefined for an assembly that goes on one row of existing studs. */
+function planNewFrame(
+  { spacing, hasFirstStudRow, isOnConcrete }: SoundproofingInputs,
+  { framing }: SoundAssembly,
+): WallFrame | undefined {
+  const frame = { studSize: '2x4', spacingIn: Number(spacing), isOnConcrete } as const;
+  switch (framing) {
+    case 'single':
+      return undefined;
+    case 'staggered':
+      return { ...frame, plateSize: '2x6', studRowCount: 2, plateRowCount: 1 };
+    case 'double': {
+      const rowCount = hasFirstStudRow ? 1 : 2;
+      return { ...frame, plateSize: '2x4', studRowCount: rowCount, plateRowCount: rowCount };
+    }
+  }
 }
 
 function takeOffCavity(
@@ -81,15 +96,15 @@ function takeOffCavity(
   return { steps: [bothRows, ...steps], lineItems };
 }
 
-function takeOffChannel(inputs: SoundproofingInputs, { decoupling }: SoundAssembly, wall: WallSize): Takeoff[] {
+function takeOffChannel(inputs: SoundproofingInputs, { decoupling }: SoundAssembly, wall: WallRun): Takeoff[] {
   if (!decoupling) {
     return [];
   }
   const length = toQuantity(wall.lengthFt, 'ft');
   const rowCount = roundUp((wall.heightFt * 12) / inputs.channelSpacingIn) + 1;
   const lapIn = inputs.channelLapIn;
-  const channels = toQuantity(roundUp((rowCount * wall.lengthFt) / (CHANNEL_LENGTH_FT - lapIn / 12)), 'piece');
-  const pieceLength = toQuantity(CHANNEL_LENGTH_FT, 'ft');
+  const pieceLength = toQuantity(inputs.channelLengthFt, 'ft');
+  const channels = toQuantity(roundUp((rowCount * wall.lengthFt) / (pieceLength.value - lapIn / 12)), 'piece');
   const netLength = lapIn > 0 ? richText`(${pieceLength} − ${toQuantity(lapIn, 'in')} lap)` : pieceLength;
   const clipsPerRow = roundUp((wall.lengthFt * 12) / inputs.clipSpacingIn) + 1;
   const clipCount = rowCount * clipsPerRow;
@@ -108,7 +123,13 @@ function takeOffChannel(inputs: SoundproofingInputs, { decoupling }: SoundAssemb
         formula: richText`${rowCount} rows × ${length} ÷ ${netLength}, rounded up`,
       },
     ],
-    lineItems: [{ productKey, name: `${name}, ${CHANNEL_LENGTH_FT} ft`, quantity: channels.value, unit: 'piece' }],
+    lineItems: [
+      createLinearLineItem(
+        { productKey, name, unit: 'piece', stockLengthFt: STOCK_CHANNEL_LENGTH_FT },
+        channels.value,
+        pieceLength.value,
+      ),
+    ],
   };
   const clips: Takeoff = {
     steps: [
@@ -131,8 +152,8 @@ function takeOffDrywall(
   const keepsFarLayer = inputs.hasFarDrywall && assembly.framing === 'single';
   const layerCount = 2 * assembly.drywallLayerCount - (keepsFarLayer ? 1 : 0);
   const waste = addWaste(netSqFt * layerCount, inputs.wastePct);
-  const { count, step } = countPackages('Drywall to buy', waste.areaSqFt, SHEET_AREA_SQ_FT, 'sheet');
-  const thickness = formatTradeSize(Number(inputs.drywallThickness));
+  const { count, step } = countPackages('Drywall to buy', waste.areaSqFt, SHEETS[inputs.drywallSize].areaSqFt, 'sheet');
+  const note = 'Screws, tape and joint compound are not counted';
   return {
     sheetCount: count,
     steps: [
@@ -144,15 +165,6 @@ function takeOffDrywall(
       ...waste.steps,
       step,
     ],
-    lineItems: [
-      {
-        productKey: `drywall/${inputs.drywallThickness}`,
-        name: `Drywall, ${thickness}, 4×8`,
-        quantity: count,
-        unit: 'sheet',
-        packageAreaSqFt: SHEET_AREA_SQ_FT,
-        note: 'Screws, tape and joint compound are not counted',
-      },
-    ],
+    lineItems: [createDrywallLineItem(Number(inputs.drywallThickness), inputs.drywallSize, count, note)],
   };
 }

@@ -8,7 +8,7 @@ import {
   createTargetField,
 } from '../../shared/commonFields';
 import { createFoamSupplyFields } from '../../shared/sprayFoamTakeoff';
-import { createNamedOptions, createRowField } from '../common/fieldBuilders';
+import { createNamedOptions, createRowField } from '../../shared/fieldBuilders';
 import { DEFAULT_MAX_LIFT_IN } from './foamLayer';
 import { FOAM_LOCATIONS, type FoamLocation, type SprayFoamInputs } from './inputs';
 

@@ -3,12 +3,18 @@ import type { FieldGroup } from '../../../forms/fields';
 import { richText, toQuantity } from '../../../units/quantity';
 import { defineCalculator } from '../../calculator';
 import { createZoneField } from '../../shared/zoneField';
-import { createFramingOptions, createWasteField } from '../../shared/commonFields';
-import { createLapField, createRollSizeField, DEFAULT_SHEETING_WASTE_PCT } from '../../shared/sheeting';
-import { createNamedOptions, createRowField } from '../common/fieldBuilders';
+import { createFramingOptions, createSpacingField, createWasteField } from '../../shared/commonFields';
+import {
+  createLapField,
+  createRollSizeField,
+  createSheetingTapeField,
+  DEFAULT_SHEETING_WASTE_PCT,
+} from '../../shared/sheeting';
+import { createNamedOptions, createRowField, showWhen } from '../../shared/fieldBuilders';
+import { createStapleBoxField, createStapleSpacingField } from '../../shared/staples';
 import { measurePerimeterFt } from '../common/footprint';
 import { calculateVaporBarrier } from './calculateVaporBarrier';
-import { RETARDERS, VAPOR_ASSEMBLIES, type VaporBarrierInputs } from './inputs';
+import { RETARDERS, VAPOR_ASSEMBLIES, type Retarder, type VaporBarrierInputs } from './inputs';
 
 /** IRC R408.3. */
 const CODE_TURN_UP_IN = 6;
@@ -23,6 +29,17 @@ function isGround({ assembly }: Partial<VaporBarrierInputs>): boolean {
 
 function dependsOnZone({ assembly }: Partial<VaporBarrierInputs>): boolean {
   return assembly !== 'ground';
+}
+
+/** "Best for this assembly" can be any product, since the saved zone decides it. */
+function allowsRetarder(inputs: Partial<VaporBarrierInputs>, retarder: Retarder): boolean {
+  return isGround(inputs)
+    ? retarder === 'polyethylene'
+    : inputs.retarder === 'recommended' || inputs.retarder === retarder;
+}
+
+function allowsSheet(inputs: Partial<VaporBarrierInputs>): boolean {
+  return allowsRetarder(inputs, 'polyethylene') || allowsRetarder(inputs, 'smart');
 }
 
 const VAPOR_BARRIER_GROUPS: FieldGroup<VaporBarrierInputs>[] = [
@@ -92,38 +109,45 @@ const VAPOR_BARRIER_GROUPS: FieldGroup<VaporBarrierInputs>[] = [
     isAdvanced: true,
     title: 'Rolls and paint',
     fields: [
-      {
-        kind: 'choice',
-        key: 'thickness',
-        label: 'Polyethylene thickness',
-        defaultValue: '6',
-        options: ['6', '10', '12', '20'].map(value => ({ value, label: `${value} mil` })),
-      },
-      { ...createRollSizeField('10x100'), label: 'Polyethylene roll' },
-      createRowField('membraneRollWidthFt', 'Smart membrane roll width', 'ft', {
-        defaultValue: 8,
-        min: 3,
-        max: 20,
-        isVisible: dependsOnZone,
-      }),
-      createRowField('membraneRollLengthFt', 'Smart membrane roll length', 'ft', {
-        defaultValue: 100,
-        min: 10,
-        max: 500,
-        isVisible: dependsOnZone,
-      }),
+      ...showWhen<VaporBarrierInputs>(
+        inputs => allowsRetarder(inputs, 'polyethylene'),
+        [
+          {
+            kind: 'choice',
+            key: 'thickness',
+            label: 'Polyethylene thickness',
+            defaultValue: '6',
+            options: ['6', '10', '12', '20'].map(value => ({ value, label: `${value} mil` })),
+          },
+          { ...createRollSizeField('10x100'), label: 'Polyethylene roll' },
+        ],
+      ),
+      ...showWhen<VaporBarrierInputs>(
+        inputs => allowsRetarder(inputs, 'smart'),
+        [
+          createRowField('membraneRollWidthFt', 'Smart membrane roll width', 'ft', {
+            defaultValue: 8,
+            min: 3,
+            max: 20,
+          }),
+          createRowField('membraneRollLengthFt', 'Smart membrane roll length', 'ft', {
+            defaultValue: 100,
+            min: 10,
+            max: 500,
+          }),
+        ],
+      ),
       createRowField('paintSqFtPerGallon', 'Retarder paint per can', 'sqFt', {
         defaultValue: 300,
         min: 50,
         max: 1000,
-        isVisible: dependsOnZone,
+        isVisible: inputs => allowsRetarder(inputs, 'retarder-paint'),
       }),
-      createRowField('stapleSpacingIn', 'Staple every', 'in', {
-        defaultValue: 12,
-        min: 2,
-        max: 36,
-        isVisible: dependsOnZone,
-      }),
+      ...showWhen<VaporBarrierInputs>(allowsSheet, [createSheetingTapeField()]),
+      ...showWhen<VaporBarrierInputs>(
+        inputs => allowsSheet(inputs) && !isGround(inputs),
+        [createSpacingField('Framing spacing', '16'), createStapleSpacingField(12), createStapleBoxField()],
+      ),
       createWasteField(DEFAULT_SHEETING_WASTE_PCT),
     ],
   },

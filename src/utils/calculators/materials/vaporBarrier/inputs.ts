@@ -1,7 +1,9 @@
 import type { VaporAssembly } from '../../../diagrams/vaporSection';
 import type { Area } from '../../../forms/area';
 import type { ZoneInputs } from '../../shared/zoneField';
-import type { PolyethyleneRollSize } from '../../shared/sheeting';
+import type { Spacing } from '../../shared/commonFields';
+import type { PolyethyleneRollSize, SheetingTapeInputs } from '../../shared/sheeting';
+import type { StapleInputs } from '../../shared/staples';
 
 export const VAPOR_ASSEMBLIES: Record<VaporAssembly, { name: string; description: string; side: string }> = {
   wall: { name: 'Framed wall', description: 'Above grade', side: 'On the room side of the studs' },
@@ -22,7 +24,7 @@ export const RETARDERS = {
 
 export type Retarder = keyof typeof RETARDERS;
 
-export interface VaporBarrierInputs extends ZoneInputs {
+export interface VaporBarrierInputs extends ZoneInputs, SheetingTapeInputs, StapleInputs {
   assembly: VaporAssembly;
   area: Area;
   studSize: '2x4' | '2x6';
@@ -36,7 +38,7 @@ export interface VaporBarrierInputs extends ZoneInputs {
   membraneRollWidthFt: number;
   membraneRollLengthFt: number;
   paintSqFtPerGallon: number;
-  stapleSpacingIn: number;
+  spacing: Spacing;
   /** Crawl space ground only. The wall length defaults to the area's perimeter. */
   wallLengthFt?: number;
   turnUpIn: number;

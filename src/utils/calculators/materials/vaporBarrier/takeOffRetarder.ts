@@ -3,12 +3,9 @@ import { roundToDecimals, roundUp } from '../../../units/rounding';
 import type { LineItem, Step } from '../../estimate';
 import { addWaste, countPackages, type Takeoff } from '../../shared/packages';
 import { createSheetingTapeLineItem, takeOffPolyethylene, takeOffSheeting } from '../../shared/sheeting';
-import { createStapleLineItem } from '../../shared/staples';
+import { createSheetStapleLineItem } from '../../shared/staples';
 import { measurePerimeterFt } from '../common/footprint';
 import type { Retarder, VaporBarrierInputs } from './inputs';
-
-/** Not verified. */
-const STAPLED_FRAMING_SPACING_IN = 16;
 
 /** Counts the rolls, tape and staples of a sheet, or the cans of a paint. Latex paint is not bought here. */
 export function takeOffRetarder(
@@ -33,13 +30,13 @@ export function takeOffRetarder(
             lengthFt: roundToDecimals(inputs.membraneRollLengthFt, 1),
           },
         });
-  const staples = createStapleLineItem(areaSqFt, STAPLED_FRAMING_SPACING_IN, inputs.stapleSpacingIn);
+  const staples = createSheetStapleLineItem(areaSqFt, Number(inputs.spacing), inputs);
   return {
     packages: toQuantity(rollCount, 'roll'),
     steps: turnUp ? [turnUp.step, ...steps] : steps,
     lineItems: turnUp
-      ? [...lineItems, createGroundTapeLineItem(seamFt, turnUp.wallLengthFt)]
-      : [...lineItems, createSheetingTapeLineItem(seamFt), staples],
+      ? [...lineItems, createGroundTapeLineItem(seamFt, turnUp.wallLengthFt, inputs)]
+      : [...lineItems, createSheetingTapeLineItem(seamFt, inputs), staples],
   };
 }
 
@@ -54,9 +51,9 @@ function addTurnUp({ area, turnUpIn, wallLengthFt = measurePerimeterFt(area) }: 
   return { areaSqFt, wallLengthFt, step: { label: 'With the turn-up', value: toQuantity(areaSqFt, 'sqFt'), formula } };
 }
 
-function createGroundTapeLineItem(seamFt: number, wallLengthFt: number): LineItem {
+function createGroundTapeLineItem(seamFt: number, wallLengthFt: number, inputs: VaporBarrierInputs): LineItem {
   const note = richText`${toQuantity(roundUp(seamFt), 'ft')} of seams + ${toQuantity(wallLengthFt, 'ft')} of wall`;
-  return createSheetingTapeLineItem(seamFt + wallLengthFt, note);
+  return createSheetingTapeLineItem(seamFt + wallLengthFt, inputs, note);
 }
 
 function takeOffPaint({ area, wastePct, paintSqFtPerGallon }: VaporBarrierInputs): Takeoff & { packages: Quantity } {
