@@ -30,6 +30,7 @@ export const MATERIALS_CASES: CalculatorCases = {
     extremes: {
       large: { area: createRectangle(999, 999), boardType: 'polyiso', boardThickness: '4', layerCount: '3' },
       small: { area: createRectangle(1, 2), boardType: 'eps', boardThickness: '0.5', location: 'basement' },
+      'narrow-sheet': { area: createRectangle(70, 9), sheetSize: '2x8', layerCount: '2' },
       layered: { area: createAreaValue(200), layerCount: '2' },
     },
   },

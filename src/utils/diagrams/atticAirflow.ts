@@ -28,7 +28,7 @@ const PLAN_BOX = { x: ROOF_BOX.x, y: 144, width: ROOF_BOX.width, height: 84 };
 const BARS_Y = PLAN_BOX.y + PLAN_BOX.height + 16;
 const LABEL_X = 232;
 const BAR_X = 54;
-const BAR_WIDTH = 190;
+const BAR_WIDTH = 178;
 const BAR_ROW_HEIGHT = 20;
 
 /** Section showing air from the soffits to the ridge, the roof's plan with its new vents, and bars of both free areas to one scale. */

@@ -31,7 +31,13 @@ function createOptionsScene(key: string, values: FormValues): Scene {
 /** States that the calculators' cases do not reach. */
 export const scenes: Scene[] = [
   createOptionsScene('cathedral-ceiling', { roofType: 'unvented', deckFoamIn: 3.5 }),
-  createOptionsScene('garage-bonus-room', { floorIncluded: true, slopeIncluded: true }),
+  createOptionsScene('garage-bonus-room', { floorIncluded: true, slopeIncluded: true, kneeWallIncluded: true }),
+  createOptionsScene('wall-batts', { boardType: 'xps' }),
+  createOptionsScene('basement-walls', {}),
+  createOptionsScene('crawl-encapsulation', {}),
+  createOptionsScene('vapor-barrier', {}),
+  createOptionsScene('duct-insulation', {}),
+  createOptionsScene('soundproofing', { assembly: 'double-stud', area: [{ lengthFt: 16, widthFt: 8 }] }),
   createCathedralScene('partial-batt', { rafterSize: '2x8' }),
   createCathedralScene('partial-foam', { material: 'open-cell', foamDepthIn: 4, rafterSize: '2x12' }),
   createCathedralScene('surplus-foam', { material: 'closed-cell', targetR: 38 }),

@@ -1,5 +1,5 @@
 import type { Area } from '../../forms/area';
-import { richText, toQuantity } from '../../units/quantity';
+import { joinRichText, richText, toQuantity } from '../../units/quantity';
 import { roundUp } from '../../units/rounding';
 import type { PackageUnit } from '../../units/units';
 import type { LineItem, Step } from '../estimate';
@@ -34,6 +34,16 @@ export function countPackages(
   const count = roundUp(areaSqFt / packageAreaSqFt);
   const formula = richText`${toQuantity(areaSqFt, 'sqFt')} ÷ ${toQuantity(packageAreaSqFt, 'sqFt')} per ${unit}, rounded up`;
   return { count, step: { label, value: toQuantity(count, unit), formula } };
+}
+
+/** Adds up the packages of several products that share `unit`. Empty for fewer than two. */
+export function createPackageSumSteps(label: string, counts: number[], unit: PackageUnit): Step[] {
+  const total = toQuantity(
+    counts.reduce((sum, count) => sum + count, 0),
+    unit,
+  );
+  const terms = counts.map(count => toQuantity(count, 'number'));
+  return counts.length > 1 ? [{ label, value: total, formula: joinRichText(terms, ' + ') }] : [];
 }
 
 /** Counts framing bays along a run; a partial bay counts as one. */

@@ -77,7 +77,7 @@ export function createSheetSizeField<Inputs>(
   sizes: SheetSize[] = ['2x8', '4x8', '4x9', '4x10'],
 ): ChoiceField<Inputs> {
   const options = sizes.map(value => ({ value, label: SHEETS[value].name }));
-  return { kind: 'choice', key, label, defaultValue: STOCK_SHEET_SIZE, options };
+  return { kind: 'choice', key, label, hint: 'In feet', defaultValue: STOCK_SHEET_SIZE, options };
 }
 
 export function createSheetFields<Inputs extends SheetInputs>(wasteLabel = 'Board waste'): Field<Inputs>[] {

@@ -24,7 +24,7 @@ export function createWallFramingFields<Inputs extends WallFramingInputs>(defaul
       max: MAX_LUMBER_FT,
     }),
     createIntegerField('nailsPerStud', 'Nails per stud', {
-      hint: 'Both ends and the top plate',
+      hint: 'Top plate included',
       defaultValue: 6,
       min: 0,
       max: 30,

@@ -13,7 +13,7 @@ import { createBaffleStapleField, createFlangeStapleField, createStapleBoxField 
 import { createLevelingFields } from '../atticBatts/levelBays';
 import { CROSSWISE_SPACING_IN } from '../atticBatts/takeOffAtticLayers';
 import { createSupportWireFields } from '../floorBatts/supportWires';
-import { DEFAULT_KITS_PER_DOUBLE_DOOR, PART_KEYS, PARTS, showWithPart, type GarageInputs } from './inputs';
+import { DEFAULT_KITS_PER_DOUBLE_DOOR, hasBatts, PART_KEYS, PARTS, showWithPart, type GarageInputs } from './inputs';
 import { findPartBatt, planCeilingLayers } from './selectBatts';
 
 /** Faced batts are stapled in walls and rafters. They rest on wires in a floor and on the drywall in a ceiling. */
@@ -84,7 +84,7 @@ export const ADVANCED_GROUPS: FieldGroup<GarageInputs>[] = [
     isAdvanced: true,
     title: 'The whole job',
     fields: [
-      { ...createWasteField<GarageInputs>(0), label: 'Batt waste' },
+      { ...createWasteField<GarageInputs>(0), label: 'Batt waste', isVisible: hasBatts },
       { ...createFlangeStapleField<GarageInputs>(), isVisible: hasStapledBatts },
       {
         ...createStapleBoxField<GarageInputs>(),

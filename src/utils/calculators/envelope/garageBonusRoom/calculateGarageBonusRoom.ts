@@ -19,6 +19,7 @@ import { hasFacedBatts } from '../../shared/battFields';
 import { CLEARANCE_NOTICES } from '../../shared/ceilingAccessories';
 import { getCodeBadge } from '../../shared/codeCheck';
 import { describeBoard, findThinnestBoard } from '../../shared/continuousBoard';
+import { createPackageSumSteps } from '../../shared/packages';
 import { meetsRequirements } from '../../shared/requirements';
 import { DEFAULT_WALL_HEIGHT_FT, measureWallRun } from '../../shared/wallRuns';
 import { FLOOR_FACING_NOTICE, FOAM_COVER_NOTICE, GARAGE_SEPARATION_NOTICE, KRAFT_FACING_NOTICE } from '../notices';
@@ -59,10 +60,11 @@ export function calculateGarageBonusRoom(
 
   const shortPlans = plans.filter(plan => !meetsRequirements(getPartRequirements(inputs, plan.part), plan));
   const lineItems = [...combineLineItems(inputs, plans), ...doors.lineItems];
-  const bagCount = lineItems.reduce(
-    (sum, { productKey, quantity }) => sum + (productKey.startsWith('batt/') ? quantity : 0),
-    0,
-  );
+  const bagCounts = plans
+    .flatMap(plan => plan.lineItems)
+    .filter(({ productKey }) => productKey.startsWith('batt/'))
+    .map(({ quantity }) => quantity);
+  const bagCount = bagCounts.reduce((sum, count) => sum + count, 0);
   const area = toQuantity(
     plans.reduce((sum, plan) => sum + plan.areaSqFt, 0),
     'sqFt',
@@ -82,7 +84,11 @@ export function calculateGarageBonusRoom(
         getJobCodeBadge(plans, context) ?? (shortPlans.length > 0 ? { tone: 'warning', text: shortfall } : undefined),
     },
     synopsis: richText`${partNames.join(', ')} · ${plans.length > 0 ? richText`${area} · ` : ''}${packages}`,
-    steps: [...plans.flatMap(labelSteps), ...doors.steps],
+    steps: [
+      ...plans.flatMap(labelSteps),
+      ...doors.steps,
+      ...createPackageSumSteps('All batts to buy', bagCounts, 'bag'),
+    ],
     totals:
       plans.length > 0
         ? [

@@ -12,11 +12,13 @@ import {
   createTargetField,
 } from '../../shared/commonFields';
 import { describeBoard } from '../../shared/continuousBoard';
+import { showWhen } from '../../shared/fieldBuilders';
 import { createOpeningsField, createWallAreaField } from '../../shared/openings';
 import { createContinuousTargetField } from '../../shared/requirements';
 import { ADVANCED_GROUPS } from './advancedFields';
 import {
   DEFAULT_KITS_PER_DOUBLE_DOOR,
+  hasBatts,
   PARTS,
   showWithPart,
   toBoardChoice,
@@ -179,6 +181,12 @@ export const GARAGE_GROUPS: FieldGroup<GarageInputs>[] = [
       },
     ],
   },
-  { fields: [createBattMaterialField(), createFacingField('kraft'), createSpacingField('Framing spacing', '16')] },
+  {
+    fields: showWhen(hasBatts, [
+      createBattMaterialField(),
+      createFacingField('kraft'),
+      createSpacingField('Framing spacing', '16'),
+    ]),
+  },
   ...ADVANCED_GROUPS,
 ];

@@ -150,3 +150,7 @@ describe('the ceiling load', () => {
     expect(getNoticeTitles(calculate({ ...MINERAL_WOOL, drywall })).includes('The ceiling may sag')).toBe(maySag);
   });
 });
+
+test('the chain ends on the bags of the whole job: 4 + 8 + 7', () => {
+  expect(formatUs(calculate({ doubleDoorCount: 1 }).steps.at(-1)?.value)).toBe('19 bags');
+});

@@ -78,6 +78,10 @@ export interface GarageInputs
   wastePct: number;
 }
 
+export function hasBatts(inputs: Partial<GarageInputs>): boolean {
+  return PART_KEYS.some(part => inputs[`${part}Included`]);
+}
+
 export function showWithPart(part: BuildingPart, fields: Field<GarageInputs>[]): Field<GarageInputs>[] {
   const key = `${part}Included` as const;
   return showWhen(inputs => inputs[key] === true, fields);

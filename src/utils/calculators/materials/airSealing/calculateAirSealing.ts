@@ -62,6 +62,7 @@ export function calculateAirSealing(inputs: AirSealingInputs): Estimate<HouseLea
     ...takeOffSealant(leaks, 'fire', inputs.wastePct, 'fire-sealant', inputs.flueSealantYieldFt),
   ];
   const parts = listSealingParts(inputs);
+  const partCount = sumBy(parts, ({ quantity }) => quantity);
   const usesFoam = sealants.some(({ role }) => role === 'foam');
   const tools = usesFoam && inputs.foamKind === 'gun-foam' && inputs.needsFoamGun ? FOAM_GUN_LINE_ITEMS : [];
   const lineItems = [...sealants.map(({ lineItem }) => lineItem), ...parts, ...tools];
@@ -80,16 +81,13 @@ export function calculateAirSealing(inputs: AirSealingInputs): Estimate<HouseLea
     summary: { value: mainPackages, caption: `of ${mainName}`, detail: scope },
     synopsis: richText`${scope} · ${mainPackages} of ${mainName}`,
     steps: [...sealants.flatMap(({ steps }) => steps), ...(outletCount > 0 ? [gasketStep] : [])],
-    totals: [
-      { label: 'Gaps to seal', value: gapLength },
-      {
-        label: 'Covers and other parts',
-        value: toQuantity(
-          sumBy(parts, ({ quantity }) => quantity),
-          'number',
-        ),
-      },
-    ],
+    totals:
+      leaks.length > 0
+        ? [
+            { label: 'Gaps to seal', value: gapLength },
+            { label: 'Covers and other parts', value: toQuantity(partCount, 'number') },
+          ]
+        : [],
     lineItems,
     notices: [
       COMBUSTION_NOTICE,

@@ -39,13 +39,16 @@ export function calculateAtticVentilation(
   const eaveLength = toQuantity(plan.eaveLengthFt ?? 2 * footprint.lengthFt, 'ft');
   const baffleCount = countBays(eaveLength.value, spacingIn);
   const hasNewVents = exhaust.unitCount + intake.unitCount > 0;
+  const isRidgeVent = plan.exhaustType === 'ridge';
   const intakePct = roundToDecimals((100 * intake.providedSqIn) / (intake.providedSqIn + exhaust.providedSqIn), 0);
   return {
     kind: 'estimate',
     summary: {
       value: total,
       caption: 'net free area',
-      detail: hasNewVents ? richText`${half} each, ridge and soffit` : 'The existing vents are enough',
+      detail: hasNewVents
+        ? richText`${half} each, ${isRidgeVent ? 'ridge' : 'roof'} and soffit`
+        : 'The existing vents are enough',
       badge: { tone: 'info', text: `1/${ratio} rule` },
     },
     synopsis: richText`1/${ratio} · ${toQuantity(area.areaSqFt, 'sqFt')} · ${total}`,
@@ -56,7 +59,7 @@ export function calculateAtticVentilation(
         value: total,
         formula: richText`${toQuantity(area.areaSqFt, 'sqFt')} ÷ ${ratio} × ${toQuantity(SQ_IN_PER_SQ_FT, 'sqInPerSqFt')}`,
       },
-      { label: 'Exhaust at the ridge', value: half, formula: richText`50% of ${total}` },
+      { label: `Exhaust ${isRidgeVent ? 'at' : 'near'} the ridge`, value: half, formula: richText`50% of ${total}` },
       createVentStep(exhaust),
       {
         label: 'Intake at the soffits',

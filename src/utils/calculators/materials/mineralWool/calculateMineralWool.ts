@@ -9,7 +9,7 @@ import { getBattName } from '../../shared/battFit';
 import { CLEARANCE_NOTICES } from '../../shared/ceilingAccessories';
 import { getCodeBadge } from '../../shared/codeCheck';
 import { measureNetWall } from '../../shared/openings';
-import { addWaste, createAreaStep, type Takeoff } from '../../shared/packages';
+import { addWaste, createAreaStep, createPackageSumSteps, type Takeoff } from '../../shared/packages';
 import { takeOffAcousticBatts } from '../common/acousticBatts';
 import { describeCost } from '../../shared/describeCost';
 import { FIBER_SAFETY_NOTICE } from '../common/fiberSafety';
@@ -110,9 +110,14 @@ function takeOffStack(stack: BattStack, inputs: MineralWoolInputs, areaSqFt: num
     value: toQuantity(battSqFt, 'sqFt'),
     formula: richText`${toQuantity(areaSqFt, 'sqFt')} × ${layersPerBatt}`,
   };
+  const bagCounts = parts.map(({ packageCount }) => packageCount);
   return {
-    bagCount: parts.reduce((sum, { packageCount }) => sum + packageCount, 0),
-    steps: [...(layersPerBatt > 1 ? [doublingStep] : []), ...parts.flatMap(({ steps }) => steps)],
+    bagCount: bagCounts.reduce((sum, count) => sum + count, 0),
+    steps: [
+      ...(layersPerBatt > 1 ? [doublingStep] : []),
+      ...parts.flatMap(({ steps }) => steps),
+      ...createPackageSumSteps('Bags to buy', bagCounts, 'bag'),
+    ],
     lineItems: parts.flatMap(({ lineItems }) => lineItems),
   };
 }

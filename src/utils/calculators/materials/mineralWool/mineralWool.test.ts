@@ -1,4 +1,4 @@
-import { calculateEstimate, calculateIssue, getQuantities } from '../../../../../test/support/calculate';
+import { calculateEstimate, calculateIssue, getQuantities, getStepValues } from '../../../../../test/support/calculate';
 import { createAreaValue } from '../../../forms/area';
 import { mineralWool } from '.';
 
@@ -53,4 +53,9 @@ test('acoustic batts claim no R-value and no code compliance', () => {
 test('openings larger than the wall are an error', () => {
   const values = { area: createAreaValue(20), openings: [{ widthFt: 3, heightFt: 7 }] };
   expect(calculateIssue(mineralWool, values).path).toBe('openings');
+});
+
+test('the chain adds both layers of a 2×10: 320 ÷ 39.8 is 9 bags and 320 ÷ 59.7 is 6', () => {
+  const estimate = calculateEstimate(mineralWool, { area: [{ lengthFt: 40, widthFt: 8 }], framingSize: '2x10' });
+  expect(getStepValues(estimate)['Bags to buy']).toBe('15 bags');
 });

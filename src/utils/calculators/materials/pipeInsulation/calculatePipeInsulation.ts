@@ -5,6 +5,7 @@ import { roundUp } from '../../../units/rounding';
 import type { CalculationContext } from '../../context';
 import type { ComparisonTable, Estimate, Notice, Step } from '../../estimate';
 import { describeCost } from '../../shared/describeCost';
+import { createPackageSumSteps } from '../../shared/packages';
 import { sumBy } from '../common/sumBy';
 import {
   FLUE_CLEARANCE_IN,
@@ -42,11 +43,6 @@ export function calculatePipeInsulation(
   const sleeves = toQuantity(sleeveCount, 'piece');
   const rValue = toQuantity(wall.rValue, 'r');
   const needsFlueWrap = inputs.isNearFlue && inputs.service !== 'suction' && inputs.material !== 'fiberglass';
-  const totalStep = {
-    label: 'Sleeves to buy',
-    value: sleeves,
-    formula: groups.map(group => group.sleeveCount).join(' + '),
-  };
   const surfaceSqFt = sumBy(groups, ({ lengthFt, boreIn }) => (lengthFt * Math.PI * boreIn) / 12);
   return {
     kind: 'estimate',
@@ -68,7 +64,11 @@ export function calculatePipeInsulation(
         formula: richText`${toQuantity(wall.thicknessIn, 'fractionIn')} wall, ${inputs.rValue === undefined ? 'typical; check the label' : 'from your label'}`,
       },
       ...listSleeveSteps(groups, inputs),
-      ...(groups.length > 1 ? [totalStep] : []),
+      ...createPackageSumSteps(
+        'Sleeves to buy',
+        groups.map(group => group.sleeveCount),
+        'piece',
+      ),
     ],
     totals: [
       { label: 'Elbows and tees', value: toQuantity(fittingCount, 'number') },

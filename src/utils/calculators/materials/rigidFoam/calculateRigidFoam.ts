@@ -14,6 +14,7 @@ import {
 } from '../../shared/boardAccessories';
 import { CLEARANCE_NOTICES } from '../../shared/ceilingAccessories';
 import { getCodeBadge } from '../../shared/codeCheck';
+import { describeBoard } from '../../shared/continuousBoard';
 import { addWaste, countPackages, createAreaStep } from '../../shared/packages';
 import { createSheetLineItem, getBoardName, getStockBoard } from '../../shared/rigidBoard';
 import { THERMAL_BARRIER_NOTICE } from '../../shared/sprayFoamTakeoff';
@@ -50,7 +51,7 @@ export function calculateRigidFoam(
     kind: 'estimate',
     summary: {
       value: sheets,
-      caption: richText`of ${toQuantity(board.thicknessIn, 'fractionIn')} ${name}`,
+      caption: richText`of ${describeBoard({ type: boardType, ...board })}`,
       detail: stack.isDerated
         ? richText`${designR} in the cold, ${labelR} label`
         : richText`${labelR} in ${formatCount(layerCount, 'layer')}`,
