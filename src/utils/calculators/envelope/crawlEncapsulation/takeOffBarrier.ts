@@ -1,9 +1,19 @@
-import { joinRichText, richText, toQuantity } from '../../../units/quantity';
-import { roundUp } from '../../../units/rounding';
+import { richText, toQuantity } from '../../../units/quantity';
+import { isAtLeast, roundUp } from '../../../units/rounding';
 import type { Step } from '../../estimate';
 import { POLYETHYLENE_ROLLS, takeOffPolyethylene, type SheetingTakeoff } from '../../shared/sheeting';
 import { getRectangle, type CrawlInputs } from './fields';
 import type { CrawlSpace } from './measureCrawlSpace';
+
+interface StripLayout {
+  coveredWidthFt: number;
+  stripLengthFt: number;
+  stripCount: number;
+  jointCount: number;
+  pierAreaSqFt: number;
+  /** Cut from the rolls, piers included. */
+  areaSqFt: number;
+}
 
 /** Counts the rolls by area with waste, and on a rectangular floor also by whole strips, and buys the larger count. */
 export function takeOffBarrier(inputs: CrawlInputs, crawlSpace: CrawlSpace): SheetingTakeoff {
@@ -17,10 +27,12 @@ export function takeOffBarrier(inputs: CrawlInputs, crawlSpace: CrawlSpace): She
   const lengthwise = layOutStrips(inputs, crawlSpace, rectangle.lengthFt, rectangle.widthFt);
   const crosswise = layOutStrips(inputs, crawlSpace, rectangle.widthFt, rectangle.lengthFt);
   const layout = crosswise.areaSqFt < lengthwise.areaSqFt ? crosswise : lengthwise;
+  const roll = POLYETHYLENE_ROLLS[inputs.rollSize];
+  if (isAtLeast(byArea.rollCount * roll.widthFt * roll.lengthFt, layout.areaSqFt)) {
+    return byArea;
+  }
   const byStrips = takeOffPolyethylene({ ...product, areaSqFt: layout.areaSqFt, lapIn: 0, wastePct: 0 });
-  return byStrips.rollCount > byArea.rollCount
-    ? { ...byStrips, seamFt: byArea.seamFt, steps: [...layout.steps, ...byStrips.steps] }
-    : byArea;
+  return { ...byStrips, seamFt: byArea.seamFt, steps: [...createStripSteps(inputs, layout), ...byStrips.steps] };
 }
 
 /** Full-width strips run `runFt` and up both walls, side by side across `crossFt`. Each joint between rolls takes a lap. */
@@ -29,31 +41,37 @@ function layOutStrips(
   { pierPerimeterFt }: CrawlSpace,
   runFt: number,
   crossFt: number,
-): { areaSqFt: number; steps: Step[] } {
+): StripLayout {
   const roll = POLYETHYLENE_ROLLS[rollSize];
   const lapFt = lapIn / 12;
   const turnUpFt = turnUpIn / 12;
-  const rollWidth = toQuantity(roll.widthFt, 'ft');
-  const lap = toQuantity(lapIn, 'in');
-  const coveredWidth = toQuantity(crossFt + 2 * turnUpFt, 'ft');
-  const stripLength = toQuantity(runFt + 2 * turnUpFt, 'ft');
-  const stripCount = Math.max(1, roundUp((coveredWidth.value - lapFt) / (roll.widthFt - lapFt)));
-  const totalLengthFt = stripCount * stripLength.value;
+  const coveredWidthFt = crossFt + 2 * turnUpFt;
+  const stripLengthFt = runFt + 2 * turnUpFt;
+  const stripCount = Math.max(1, roundUp((coveredWidthFt - lapFt) / (roll.widthFt - lapFt)));
+  const totalLengthFt = stripCount * stripLengthFt;
   const jointCount = Math.max(0, roundUp((totalLengthFt - roll.lengthFt) / (roll.lengthFt - lapFt)));
-  const pierArea = toQuantity(pierPerimeterFt * turnUpFt, 'sqFt');
-  const areaSqFt = (totalLengthFt + jointCount * lapFt) * roll.widthFt + pierArea.value;
-  const strips = richText`${stripCount} × ${stripLength}`;
+  const pierAreaSqFt = pierPerimeterFt * turnUpFt;
+  const areaSqFt = (totalLengthFt + jointCount * lapFt) * roll.widthFt + pierAreaSqFt;
+  return { coveredWidthFt, stripLengthFt, stripCount, jointCount, pierAreaSqFt, areaSqFt };
+}
+
+function createStripSteps({ rollSize, lapIn }: CrawlInputs, layout: StripLayout): Step[] {
+  const { stripCount, jointCount, pierAreaSqFt } = layout;
+  const rollWidth = toQuantity(POLYETHYLENE_ROLLS[rollSize].widthFt, 'ft');
+  const lap = toQuantity(lapIn, 'in');
+  const strips = richText`${stripCount} × ${toQuantity(layout.stripLengthFt, 'ft')}`;
   const length = jointCount > 0 ? richText`(${strips} + ${jointCount} × ${lap} at roll ends)` : strips;
-  const terms = [richText`${length} × ${rollWidth}`, ...(pierArea.value > 0 ? [richText`${pierArea} for piers`] : [])];
-  return {
-    areaSqFt,
-    steps: [
-      {
-        label: 'Strips',
-        value: toQuantity(stripCount, 'number'),
-        formula: richText`(${coveredWidth} with turn-ups − ${lap}) ÷ (${rollWidth} − ${lap} lap), rounded up`,
-      },
-      { label: 'Cut from the rolls', value: toQuantity(areaSqFt, 'sqFt'), formula: joinRichText(terms, ' + ') },
-    ],
-  };
+  const piers = pierAreaSqFt > 0 ? richText` + ${toQuantity(pierAreaSqFt, 'sqFt')} for piers` : '';
+  return [
+    {
+      label: 'Strips',
+      value: toQuantity(stripCount, 'number'),
+      formula: richText`(${toQuantity(layout.coveredWidthFt, 'ft')} with turn-ups − ${lap}) ÷ (${rollWidth} − ${lap} lap), rounded up`,
+    },
+    {
+      label: 'Cut from the rolls',
+      value: toQuantity(layout.areaSqFt, 'sqFt'),
+      formula: richText`${length} × ${rollWidth}${piers}`,
+    },
+  ];
 }

@@ -4,6 +4,7 @@ import type { CalculationContext } from '../../context';
 import type { Badge, ComparisonTable, Estimate, InputError, Notice } from '../../estimate';
 import { measureNetWall } from '../../shared/openings';
 import { describeCost } from '../../shared/describeCost';
+import type { Takeoff } from '../../shared/packages';
 import { MAX_LUMBER_FT } from '../../shared/wallFraming';
 import { FIBER_SAFETY_NOTICE } from '../common/fiberSafety';
 import { sumBy } from '../common/sumBy';
@@ -55,7 +56,7 @@ export function calculateSoundproofing(
     ],
     lineItems: takeoff.lineItems,
     notices: [...(takeoff.isTooTallToFrame ? [TALL_WALL_NOTICE] : []), ...listSoundNotices(inputs, assembly)],
-    tables: [compareAssemblies(inputs, net.areaSqFt, context)],
+    tables: [compareAssemblies(inputs, net.areaSqFt, takeoff, context)],
     suggestions: mayFallShort ? suggestDwellingWalls() : undefined,
     geometry,
   };
@@ -88,16 +89,25 @@ function describeSpeech({ stcRange: [minStc] }: SoundAssembly): string {
   return minStc >= 40 ? 'A murmur' : 'Still heard';
 }
 
-function compareAssemblies(inputs: SoundproofingInputs, netSqFt: number, context: CalculationContext): ComparisonTable {
+function compareAssemblies(
+  inputs: SoundproofingInputs,
+  netSqFt: number,
+  selected: Takeoff,
+  context: CalculationContext,
+): ComparisonTable {
   return {
     title: 'Compare walls',
     columns: ['STC', 'Cost'],
-    rows: ASSEMBLY_ENTRIES.map(([key, assembly]) => ({
-      label: assembly.name,
-      isSelected: key === inputs.assembly,
-      patch: { assembly: key },
-      cells: [formatStcRange(assembly), describeCost(takeOffSoundWall(inputs, assembly, netSqFt).lineItems, context)],
-    })),
+    rows: ASSEMBLY_ENTRIES.map(([key, assembly]) => {
+      const isSelected = key === inputs.assembly;
+      const { lineItems } = isSelected ? selected : takeOffSoundWall(inputs, assembly, netSqFt);
+      return {
+        label: assembly.name,
+        isSelected,
+        patch: { assembly: key },
+        cells: [formatStcRange(assembly), describeCost(lineItems, context)],
+      };
+    }),
     footnote:
       'Tap a wall to switch. Ratings do not add: two upgrades never give the sum of their gains. Staggered and double studs include their lumber.',
   };
