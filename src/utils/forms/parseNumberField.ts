@@ -1,8 +1,8 @@
 import { MAX_AREA_SQ_FT, MAX_LENGTH_FT } from '../limits';
 import { parseQuantity } from '../parsing/parseQuantity';
 import { richText, toQuantity, type RichText } from '../units/quantity';
-import { isAtLeast } from '../units/rounding';
-import { isLengthUnit, type Unit } from '../units/units';
+import { isAtLeast, removeFloatError, roundToDecimals } from '../units/rounding';
+import { convertFromUs, getUnitNotation, isLengthUnit, type Unit, type UnitSystem } from '../units/units';
 import type { FieldValue, NumberField, TypedText } from './fields';
 
 export type ParsedNumberField =
@@ -23,9 +23,23 @@ export function parseNumberField(field: NumberField, value: FieldValue | undefin
   }
   if (isTypedText(effectiveValue) && effectiveValue.text.trim() !== '') {
     const parsed = parseQuantity(effectiveValue.text, field.unit, effectiveValue.unitSystem);
-    return parsed.ok ? checkRange(field, parsed.value) : { ok: false, message: parsed.message, isEmpty: false };
+    return parsed.ok
+      ? checkRange(field, snapToLimit(field, parsed.value, effectiveValue.unitSystem))
+      : { ok: false, message: parsed.message, isEmpty: false };
   }
   return field.isOptional ? { ok: true, value: undefined } : { ok: false, message: 'Type a value', isEmpty: true };
+}
+
+/** A 1 in limit is shown as 25 mm, which converts to 0.98 in; a `value` equal to a limit as shown is that limit. */
+function snapToLimit({ min, max, unit }: NumberField, value: number, unitSystem: UnitSystem): number {
+  if (unitSystem === 'us') {
+    return value;
+  }
+  const { maxDecimals } = getUnitNotation(unit, unitSystem);
+  const typedValue = removeFloatError(convertFromUs(value, unit, unitSystem));
+  const isShownAsTyped = (limit: number): boolean =>
+    roundToDecimals(convertFromUs(limit, unit, unitSystem), maxDecimals) === typedValue;
+  return [min, max ?? getDefaultMax(unit)].find(limit => limit !== undefined && isShownAsTyped(limit)) ?? value;
 }
 
 function checkRange(field: NumberField, value: number): ParsedNumberField {

@@ -27,3 +27,9 @@ test.each([
 ])('%d %s reads "%s" in metric', (value, unit, expected) => {
   expect(formatText(toQuantity(value, unit), 'metric')).toBe(expected);
 });
+
+test('whole feet and inches show exactly in metric: 12 ft is 3.6576 m, 18 in is 457.2 mm', () => {
+  expect(formatText([{ value: 12, unit: 'ft' }, ' ÷ ', { value: 18, unit: 'in' }], 'metric')).toBe(
+    '3.6576 m ÷ 457.2 mm',
+  );
+});

@@ -95,8 +95,9 @@ export const UNITS = {
     us: { maxDecimals: 0, isOmitted: true },
     metric: { prefix: ' ÷ ', suffix: 'L per board ft', maxDecimals: 2, factor: LITERS_PER_BOARD_FT },
   },
-  ft: defineUnit('ft', 2, 'm', 3, METERS_PER_FT),
-  in: { us: { suffix: 'in', maxDecimals: 3 }, metric: MILLIMETERS },
+  /** In metric, whole feet and inches show exactly, so that a count of bays or pieces can be checked by hand. */
+  ft: defineUnit('ft', 2, 'm', 4, METERS_PER_FT),
+  in: defineUnit('in', 3, 'mm', 1, MM_PER_IN),
   /** Inches written as a ruler reading: "14.0 in". */
   depthIn: { us: { suffix: 'in', minDecimals: 1, maxDecimals: 3 }, metric: MILLIMETERS },
   /** Inches written as a lumber size where the value is in eighths: "8¼ in". */
