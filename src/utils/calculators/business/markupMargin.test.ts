@@ -1,4 +1,4 @@
-import { calculateEstimate, calculateIssue, getStepValues } from '../../../../test/support/calculate';
+import { calculateEstimate, calculateIssue, formatUs, getStepValues } from '../../../../test/support/calculate';
 import { markupMargin } from './markupMargin';
 
 const calculateSteps = values => getStepValues(calculateEstimate(markupMargin, values));
@@ -16,6 +16,12 @@ test('a 20% margin on $80,000 is a price of $100,000 and a 25% markup', () => {
 
 test('$100.46 + 25% is $125.58', () => {
   expect(calculateSteps({ costDollars: 100.46, markupPct: 25 }).Price).toBe('$125.58');
+});
+
+test('the price step keeps every typed decimal: $10,000 ÷ 0.66667 = $14,999.93', () => {
+  const values = { costDollars: 10_000, solveFrom: 'margin', marginPct: 33.333 };
+  const [{ formula, value }] = calculateEstimate(markupMargin, values).steps;
+  expect(`${formatUs(formula)} = ${formatUs(value)}`).toBe('$10,000.00 ÷ (1 − 33.333%) = $14,999.93');
 });
 
 test('a price of $400 on a cost of $500 is a loss', () => {

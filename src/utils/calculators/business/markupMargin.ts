@@ -1,6 +1,7 @@
 import { drawMarkupComparison, type MarkupGeometry } from '../../diagrams/markupComparison';
 import type { FieldGroup } from '../../forms/fields';
 import { convertMarkupToMarginPct, getPercentCents } from '../../pricing/markup';
+import { formatNumber } from '../../units/format';
 import { richText, toDollars, toQuantity, type RichText } from '../../units/quantity';
 import { convertDollarsToCents, roundToDecimals } from '../../units/rounding';
 import { defineCalculator } from '../calculator';
@@ -120,16 +121,21 @@ function solvePrice(
     case 'markup':
       return {
         priceCents: costCents + getPercentCents(costCents, markupPct),
-        formula: richText`${cost} × (1 + ${toQuantity(markupPct, 'percent')})`,
+        formula: richText`${cost} × (1 + ${formatTypedPct(markupPct)})`,
       };
     case 'margin':
       return {
         priceCents: roundToDecimals(costCents / (1 - marginPct / 100), 0),
-        formula: richText`${cost} ÷ (1 − ${toQuantity(marginPct, 'percent')})`,
+        formula: richText`${cost} ÷ (1 − ${formatTypedPct(marginPct)})`,
       };
     case 'price':
       return { priceCents: convertDollarsToCents(priceDollars), formula: 'As entered' };
   }
+}
+
+/** Keeps the decimals that the `percent` unit would round away, since the price is calculated from them. */
+function formatTypedPct(percent: number): string {
+  return `${formatNumber(percent, 6)}%`;
 }
 
 function explainDifference({ costCents, profitCents, markupPct, marginPct }: MarkupGeometry): Notice {

@@ -2,6 +2,7 @@ import {
   calculateEstimate,
   calculateIssue,
   createContext,
+  formatUs,
   getQuantities,
   getStepValues,
 } from '../../../../test/support/calculate';
@@ -19,6 +20,17 @@ test('1,000 sq ft at 6 in is 500 cu ft: 375 lb, 500 ÷ 56 = 9 bags, 1,000 ÷ 150
     'Crew time': '7 hours',
     Dumpster: '20-yard',
   });
+});
+
+test('the dumpster step shows the yards to haul: 500 ÷ 27 = 18.52', () => {
+  expect(formatUs(calculateEstimate(removal, createValues(1000, 6)).steps.at(-1).formula)).toBe(
+    '500 cu ft ÷ 27 cu ft per yard = 18.52 yards, up to the next 10',
+  );
+});
+
+test('the volume step says that 1,000 × 7 ÷ 12 = 583.33 is rounded up', () => {
+  const { formula, value } = calculateEstimate(removal, createValues(1000, 7)).steps[1];
+  expect(`${formatUs(formula)} = ${formatUs(value)}`).toMatch(/rounded up = 583.4 cu ft$/);
 });
 
 test('1,080 cu ft exactly fills one 40-yard dumpster', () => {

@@ -154,7 +154,7 @@ function calculateRemoval(inputs: RemovalInputs): Estimate<DumpsterGeometry> | I
     steps: [
       createAreaStep('Area', inputs.area),
       ...(readings.length > 1 ? [depthStep] : []),
-      { label: 'Volume', value: volume, formula: richText`${area} × ${depth} deep` },
+      { label: 'Volume', value: volume, formula: richText`${area} × ${depth} deep, rounded up` },
       { label: 'Weight', value: weight, formula: richText`${volume} × ${density}` },
       { label: 'Bags', value: bags, formula: richText`${volume} ÷ ${bagVolume} per bag, rounded up` },
       { label: 'Crew time', value: hours, formula: richText`${area} ÷ ${rate}, up to the half hour` },
@@ -208,7 +208,7 @@ function planDumpsters(volumeCuFt: number, selfHaulCuYd: number): { sizeCuYd: nu
     step: {
       label: 'Dumpster',
       value: `${loadCount > 1 ? `${loadCount} × ` : ''}${sizeCuYd}-yard`,
-      formula: richText`${toQuantity(volumeCuFt, 'cuFt')} ÷ ${toQuantity(CU_FT_PER_CU_YD, 'cuFt')} per yard${loads}, up to the next ${SMALL_DUMPSTER_CU_YD}`,
+      formula: richText`${toQuantity(volumeCuFt, 'cuFt')} ÷ ${toQuantity(CU_FT_PER_CU_YD, 'cuFt')} per yard${loads} = ${toQuantity(roundToDecimals(haulCuYd / loadCount, 2), 'number')} yards, up to the next ${SMALL_DUMPSTER_CU_YD}`,
     },
   };
 }

@@ -25,6 +25,10 @@ test('other credit that year shares the cap: $1,200 − $600', () => {
   expect(calculateCredit({ claimedDollars: 600 })).toBe('$600.00');
 });
 
+test('a cap used up by other credit is not labeled eligible', () => {
+  expect(calculate({ claimedDollars: 1200 }).summary.badge.text).toBe('Nothing left to claim');
+});
+
 test.each([
   [20, '$300.00'],
   [25, '$225.00'],

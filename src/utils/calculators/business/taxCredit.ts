@@ -103,6 +103,7 @@ const GROUPS: FieldGroup<TaxCreditInputs>[] = [
         kind: 'number',
         key: 'businessUsePct',
         label: 'Business use of the home',
+        hint: `Counts only above ${MAX_UNPRORATED_BUSINESS_USE_PCT}%`,
         unit: 'percent',
         layout: 'row',
         defaultValue: 0,
@@ -157,7 +158,8 @@ function calculateTaxCredit(inputs: TaxCreditInputs): Estimate<ChecklistItem[]> 
       value: toDollars(creditCents),
       caption: 'federal credit',
       detail: `For tax year ${serviceDate.slice(0, 4)}`,
-      badge: { tone: 'success', text: 'Eligible' },
+      badge:
+        creditCents > 0 ? { tone: 'success', text: 'Eligible' } : { tone: 'warning', text: 'Nothing left to claim' },
     },
     synopsis: richText`${toDollars(creditCents)} federal credit for ${serviceDate.slice(0, 4)}`,
     steps: [dateStep, ...steps],

@@ -3,6 +3,7 @@ import { createLink, createPrice } from '../../../../../test/support/createPrice
 import { createAreaValue } from '../../../forms/area';
 import type { FormValues } from '../../../forms/fields';
 import { createPriceIndex } from '../../../pricing/priceLineItems';
+import { formatText } from '../../../units/format';
 import type { Estimate } from '../../estimate';
 import { costPerR } from '.';
 
@@ -44,6 +45,13 @@ test('a price per sq ft converts to the package: $1.50 × 32 sq ft × 138 sheets
 
 test('closed-cell foam: 1,000 × 6 in ÷ (600 × 0.8) is 13 kits × $900 = $11,700', () => {
   expect(getAnswer(estimateWithPrices({ 'spray-foam/closed-cell/600': 900 }))).toBe('$11,700.00');
+});
+
+test('the metric foam step converts liters to board feet: 92.9 × 152 ÷ 2.36 ÷ 480 = 12.5, so 13 kits', () => {
+  const { steps } = estimateWithPrices({ 'spray-foam/closed-cell/600': 900 });
+  expect(formatText(steps[2].formula, 'metric')).toBe(
+    '92.9 m² × 152 mm ÷ 2.36 L per board ft ÷ (600 board ft × (1 − 20% yield loss)), rounded up: 13 kits × $900.00',
+  );
 });
 
 test('of two batts the cheaper job wins: 16 bags × $80 = $1,280 over 2 layers, 17 bags × $90 = $1,530', () => {

@@ -67,7 +67,7 @@ function planFoam({ supply, rPerInch, boardFt }: FoamProduct, inputs: CostPerRIn
     reachedR: depthIn * rPerInch,
     depthIn,
     packageCount: roundUp((area.areaSqFt * depthIn) / usableBoardFt),
-    countFormula: richText`${toQuantity(area.areaSqFt, 'sqFt')} × ${toQuantity(depthIn, 'in')} ÷ (${toQuantity(boardFt, 'boardFt')} − ${toQuantity(yieldLossPct, 'percent')} yield loss)`,
+    countFormula: richText`${toQuantity(area.areaSqFt, 'sqFt')} × ${toQuantity(depthIn, 'in')}${toQuantity(1, 'boardFtDivisor')} ÷ (${toQuantity(boardFt, 'boardFt')} × (1 − ${toQuantity(yieldLossPct, 'percent')} yield loss))`,
     coverageSqFt: usableBoardFt,
     coverageR: rPerInch,
   };

@@ -53,6 +53,10 @@ describe('framing', () => {
     expect(formatUs(calculateEstimate(rValueStack, wall).summary.value)).toBe('R-18');
   });
 
+  test('the summary detail holds only the framing-adjusted R', () => {
+    expect(formatUs(calculateEstimate(rValueStack, wall).summary.detail)).toBe('R-15.79 with framing');
+  });
+
   test('fill over the joists stays in the wood path: 35 + 1.22 − 3.5 × 3.5 + 3.5 × 1.25 = R-28.35', () => {
     const attic = {
       layers: [{ materialId: 'blown-cellulose', depthIn: 10 }],

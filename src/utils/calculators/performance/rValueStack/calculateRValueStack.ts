@@ -39,10 +39,16 @@ export function calculateRValueStack(inputs: StackInputs): Estimate<LayeredSecti
 
   const uValue = toQuantity(1 / totalR.value, 'u');
   const framed = inputs.hasFraming ? calculateFramedR(layers, inputs) : undefined;
-  const framedText = framed ? richText` · ${toQuantity(framed.rValue, 'r')} with framing` : '';
   return {
     kind: 'estimate',
-    summary: { value: totalR, caption: 'total', detail: richText`${uValue}${framedText}` },
+    // The result bar has room for one figure in `detail`.
+    summary: framed
+      ? {
+          value: totalR,
+          caption: richText`total · ${uValue}`,
+          detail: richText`${toQuantity(framed.rValue, 'r')} with framing`,
+        }
+      : { value: totalR, caption: 'total', detail: uValue },
     synopsis: richText`${totalR} · ${uValue} · ${formatCount(layers.length, 'layer')}`,
     steps: [
       ...layers.map(({ material, rValue, formula }, index) => ({

@@ -22,6 +22,13 @@ test('heat pump: 9,600,000 BTU ÷ HSPF 8 = 1,200 kWh × $0.18 = $216', () => {
   expect(getSteps({ ...TYPED_CLIMATE, fuelType: 'heat-pump', hspf: 8 })['Heating saving']).toBe('$216.00');
 });
 
+test('the heat pump step shows the unrounded efficiency, which gives exactly 1,200 kWh', () => {
+  const { steps } = calculateEstimate(savingsPayback, { ...TYPED_CLIMATE, fuelType: 'heat-pump', hspf: 8 });
+  expect(steps.map(({ formula, value }) => `${formatUs(formula)} = ${formatUs(value)}`)).toContain(
+    '9,600,000 BTU ÷ (HSPF 8 ÷ 3.412) efficiency ÷ 3,412 BTU per kWh = 1,200 kWh',
+  );
+});
+
 test('oil: 9,600,000 ÷ 0.81 ÷ 138,690 = 85.456 gallons × $3.48 = $297.39', () => {
   expect(getSteps({ ...TYPED_CLIMATE, fuelType: 'oil' })['Heating saving']).toBe('$297.39');
 });

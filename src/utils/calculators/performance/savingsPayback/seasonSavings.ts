@@ -1,5 +1,5 @@
 import { ELECTRICITY, FUELS } from '../../../data/fuels';
-import { richText, toQuantity, type Quantity } from '../../../units/quantity';
+import { richText, toQuantity, type Quantity, type RichText } from '../../../units/quantity';
 import { roundToDecimals } from '../../../units/rounding';
 import type { Step } from '../../estimate';
 import { isElectric, type SavingsInputs } from './inputs';
@@ -21,6 +21,12 @@ export interface SeasonSaving {
   steps: Step[];
 }
 
+interface Efficiency {
+  /** Heat moved per unit of energy bought. */
+  ratio: number;
+  formula: RichText;
+}
+
 const HOURS_PER_DAY = 24;
 /** HSPF and SEER are BTU moved per watt-hour. */
 const BTU_PER_WATT_HOUR = ELECTRICITY.btuPerUnit / 1000;
@@ -32,9 +38,12 @@ export function calculateHeatingSaving(
 ): SeasonSaving {
   const fuel = FUELS[inputs.fuelType];
   const { energy, steps } = calculateEnergy(improvement, climate, 'Heating degree days', 'Heat kept in');
-  const furnaceEfficiencyPct = inputs.efficiencyPct ?? fuel.efficiencyPct;
-  const efficiency = toQuantity(furnaceEfficiencyPct ?? convertRatingToPct(inputs.hspf), 'percent');
-  const unitCount = energy.value / (efficiency.value / 100) / fuel.btuPerUnit;
+  const furnacePct = inputs.efficiencyPct ?? fuel.efficiencyPct;
+  const efficiency: Efficiency =
+    furnacePct === undefined
+      ? convertRatingToEfficiency('HSPF', inputs.hspf)
+      : { ratio: furnacePct / 100, formula: toQuantity(furnacePct, 'percent') };
+  const unitCount = energy.value / efficiency.ratio / fuel.btuPerUnit;
   const fuelSaved = richText`${toQuantity(unitCount, 'number')} ${fuel.pluralUnitName}`;
   const price = toQuantity(inputs.fuelPriceDollars ?? fuel.priceDollars, 'unitDollars');
   const priceSource = inputs.fuelPriceDollars === undefined ? `${fuel.priceYear} US average` : 'your price';
@@ -43,11 +52,10 @@ export function calculateHeatingSaving(
     savingDollars,
     steps: [
       ...steps,
-      ...(furnaceEfficiencyPct === undefined ? [createRatingStep('Heat pump efficiency', 'HSPF', inputs.hspf)] : []),
       {
         label: `${isElectric(inputs.fuelType) ? 'Electricity' : fuel.name} saved`,
         value: fuelSaved,
-        formula: richText`${energy} ÷ ${efficiency} efficiency ÷ ${toQuantity(fuel.btuPerUnit, 'btu')} per ${fuel.unitName}`,
+        formula: richText`${energy} ÷ ${efficiency.formula} efficiency ÷ ${toQuantity(fuel.btuPerUnit, 'btu')} per ${fuel.unitName}`,
       },
       {
         label: 'Heating saving',
@@ -64,8 +72,8 @@ export function calculateCoolingSaving(
   inputs: SavingsInputs,
 ): SeasonSaving {
   const { energy, steps } = calculateEnergy(improvement, climate, 'Cooling degree days', 'Heat kept out');
-  const efficiency = toQuantity(convertRatingToPct(inputs.seer), 'percent');
-  const kilowattHours = energy.value / (efficiency.value / 100) / ELECTRICITY.btuPerUnit;
+  const efficiency = convertRatingToEfficiency('SEER', inputs.seer);
+  const kilowattHours = energy.value / efficiency.ratio / ELECTRICITY.btuPerUnit;
   const priceDollars = isElectric(inputs.fuelType)
     ? (inputs.fuelPriceDollars ?? ELECTRICITY.priceDollars)
     : inputs.electricityPriceDollars;
@@ -74,11 +82,10 @@ export function calculateCoolingSaving(
     savingDollars,
     steps: [
       ...steps,
-      createRatingStep('Cooling efficiency', 'SEER', inputs.seer),
       {
         label: 'Cooling saving',
         value: toQuantity(savingDollars, 'dollars'),
-        formula: richText`${energy} ÷ ${efficiency} ÷ ${toQuantity(ELECTRICITY.btuPerUnit, 'btu')} per kWh × ${toQuantity(priceDollars, 'unitDollars')} per kWh`,
+        formula: richText`${energy} ÷ ${efficiency.formula} efficiency ÷ ${toQuantity(ELECTRICITY.btuPerUnit, 'btu')} per kWh × ${toQuantity(priceDollars, 'unitDollars')} per kWh`,
       },
     ],
   };
@@ -103,14 +110,10 @@ function calculateEnergy(
   };
 }
 
-function convertRatingToPct(btuPerWattHour: number): number {
-  return (100 * btuPerWattHour) / BTU_PER_WATT_HOUR;
-}
-
-function createRatingStep(label: string, ratingName: string, rating: number): Step {
+/** The formula keeps the division, because a rounded percentage would not reproduce the step's value. */
+function convertRatingToEfficiency(ratingName: 'HSPF' | 'SEER', btuPerWattHour: number): Efficiency {
   return {
-    label,
-    value: toQuantity(convertRatingToPct(rating), 'percent'),
-    formula: richText`${ratingName} ${toQuantity(rating, 'number')} ÷ ${toQuantity(BTU_PER_WATT_HOUR, 'number')}`,
+    ratio: btuPerWattHour / BTU_PER_WATT_HOUR,
+    formula: richText`(${ratingName} ${toQuantity(btuPerWattHour, 'number')} ÷ ${toQuantity(BTU_PER_WATT_HOUR, 'number')})`,
   };
 }
