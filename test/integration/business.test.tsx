@@ -53,6 +53,17 @@ test('quoted versus actual stores a typed cost and shows $2,000 − $1,878.50 ov
   expect(within(screen.getByTestId('result-chain')).getByText('$121.50')).toBeOnTheScreen();
 });
 
+test('quoted versus actual says when the estimate leaves out an unpriced line', async () => {
+  const [attic] = createSampleProject().calculations;
+  const calculations = [{ ...attic, lineItems: [{ ...attic.lineItems[0], unitPriceDollars: null }] }];
+  await renderApp({
+    path: 'calculator/quoted-vs-actual',
+    records: { 'projects/maple': createSampleProject({ calculations, actualCostCents: 200_000 }) },
+  });
+
+  expect(screen.getByText('The estimate leaves out 1 unpriced line.')).toBeOnTheScreen();
+});
+
 test.each(['customer-quote', 'shopping-list', 'quoted-vs-actual'])(
   '%s without a project offers to start one',
   async key => {

@@ -10,6 +10,7 @@ import { calculateCostVariance, type CostVariance, type ProjectTotals } from '..
 import type { Project } from '../../utils/records/project';
 import { formatCents, formatText } from '../../utils/units/format';
 import { toQuantity } from '../../utils/units/quantity';
+import { UnpricedEstimateNote } from './UnpricedEstimateNote';
 import { useActualCostInput } from './useActualCostInput';
 
 interface VarianceCardProps {
@@ -27,7 +28,10 @@ export function VarianceCard({ project: { actualCostCents }, totals, onChange }:
       {actualCostCents === null ? (
         <Text variant="caption">Enter what the job cost you in all, to see the variance and the margin you made.</Text>
       ) : (
-        <VarianceFigures variance={calculateCostVariance(totals, actualCostCents)} />
+        <>
+          <VarianceFigures variance={calculateCostVariance(totals, actualCostCents)} />
+          <UnpricedEstimateNote totals={totals} />
+        </>
       )}
     </Card>
   );

@@ -3,7 +3,6 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/controls/Card';
 import { Text } from '../../components/controls/Text';
-import { DiagramView } from '../../components/diagrams/DiagramView';
 import { NumberInput } from '../../components/fields/NumberInput';
 import { Chain } from '../../components/results/Chain';
 import { useAppSelector } from '../../context/store/hooks';
@@ -11,17 +10,19 @@ import { selectProjectsByRecency } from '../../context/store/projectSelectors';
 import { SPACING } from '../../context/theme/tokens';
 import { useFormatText } from '../../context/theme/UnitSystemContext';
 import { DISCLAIMER } from '../../utils/data/disclaimer';
-import { drawCostBars } from '../../utils/diagrams/costBars';
 import {
   compareCosts,
   describeMargins,
   describeVariance,
   listComparisonSteps,
 } from '../../utils/pricing/costComparison';
+import { calculateProjectTotals } from '../../utils/pricing/projectTotals';
 import type { Project } from '../../utils/records/project';
 import { formatCount } from '../../utils/units/format';
+import { UnpricedEstimateNote } from '../projects/UnpricedEstimateNote';
 import { useActualCostInput } from '../projects/useActualCostInput';
 import { useChangeProject } from '../projects/useProject';
+import { CostBars } from './CostBars';
 import { ProjectCardList } from './ProjectCardList';
 
 export function QuotedVersusActualTool(): ReactNode {
@@ -51,7 +52,7 @@ function AllJobsSummary(): ReactNode {
           </Text>
           <Text variant="label">{formatText(describeMargins(comparison))}</Text>
         </View>
-        <DiagramView diagram={drawCostBars(comparison)} />
+        <CostBars comparison={comparison} />
       </Card>
       <Chain steps={listComparisonSteps(comparison)} />
       <Text variant="caption">{DISCLAIMER}</Text>
@@ -74,13 +75,14 @@ const JobCard = memo(function JobCard({ project }: { project: Project }): ReactN
       <NumberInput {...input} />
       {comparison && (
         <>
-          <DiagramView diagram={drawCostBars(comparison)} />
+          <CostBars comparison={comparison} />
           <View>
             <Text variant="figure" color={comparison.varianceCents > 0 ? 'warning' : 'success'}>
               {describeVariance(comparison)}
             </Text>
             <Text variant="caption">{formatText(describeMargins(comparison))}</Text>
           </View>
+          <UnpricedEstimateNote totals={calculateProjectTotals(project)} />
         </>
       )}
     </Card>

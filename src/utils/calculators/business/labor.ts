@@ -1,5 +1,5 @@
 import type { Diagram } from '../../diagrams/shapes';
-import { drawStackedBars } from '../../diagrams/stackedBars';
+import { drawStackedBar } from '../../diagrams/stackedBar';
 import type { Area } from '../../forms/area';
 import type { FieldGroup, NumberField } from '../../forms/fields';
 import { getLaborCents } from '../../pricing/projectTotals';
@@ -141,7 +141,7 @@ function calculateLabor(inputs: LaborInputs, context: CalculationContext): Estim
     summary: {
       value: toDollars(totalCents),
       caption: 'of labor',
-      detail: accessFactor > 1 ? richText`${quantity} · access factor ${factor}` : arithmetic,
+      detail: accessFactor > 1 ? richText`Access factor ${factor}` : arithmetic,
     },
     synopsis: richText`${arithmetic} × ${factor} access`,
     steps: [
@@ -186,13 +186,9 @@ function measureWork(
 }
 
 function drawLaborBar({ baseCents, accessCents }: LaborGeometry): Diagram {
-  return drawStackedBars([
-    {
-      segments: [
-        { label: `At your rate ${formatCents(baseCents)}`, amount: baseCents, color: 'info' },
-        { label: `Access ${formatCents(accessCents)}`, amount: accessCents, color: 'warning' },
-      ],
-    },
+  return drawStackedBar([
+    { label: `At your rate ${formatCents(baseCents)}`, amount: baseCents, color: 'info' },
+    { label: `Access ${formatCents(accessCents)}`, amount: accessCents, color: 'warning' },
   ]);
 }
 

@@ -1,8 +1,9 @@
 import type { ColorName } from '../../colors';
 import type { Diagram } from '../../diagrams/shapes';
-import { drawStackedBars } from '../../diagrams/stackedBars';
+import { drawStackedBar } from '../../diagrams/stackedBar';
 import type { ChoiceOption, FieldGroup } from '../../forms/fields';
 import { priceLineItem, type PriceIndex } from '../../pricing/priceLineItems';
+import { formatPerUnit } from '../../pricing/priceUnits';
 import type { PriceBookItem } from '../../records/priceBookItem';
 import { formatCents, formatCount } from '../../units/format';
 import { richText, toDollars, toQuantity } from '../../units/quantity';
@@ -47,7 +48,7 @@ function getCatalog({ items }: PriceIndex): Catalog {
         .map(({ id, name, unit, priceDollars }) => ({
           value: id,
           label: name,
-          description: richText`${toQuantity(priceDollars, 'unitDollars')} per ${unit}`,
+          description: richText`${toQuantity(priceDollars, 'unitDollars')} ${formatPerUnit(unit)}`,
         }))
         .sort((first, second) => (first.label.toLowerCase() < second.label.toLowerCase() ? -1 : 1)),
     ],
@@ -162,12 +163,9 @@ function drawCostBar(lineCosts: LineCost[]): Diagram {
     amount: totalCents,
     color: SEGMENT_COLORS[index] ?? 'concrete',
   }));
-  return drawStackedBars([
-    {
-      segments:
-        segments.length > 0 ? segments : [{ label: 'Add prices below to see the split', amount: 0, color: 'concrete' }],
-    },
-  ]);
+  return drawStackedBar(
+    segments.length > 0 ? segments : [{ label: 'Add prices below to see the split', amount: 0, color: 'concrete' }],
+  );
 }
 
 export const materialCost = defineCalculator({
