@@ -109,6 +109,42 @@ describe('a changed total shows a warning', () => {
   });
 });
 
+describe('a changed scope with the same total', () => {
+  async function shareAndChangeTerms() {
+    const services = await renderApp({ path: PREVIEW_PATH, records: createMapleRecords() });
+    await pressControl('Share PDF');
+    await restartApp(services, 'project/maple/quote/edit');
+    typeText('Terms', 'Cash only');
+    return services;
+  }
+
+  test('shows a warning on the project', async () => {
+    await restartApp(await shareAndChangeTerms(), PROJECT_PATH);
+    expect(screen.getByText('Changed since you sent the quote')).toBeOnTheScreen();
+  });
+
+  test('loses its warning when the quote is shared again', async () => {
+    await restartApp(await shareAndChangeTerms(), PREVIEW_PATH);
+    await pressControl('Share PDF');
+    expect(screen.queryByText('Changed since sent')).toBeNull();
+  });
+
+  test('gets its warning back when that share is undone', async () => {
+    await restartApp(await shareAndChangeTerms(), PREVIEW_PATH);
+    await pressControl('Share PDF');
+    await pressControl('Undo');
+    expect(screen.getByText('Changed since sent')).toBeOnTheScreen();
+  });
+});
+
+test('saving a calculation unchanged does not change the sent scope', async () => {
+  const services = await renderApp({ path: PREVIEW_PATH, records: createMapleRecords() });
+  await pressControl('Share PDF');
+  await restartApp(services, PROJECT_PATH);
+  await resaveCalculation();
+  expect(screen.queryByText('Changed since you sent the quote')).toBeNull();
+});
+
 test('a quote sent as "Prices only" reopens without markup while the default layout shows it', async () => {
   const services = await renderApp({ path: PREVIEW_PATH, records: createMapleRecords() });
   await chooseOption('Prices only');

@@ -24,7 +24,7 @@ import { DocumentsSection } from './DocumentsSection';
 import { LinesSection } from './LinesSection';
 import { PriceCard } from './PriceCard';
 import { ProjectMenu } from './ProjectMenu';
-import { SentTotalBanner } from './SentTotalBanner';
+import { SentQuoteBanner } from './SentQuoteBanner';
 import { TotalCard } from './TotalCard';
 import { useProject } from './useProject';
 import { VarianceCard } from './VarianceCard';
@@ -61,7 +61,7 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>): Re
         isCurrent={isCurrent}
         onChangeStatus={status => updateProject({ status })}
       />
-      <SentTotalBanner quote={project.quote} totalCents={totals.totalCents} />
+      <SentQuoteBanner project={project} totalCents={totals.totalCents} />
       {!isCurrent && <Button icon={Pin} label="Set as current job" onPress={makeCurrent} />}
       <UpdatePricesBanner project={project} />
     </>

@@ -16,6 +16,7 @@ import { SPACING } from '../../context/theme/tokens';
 import { buildQuoteHtml } from '../../utils/documents/buildQuoteHtml';
 import { formatDocumentDate } from '../../utils/documents/documentLayout';
 import { getExpiryDate, issueQuote } from '../../utils/documents/quoteIssue';
+import { hasScopeChanged } from '../../utils/documents/quoteScope';
 import { calculateProjectTotals } from '../../utils/pricing/projectTotals';
 import type { QuoteLayout } from '../../utils/records/businessProfile';
 import type { Project } from '../../utils/records/project';
@@ -78,13 +79,16 @@ function QuotePreview({ project, onOpenProject }: ProjectScreenProps & { onOpenP
     [project, issued, layout, context],
   );
   const { totalCents, unpricedLineCount } = calculateProjectTotals(project);
+  const isScopeChanged = useMemo(() => hasScopeChanged(project), [project]);
   const { number, issuedOn, validDays } = issued.quote;
   const expiresOn = getExpiryDate(issuedOn ?? context.today, validDays);
   const openEditor = (): void => navigation.navigate('QuoteEditor', { projectId: project.id }, { pop: true });
 
   function recordIssue(): void {
-    const { id, status, quote: previous } = project;
-    if (sentTotalCents === totalCents && sentLayout === layout && previous.number !== '' && status !== 'draft') {
+    const { id, status, sentScopeHash, quote: previous } = project;
+    const isUnchanged =
+      sentTotalCents === totalCents && sentLayout === layout && sentScopeHash === issued.sentScopeHash;
+    if (isUnchanged && previous.number !== '' && status !== 'draft') {
       return;
     }
     changeProject(id, current => issueQuote(current, number, context.today, layout));
@@ -94,6 +98,7 @@ function QuotePreview({ project, onOpenProject }: ProjectScreenProps & { onOpenP
     const undoIssue = (): void => {
       changeProject(id, ({ quote }) => ({
         status,
+        sentScopeHash,
         quote: { ...quote, number: previous.number, issuedOn: previous.issuedOn, sentTotalCents, sentLayout },
       }));
       dispatch(updateBusinessProfile({ lastQuoteNumber }));
@@ -146,6 +151,7 @@ function QuotePreview({ project, onOpenProject }: ProjectScreenProps & { onOpenP
         {sentTotalCents !== undefined && sentTotalCents !== totalCents && (
           <Badge color="warning" label={`Sent at ${formatCents(sentTotalCents)}`} />
         )}
+        {sentTotalCents === totalCents && isScopeChanged && <Badge color="warning" label="Changed since sent" />}
         {unpricedLineCount > 0 && <Badge color="warning" label={formatCount(unpricedLineCount, 'unpriced line')} />}
       </View>
       <Chips label="Layout" options={LAYOUT_OPTIONS} value={layout} onChange={changeLayout} />

@@ -5,6 +5,7 @@ import { MAX_NAME_LENGTH } from '../limits';
 import { calculateProjectTotals } from '../pricing/projectTotals';
 import type { QuoteLayout } from '../records/businessProfile';
 import type { Project } from '../records/project';
+import { hashQuoteScope } from './quoteScope';
 
 const INITIAL_NUMBER = '1000';
 /** At most 15 digits, which a double holds exactly. */
@@ -27,7 +28,7 @@ export function issueQuote(
   nextNumber: string,
   today: string,
   layout: QuoteLayout,
-): Pick<Project, 'quote' | 'status'> {
+): Pick<Project, 'quote' | 'sentScopeHash' | 'status'> {
   const { quote, status } = project;
   return {
     quote: {
@@ -37,6 +38,7 @@ export function issueQuote(
       sentTotalCents: calculateProjectTotals(project).totalCents,
       sentLayout: layout,
     },
+    sentScopeHash: hashQuoteScope(project),
     status: status === 'draft' ? 'quoted' : status,
   };
 }

@@ -43,6 +43,8 @@ export const projectSchema = z.object({
   customLines: z.array(customLineSchema),
   shoppingItems: z.array(shoppingItemSchema),
   quote: quoteOptionsSchema,
+  /** `hashQuoteScope` of the quote that was shared last. While it is absent, only the total is compared. */
+  sentScopeHash: z.number().int().optional(),
 });
 
 export const currentJobSchema = z.object({ projectId: z.string().nullable() });

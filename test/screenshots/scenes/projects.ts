@@ -43,6 +43,13 @@ const CHANGED_QUOTE_RECORDS = createMapleRecords({
   quote: { ...DEFAULT_QUOTE_OPTIONS, number: '1001', issuedOn: '2027-01-10', sentTotalCents: 220_000 },
 });
 
+/** The sample project's own total, with the hash of another scope. */
+const CHANGED_SCOPE_RECORDS = createMapleRecords({
+  status: 'quoted',
+  quote: { ...DEFAULT_QUOTE_OPTIONS, number: '1001', issuedOn: '2027-01-10', sentTotalCents: 234_813 },
+  sentScopeHash: 0,
+});
+
 const MANY_RECORDS = {
   ...createSampleRecords(),
   ...PRO_RECORD,
@@ -81,6 +88,8 @@ export const scenes: Scene[] = [
   { name: 'home-long-job', records: FULL_RECORDS },
   { name: 'project-changed-since-sent', path: 'project/maple', records: CHANGED_QUOTE_RECORDS },
   { name: 'quote-changed-since-sent', path: 'project/maple/quote', records: CHANGED_QUOTE_RECORDS },
+  { name: 'project-scope-changed', path: 'project/maple', records: CHANGED_SCOPE_RECORDS },
+  { name: 'quote-scope-changed', path: 'project/maple/quote', records: CHANGED_SCOPE_RECORDS },
   { name: 'projects-empty', path: 'projects' },
   { name: 'projects-free', path: 'projects', records: createFreeLimitRecords() },
   { name: 'projects-many', path: 'projects', records: MANY_RECORDS },
