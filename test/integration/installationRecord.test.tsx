@@ -3,7 +3,15 @@ import { createSampleCalculation, createSampleProject } from '../../dev/samples/
 import { DISCLAIMER } from '../../src/utils/data/disclaimer';
 import type { SavedCalculation } from '../../src/utils/records/savedCalculation';
 import { getLastPdfText } from '../support/readDocument';
-import { advanceTime, getInput, pressControl, renderApp, restartApp, typeText } from '../support/renderApp';
+import {
+  advanceTime,
+  chooseOption,
+  getInput,
+  pressControl,
+  renderApp,
+  restartApp,
+  typeText,
+} from '../support/renderApp';
 
 const RECORD_PATH = 'project/maple/installation';
 /** Generic cellulose: its depth is R ÷ R per inch. */
@@ -14,6 +22,8 @@ const CEILING = createSampleCalculation('ceiling', 'cathedral-ceiling', {
   slopeLengthFt: 12,
   targetR: 30,
 });
+
+const FOIL = createSampleCalculation('foil', 'radiant-barrier', { area: [{ lengthFt: 40, widthFt: 25 }] });
 
 function openRecord(...calculations: SavedCalculation[]) {
   return renderApp({ path: RECORD_PATH, records: { 'projects/maple': createSampleProject({ calculations }) } });
@@ -71,6 +81,42 @@ test('a part that is turned off needs no figures and is not printed', async () =
   await pressControl('Installed', 'switch');
   await pressControl('Preview');
   expect(getLastPdfText(services)).not.toContain('Cellulose');
+});
+
+describe('foil', () => {
+  test('a plain radiant barrier prints with no R-value', async () => {
+    const services = await openRecord(FOIL);
+    await pressControl('Preview');
+    expect(getLastPdfText(services)).toContain('Underside of the roof Radiant barrier — — — None claimed');
+  });
+
+  test('reflective insulation prints its air spaces, direction of heat flow and R-value', async () => {
+    const services = await openRecord(FOIL);
+    await pressControl('Sold with an R-value', 'switch');
+    typeText('R-value', '7.1');
+    await chooseOption('Down');
+    typeText('Air space thickness', '3/4');
+    await pressControl(/Add air space/);
+    typeText('Air space thickness', '2-3/4', 1);
+    await pressControl('Preview');
+    expect(getLastPdfText(services)).toContain('Radiant barrier 2 ¾ in 2¾ in Down R-7.1');
+  });
+
+  test('an R-value without its air spaces blocks the PDF', async () => {
+    const services = await openRecord(FOIL);
+    await pressControl('Sold with an R-value', 'switch');
+    typeText('R-value', '7.1');
+    await chooseOption('Down');
+    await pressControl('Preview');
+    expect(services.pdf.createPdf).not.toHaveBeenCalled();
+  });
+
+  test('foil that is turned off is not printed', async () => {
+    const services = await openRecord(CEILING, FOIL);
+    await pressControl('Installed', 'switch');
+    await pressControl('Preview');
+    expect(getLastPdfText(services)).not.toContain('Radiant barrier');
+  });
 });
 
 test('has a signature line and the disclaimer', async () => {

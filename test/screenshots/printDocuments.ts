@@ -3,6 +3,7 @@ import { buildAuditHtml } from '../../src/utils/documents/buildAuditHtml';
 import { buildInstallationHtml } from '../../src/utils/documents/buildInstallationHtml';
 import { buildQuoteHtml } from '../../src/utils/documents/buildQuoteHtml';
 import type { DocumentContext } from '../../src/utils/documents/documentLayout';
+import type { InstalledFoil } from '../../src/utils/documents/reflectiveInstallation';
 import { launchChromium } from '../browser/support/preview';
 import { createContext } from '../support/calculate';
 import {
@@ -32,8 +33,17 @@ function buildDocuments(context: DocumentContext) {
   const parts = project.calculations.flatMap(({ label, installations }) =>
     installations.map(installation => ({ ...installation, calculationLabel: label })),
   );
+  const foil = { calculationLabel: 'Radiant barrier', part: 'Underside of the roof', product: 'Radiant barrier' };
+  const foils: InstalledFoil[] = [
+    foil,
+    {
+      ...foil,
+      product: 'Two-layer reflective insulation',
+      rating: { airSpacesIn: [0.75, 2.75], heatFlow: 'down', rValue: 7.1 },
+    },
+  ];
   const documents: Record<string, string> = {
-    installation: buildInstallationHtml(project, { installedOn: context.today, parts }, context),
+    installation: buildInstallationHtml(project, { installedOn: context.today, parts, foils }, context),
     audit: buildAuditHtml(createAuditProject(), createContext(), context),
   };
   for (const [lineCount, quotedProject] of Object.entries(quotedProjects)) {

@@ -21,6 +21,7 @@ import {
   type InstallationPart,
 } from '../../utils/documents/installationForm';
 import { describeFields, type FormState } from '../../utils/forms/describeFields';
+import { setFieldValue } from '../../utils/forms/setFieldValue';
 import type { InstallationEntries } from '../../utils/records/quoteOptions';
 import { formatCount } from '../../utils/units/format';
 import { richText, toQuantity } from '../../utils/units/quantity';
@@ -75,7 +76,7 @@ export function InstallationRecordScreen({ project }: ProjectScreenProps): React
     );
   }
   const [invalidLabel] = [
-    ...partForms.flatMap(({ part, form }) => form.issues.map(({ label }) => `${part.installation.part}, ${label}`)),
+    ...partForms.flatMap(({ part, form }) => form.issues.map(({ label }) => `${part.name}, ${label}`)),
     ...details.issues.map(({ label }) => label),
   ];
   const problem = invalidLabel === undefined ? 'Turn on at least one part' : `Check this field: ${invalidLabel}`;
@@ -110,35 +111,34 @@ interface PartCardProps {
 }
 
 function PartCard({
-  part: { key, calculationLabel, installation, fields },
+  part: { key, calculationLabel, name, installation, fields },
   form,
   onChangeEntries,
 }: PartCardProps): ReactNode {
   const formatText = useFormatText();
   const changeField: ChangeFieldHandler = useCallback(
-    (fieldKey, value) =>
+    (path, value) =>
       onChangeEntries(entries => ({
         ...entries,
-        parts: { ...entries.parts, [key]: { ...entries.parts[key], [fieldKey]: value } },
+        parts: { ...entries.parts, [key]: setFieldValue(fields, entries.parts[key] ?? {}, path, value) },
       })),
-    [key, onChangeEntries],
+    [key, fields, onChangeEntries],
   );
-  const { part, areaSqFt, rValue, isFromLabel, bagCount = 0 } = installation;
+  const { isFromLabel, bagCount = 0 } = installation ?? {};
+  const plan = installation
+    ? richText` · ${toQuantity(installation.areaSqFt, 'sqFt')} · planned ${toQuantity(installation.rValue, 'r')}`
+    : '';
   const isInstalled = form.inputs.isInstalled === true;
   const missingBagCount = bagCount - Number(form.inputs.bagCount ?? bagCount);
   return (
     <Card>
       <View>
         <Text variant="heading" role="heading">
-          {part}
+          {name}
         </Text>
-        <Text variant="caption">
-          {formatText(
-            richText`${calculationLabel} · ${toQuantity(areaSqFt, 'sqFt')} · planned ${toQuantity(rValue, 'r')}`,
-          )}
-        </Text>
+        <Text variant="caption">{formatText(richText`${calculationLabel}${plan}`)}</Text>
       </View>
-      {isInstalled && (
+      {isInstalled && installation && (
         <Text variant="caption" color={isFromLabel ? 'secondaryText' : 'info'}>
           {isFromLabel
             ? 'R-value and thickness are the product’s printed figures. Check them against the label.'

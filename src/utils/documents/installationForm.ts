@@ -6,13 +6,24 @@ import { parseForm } from '../forms/parseForm';
 import type { Project } from '../records/project';
 import type { InstallationEntries } from '../records/quoteOptions';
 import { formatCount } from '../units/format';
+import {
+  createInstalledFoil,
+  FOIL_PART,
+  FOIL_PRODUCT,
+  FOIL_RATING_FIELDS,
+  installsFoil,
+  type InstalledFoil,
+} from './reflectiveInstallation';
 
 /** One insulated part of the house, with the fields that 16 CFR 460.17 asks about it. */
 export interface InstallationPart {
   /** Includes the product and R-value, so that label figures typed for one product never apply to another. */
   key: string;
   calculationLabel: string;
-  installation: Installation;
+  /** The part of the house. */
+  name: string;
+  /** Absent for foil, which has no planned R-value or thickness. */
+  installation?: Installation;
   fields: Field[];
 }
 
@@ -25,6 +36,7 @@ export interface InstallationRecord {
   /** "yyyy-MM-dd". */
   installedOn: string;
   parts: InstalledPart[];
+  foils: InstalledFoil[];
 }
 
 export interface ParsedInstallationForm {
@@ -41,14 +53,20 @@ export const INSTALLATION_DETAIL_FIELDS: Field[] = [{ kind: 'date', key: 'instal
 const NO_VALUES: FormValues = {};
 
 export function listInstallationParts(calculations: Project['calculations']): InstallationPart[] {
-  return calculations.flatMap(({ id, label, installations }) =>
-    installations.map((installation, index) => ({
+  return calculations.flatMap((calculation): InstallationPart[] => {
+    const { id, label, installations } = calculation;
+    if (installsFoil(calculation)) {
+      const fields = [...createProductFields(FOIL_PRODUCT), ...FOIL_RATING_FIELDS];
+      return [{ key: `${id}/foil`, calculationLabel: label, name: FOIL_PART, fields }];
+    }
+    return installations.map((installation, index) => ({
       key: [id, index, installation.product, installation.rValue].join('/'),
       calculationLabel: label,
+      name: installation.part,
       installation,
       fields: createPartFields(installation),
-    })),
-  );
+    }));
+  });
 }
 
 export function parseInstallationForm(
@@ -63,21 +81,41 @@ export function parseInstallationForm(
   };
   const partForms = parts.map(part => ({ part, form: parsePart(part, entries.parts[part.key] ?? NO_VALUES, context) }));
   const hasIssues = details.issues.length > 0 || partForms.some(({ form }) => form.issues.length > 0);
-  const installedParts = partForms
-    .filter(({ form }) => form.inputs.isInstalled)
-    .map(({ part, form }) => createInstalledPart(part, form.inputs));
-  const isComplete = !hasIssues && installedParts.length > 0;
-  return {
-    details,
-    partForms,
-    record: isComplete ? { installedOn: details.inputs.installedOn as string, parts: installedParts } : null,
-  };
+  const installedForms = partForms.filter(({ form }) => isInstalled(form.inputs));
+  if (hasIssues || installedForms.length === 0) {
+    return { details, partForms, record: null };
+  }
+  const record: InstallationRecord = { installedOn: details.inputs.installedOn as string, parts: [], foils: [] };
+  for (const { part, form } of installedForms) {
+    if (part.installation) {
+      record.parts.push(createInstalledPart(part.calculationLabel, part.installation, form.inputs));
+    } else {
+      record.foils.push(createInstalledFoil(part.calculationLabel, form.inputs));
+    }
+  }
+  return { details, partForms, record };
+}
+
+function isInstalled(inputs: ParsedInputs): boolean {
+  return inputs.isInstalled === true;
+}
+
+function createProductFields(plannedProduct: string): Field[] {
+  return [
+    {
+      kind: 'toggle',
+      key: 'isInstalled',
+      label: 'Installed',
+      hint: 'Turn off to leave it off the record',
+      defaultValue: true,
+    },
+    { kind: 'text', key: 'product', label: 'Brand and product', placeholder: plannedProduct, isVisible: isInstalled },
+  ];
 }
 
 /** R and thickness have defaults only when they are a label's figures: the rule forbids R per inch × inches. */
 function createPartFields(installation: Installation): Field[] {
   const { product, isFromLabel, bagCount, settledThicknessIn } = installation;
-  const isVisible = ({ isInstalled }: ParsedInputs): boolean => isInstalled === true;
   const createLabelField = (key: 'rValue' | 'thicknessIn' | 'settledThicknessIn', label: string): NumberField => ({
     kind: 'number',
     key,
@@ -86,17 +124,10 @@ function createPartFields(installation: Installation): Field[] {
     max: key === 'rValue' ? 200 : 60,
     defaultValue: isFromLabel ? installation[key] : undefined,
     layout: 'row',
-    isVisible,
+    isVisible: isInstalled,
   });
   const fields: Field[] = [
-    {
-      kind: 'toggle',
-      key: 'isInstalled',
-      label: 'Installed',
-      hint: 'Turn off to leave it off the record',
-      defaultValue: true,
-    },
-    { kind: 'text', key: 'product', label: 'Brand and product', placeholder: product, isVisible },
+    ...createProductFields(product),
     createLabelField('rValue', 'R-value'),
     createLabelField('thicknessIn', settledThicknessIn === undefined ? 'Thickness' : 'Installed thickness'),
   ];
@@ -112,7 +143,7 @@ function createPartFields(installation: Installation): Field[] {
       unit: 'number',
       defaultValue: bagCount,
       layout: 'row',
-      isVisible,
+      isVisible: isInstalled,
     });
   }
   return fields;
@@ -129,7 +160,8 @@ function parsePart({ fields }: InstallationPart, values: FormValues, context: Ca
 }
 
 function createInstalledPart(
-  { calculationLabel, installation }: InstallationPart,
+  calculationLabel: string,
+  installation: Installation,
   inputs: ParsedInputs,
 ): InstalledPart {
   const { product, rValue, thicknessIn, settledThicknessIn, bagCount } = inputs as unknown as Installation;

@@ -1,5 +1,5 @@
 import type { Page } from 'playwright-core';
-import { createSampleProject } from '../../../dev/samples/sampleRecords';
+import { createSampleCalculation, createSampleProject } from '../../../dev/samples/sampleRecords';
 import type { Project } from '../../../src/utils/records/project';
 import { pressButton, typeText } from '../../browser/support/actions';
 import { createAuditProject, createFullProject, SAMPLE_BUSINESS } from '../../support/documentSamples';
@@ -19,9 +19,9 @@ function createScene(name: string, route: string, project: Project, options: Par
 const pressShare = (page: Page) => pressButton(page, 'Share PDF');
 
 async function fillInstallationRecord(page: Page) {
-  await page.getByRole('textbox', { name: 'R-value' }).first().fill('49');
-  await typeText(page, 'Installed thickness', '15.2');
-  await typeText(page, 'Settled thickness', '13.7');
+  await page.getByRole('textbox', { name: 'R-value' }).first().fill('R-49');
+  await typeText(page, 'Installed thickness', '15.2 in');
+  await typeText(page, 'Settled thickness', '13.7 in');
   await typeText(page, 'Bags used', '66');
   await pressButton(page, 'Done');
 }
@@ -35,6 +35,9 @@ async function leaveInvalidDeposit(page: Page) {
 const sample = createSampleProject();
 const full = createFullProject();
 const empty = createSampleProject({ calculations: [], laborLines: [] });
+const foil = createSampleProject({
+  calculations: [createSampleCalculation('foil', 'radiant-barrier', { area: [{ lengthFt: 40, widthFt: 25 }] })],
+});
 const audit = createAuditProject();
 
 export const scenes: Scene[] = [
@@ -59,6 +62,14 @@ export const scenes: Scene[] = [
     prepare: page => pressButton(page, 'Preview'),
   }),
   createScene('installation-record-filled', 'installation', full, { prepare: fillInstallationRecord }),
+  createScene('installation-record-foil', 'installation', foil),
+  createScene('installation-record-reflective', 'installation', foil, {
+    isFullLength: true,
+    prepare: async page => {
+      await page.getByRole('switch', { name: 'Sold with an R-value' }).click();
+      await pressButton(page, 'Preview');
+    },
+  }),
   createScene('installation-record-empty', 'installation', empty),
   createScene('installation-preview', 'installation', full, {
     prepare: page => fillInstallationRecord(page).then(() => pressButton(page, 'Preview')),
