@@ -58,6 +58,6 @@ export function recomputeDetails(
     diagram: calculator.drawDiagram(result.geometry, unitSystem),
     totals: result.totals,
     tables: result.tables ?? [],
-    assumptions: listAssumptions(describeFields(calculator.fields, { values, inputs, issues, context })),
+    assumptions: listAssumptions(describeFields(calculator.fields, { values, inputs, issues, context }), unitSystem),
   };
 }

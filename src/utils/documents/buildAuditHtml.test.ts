@@ -43,6 +43,10 @@ test('prints typed measurements and untouched defaults', () => {
   expect(text).toMatch(/spacing 24 in/i);
 });
 
+test('a metric report labels its assumptions in metric', () => {
+  expect(buildReport([EXISTING_R], { ...FREE_CONTEXT, unitSystem: 'metric' })).not.toContain('R per inch');
+});
+
 test('prints the notices', () => {
   expect(buildReport([ATTIC])).toContain(formatUs(ATTIC.notices[0].title));
 });

@@ -3,25 +3,29 @@ import type { FieldView } from '../forms/describeFields';
 import { parseNumberField } from '../forms/parseNumberField';
 import { formatDateInput } from '../parsing/parseDate';
 import { joinRichText, richText, toQuantity, type RichText } from '../units/quantity';
+import type { UnitSystem } from '../units/units';
 
 /** Returns the value in effect of every visible field, typed or default. A list gives one figure per row. */
-export function listAssumptions(views: FieldView[]): Figure[] {
+export function listAssumptions(views: FieldView[], unitSystem: UnitSystem): Figure[] {
   return views.flatMap((view): Figure[] => {
     const { field, rows = [] } = view;
     if (field.kind === 'list') {
+      const rowName = `${field.rowLabel.charAt(0).toUpperCase()}${field.rowLabel.slice(1)}`;
       return rows.map((row, rowIndex) => ({
-        label: `${field.rowLabel.charAt(0).toUpperCase()}${field.rowLabel.slice(1)} ${rowIndex + 1}`,
-        value: describeRow(listAssumptions(row)),
+        label: `${rowName} ${rowIndex + 1}`,
+        value: describeRow(listAssumptions(row, unitSystem), rowName),
       }));
     }
     const value = describeValue(view);
-    return value === undefined ? [] : [{ label: field.label, value }];
+    const metricLabel = unitSystem === 'metric' && field.kind === 'number' ? field.metricLabel : undefined;
+    return value === undefined ? [] : [{ label: metricLabel ?? field.label, value }];
   });
 }
 
-function describeRow(figures: Figure[]): RichText {
+/** Omits a label that `rowName` already states. */
+function describeRow(figures: Figure[], rowName: string): RichText {
   return joinRichText(
-    figures.map(({ label, value }) => (figures.length > 1 ? richText`${label}: ${value}` : value)),
+    figures.map(({ label, value }) => (figures.length > 1 && label !== rowName ? richText`${label}: ${value}` : value)),
     ' · ',
   );
 }
