@@ -51,7 +51,7 @@ export const scenes: Scene[] = [
     records: ZONE_5,
     async prepare(page) {
       await chooseOption(page, 'Crawl space');
-      await chooseOption(page, /^R-13 \+ R-5/);
+      await chooseOption(page, /^(R-13 \+ R-5|RSI 2\.29 \+ RSI 0\.88)/);
     },
   },
   { name: 'zone-lookup-states', path: TOOL_PATH, prepare: page => pressButton(page, /State and county/) },
