@@ -1,19 +1,17 @@
-import FileX from 'lucide-react-native/icons/file-x';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/controls/Banner';
 import { Button } from '../../components/controls/Button';
 import { ButtonRow } from '../../components/controls/ButtonRow';
-import { IconTile } from '../../components/controls/Icon';
 import { Screen } from '../../components/controls/Screen';
 import { Sheet } from '../../components/controls/Sheet';
 import { Text } from '../../components/controls/Text';
 import { useSheet } from '../../components/controls/useSheet';
 import { useServices } from '../../context/services/ServicesContext';
-import { createUseStyles, useColors } from '../../context/theme/ThemeContext';
-import { RADIUS, SPACING } from '../../context/theme/tokens';
+import { SPACING } from '../../context/theme/tokens';
+import { PdfPlaceholder } from './PdfPlaceholder';
 import { usePdf } from './usePdf';
 
 /** A problem to point out before the share sheet opens. */
@@ -45,8 +43,6 @@ export function DocumentPreview({
   warning,
   onShared,
 }: DocumentPreviewProps): ReactNode {
-  const styles = useStyles();
-  const colors = useColors();
   const {
     pdf: { PdfView },
     share,
@@ -94,7 +90,7 @@ export function DocumentPreview({
   );
   return (
     <Screen isScrollable={false} footer={footer}>
-      {children ? (
+      {children && state.status !== 'failed' ? (
         <ScrollView style={styles.controls} contentContainerStyle={styles.controlsContent}>
           {children}
         </ScrollView>
@@ -104,24 +100,7 @@ export function DocumentPreview({
           <PdfView uri={state.uri} onError={reportFailure} />
         </View>
       ) : (
-        <View role={state.status === 'busy' ? 'status' : 'alert'} style={[styles.pages, styles.placeholder]}>
-          {state.status === 'busy' ? (
-            <>
-              <ActivityIndicator aria-hidden size="large" color={colors.accentText} />
-              <Text color="secondaryText">Making the PDF…</Text>
-            </>
-          ) : (
-            <>
-              <IconTile glyph={FileX} color="danger" size={56} />
-              <Text variant="heading" style={styles.centered}>
-                The PDF could not be made
-              </Text>
-              <Text color="secondaryText" style={styles.centered}>
-                Your project is safe. Check that the phone has free space.
-              </Text>
-            </>
-          )}
-        </View>
+        <PdfPlaceholder key={state.status} status={state.status} />
       )}
       {warning && (
         <Sheet {...warningSheet.props} title={warning.title}>
@@ -134,19 +113,8 @@ export function DocumentPreview({
   );
 }
 
-const useStyles = createUseStyles(colors => ({
+const styles = StyleSheet.create({
   controls: { flexGrow: 0, maxHeight: '50%' },
   controlsContent: { gap: SPACING.sm },
   pages: { flex: 1 },
-  placeholder: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.sm,
-    padding: SPACING.lg,
-    marginBottom: SPACING.md,
-    overflow: 'hidden',
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.surface,
-  },
-  centered: { textAlign: 'center' },
-}));
+});

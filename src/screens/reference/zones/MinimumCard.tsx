@@ -38,6 +38,11 @@ export function MinimumCard({ zone, assembly, edition }: ZoneMinimumsGeometry): 
   );
 }
 
+/** Replaces the space before each unit with a no-break space: "R-10 ci, 2 ft" wraps only at its comma. */
+function attachUnits(text: string): string {
+  return text.replace(/(\d) (?=[a-z])/g, '$1\u00a0');
+}
+
 function Headline({ zone, assembly, edition }: ZoneMinimumsGeometry & { zone: ClimateZone }): ReactNode {
   const formatText = useFormatText();
   const formatAlternative = (alternative: CodeAlternative): string => formatText(abbreviateAlternative(alternative));
@@ -45,7 +50,7 @@ function Headline({ zone, assembly, edition }: ZoneMinimumsGeometry & { zone: Cl
   return (
     <View testID="code-minimum">
       <Text variant="hero" color="accentText" role="heading">
-        {first}
+        {first && attachUnits(first)}
       </Text>
       <View style={styles.alternatives}>
         {others.map(text => (
