@@ -95,6 +95,21 @@ export const UNITS = {
     us: { maxDecimals: 0, isOmitted: true },
     metric: { prefix: ' ÷ ', suffix: 'L per board ft', maxDecimals: 2, factor: LITERS_PER_BOARD_FT },
   },
+  /** Follows area × depth, with the value 12: inches per foot, or millimeters per meter. */
+  depthDivisor: {
+    us: { prefix: ' ÷ ', suffix: 'in per ft', maxDecimals: 0 },
+    metric: { prefix: ' ÷ ', suffix: 'mm per m', maxDecimals: 0, factor: 1000 / 12 },
+  },
+  /** Follows heat flow × hours, with the value 1. BTU/h × h is BTU already; W × h is Wh. */
+  kilowattHourDivisor: {
+    us: { maxDecimals: 0, isOmitted: true },
+    metric: { prefix: ' ÷ ', suffix: 'Wh per kWh', maxDecimals: 0, factor: 1000 },
+  },
+  /** Follows an amount of electricity in BTU, which metric mode shows in kWh already. */
+  btuPerKilowattHourDivisor: {
+    us: { prefix: ' ÷ ', suffix: 'BTU per kWh', maxDecimals: 0 },
+    metric: { maxDecimals: 0, isOmitted: true, factor: 1 },
+  },
   /** In metric, whole feet and inches show exactly, so that a count of bays or pieces can be checked by hand. */
   ft: defineUnit('ft', 2, 'm', 4, METERS_PER_FT),
   in: defineUnit('in', 3, 'mm', 1, MM_PER_IN),

@@ -7,6 +7,7 @@ import {
   getStepValues,
 } from '../../../../test/support/calculate';
 import { createAreaValue } from '../../forms/area';
+import { formatText } from '../../units/format';
 import { evaluateCalculator } from '../evaluateCalculator';
 import { removal } from './removal';
 
@@ -31,6 +32,13 @@ test('the dumpster step shows the yards to haul: 500 ÷ 27 = 18.52', () => {
 test('the volume step says that 1,000 × 7 ÷ 12 = 583.33 is rounded up', () => {
   const { formula, value } = calculateEstimate(removal, createValues(1000, 7)).steps[1];
   expect(`${formatUs(formula)} = ${formatUs(value)}`).toMatch(/rounded up = 583.4 cu ft$/);
+});
+
+test.each([
+  ['us', '1,000 sq ft × 6 in deep ÷ 12 in per ft, rounded up'],
+  ['metric', '92.9 m² × 152 mm deep ÷ 1,000 mm per m, rounded up'],
+] as const)('the %s volume step converts the depth', (unitSystem, expected) => {
+  expect(formatText(calculateEstimate(removal, createValues(1000, 6)).steps[1].formula, unitSystem)).toBe(expected);
 });
 
 test('1,080 cu ft exactly fills one 40-yard dumpster', () => {

@@ -154,7 +154,11 @@ function calculateRemoval(inputs: RemovalInputs): Estimate<DumpsterGeometry> | I
     steps: [
       createAreaStep('Area', inputs.area),
       ...(readings.length > 1 ? [depthStep] : []),
-      { label: 'Volume', value: volume, formula: richText`${area} × ${depth} deep, rounded up` },
+      {
+        label: 'Volume',
+        value: volume,
+        formula: richText`${area} × ${depth} deep${toQuantity(12, 'depthDivisor')}, rounded up`,
+      },
       { label: 'Weight', value: weight, formula: richText`${volume} × ${density}` },
       { label: 'Bags', value: bags, formula: richText`${volume} ÷ ${bagVolume} per bag, rounded up` },
       { label: 'Crew time', value: hours, formula: richText`${area} ÷ ${rate}, up to the half hour` },

@@ -1,6 +1,7 @@
 import { calculateEstimate, calculateIssue, formatUs, getStepValues } from '../../../../../test/support/calculate';
 import { createAreaValue } from '../../../forms/area';
 import type { FormValues } from '../../../forms/fields';
+import { formatText } from '../../../units/format';
 import { savingsPayback } from '.';
 
 // The assemblies are R-10 and R-50, so the work cuts 1,000 × (0.1 − 0.02) = 80 BTU/h·°F.
@@ -27,6 +28,23 @@ test('the heat pump step shows the unrounded efficiency, which gives exactly 1,2
   expect(steps.map(({ formula, value }) => `${formatUs(formula)} = ${formatUs(value)}`)).toContain(
     '9,600,000 BTU ÷ (HSPF 8 ÷ 3.412) efficiency ÷ 3,412 BTU per kWh = 1,200 kWh',
   );
+});
+
+describe('metric chain', () => {
+  const listFormulas = (values: FormValues) =>
+    calculateEstimate(savingsPayback, values).steps.map(({ formula }) => formatText(formula, 'metric'));
+
+  test('converts watt-hours to kWh', () => {
+    expect(listFormulas(GAS_JOB)).toContain(
+      '92.9 m² × (1 ÷ RSI 1.76 − 1 ÷ RSI 8.81) × 2,778 °C·days × 24 h ÷ 1,000 Wh per kWh',
+    );
+  });
+
+  test('needs no conversion for electricity: 9,600,000 BTU is 2,813.48 kWh', () => {
+    expect(listFormulas({ ...TYPED_CLIMATE, fuelType: 'heat-pump', hspf: 8 })).toContain(
+      '2,813.48 kWh ÷ (HSPF 8 ÷ 3.412) efficiency',
+    );
+  });
 });
 
 test('oil: 9,600,000 ÷ 0.81 ÷ 138,690 = 85.456 gallons × $3.48 = $297.39', () => {

@@ -30,6 +30,7 @@ interface Efficiency {
 const HOURS_PER_DAY = 24;
 /** HSPF and SEER are BTU moved per watt-hour. */
 const BTU_PER_WATT_HOUR = ELECTRICITY.btuPerUnit / 1000;
+const ELECTRICITY_DIVISOR = toQuantity(ELECTRICITY.btuPerUnit, 'btuPerKilowattHourDivisor');
 
 export function calculateHeatingSaving(
   improvement: Improvement,
@@ -44,6 +45,9 @@ export function calculateHeatingSaving(
       ? convertRatingToEfficiency('HSPF', inputs.hspf)
       : { ratio: furnacePct / 100, formula: toQuantity(furnacePct, 'percent') };
   const unitCount = energy.value / efficiency.ratio / fuel.btuPerUnit;
+  const fuelDivisor = isElectric(inputs.fuelType)
+    ? ELECTRICITY_DIVISOR
+    : richText` ÷ ${toQuantity(fuel.btuPerUnit, 'btu')} per ${fuel.unitName}`;
   const fuelSaved = richText`${toQuantity(unitCount, 'number')} ${fuel.pluralUnitName}`;
   const price = toQuantity(inputs.fuelPriceDollars ?? fuel.priceDollars, 'unitDollars');
   const priceSource = inputs.fuelPriceDollars === undefined ? `${fuel.priceYear} US average` : 'your price';
@@ -55,7 +59,7 @@ export function calculateHeatingSaving(
       {
         label: `${isElectric(inputs.fuelType) ? 'Electricity' : fuel.name} saved`,
         value: fuelSaved,
-        formula: richText`${energy} ÷ ${efficiency.formula} efficiency ÷ ${toQuantity(fuel.btuPerUnit, 'btu')} per ${fuel.unitName}`,
+        formula: richText`${energy} ÷ ${efficiency.formula} efficiency${fuelDivisor}`,
       },
       {
         label: 'Heating saving',
@@ -85,7 +89,7 @@ export function calculateCoolingSaving(
       {
         label: 'Cooling saving',
         value: toQuantity(savingDollars, 'dollars'),
-        formula: richText`${energy} ÷ ${efficiency.formula} efficiency ÷ ${toQuantity(ELECTRICITY.btuPerUnit, 'btu')} per kWh × ${toQuantity(priceDollars, 'unitDollars')} per kWh`,
+        formula: richText`${energy} ÷ ${efficiency.formula} efficiency${ELECTRICITY_DIVISOR} × ${toQuantity(priceDollars, 'unitDollars')} per kWh`,
       },
     ],
   };
@@ -100,7 +104,7 @@ function calculateEnergy(
 ): { energy: Quantity; steps: Step[] } {
   const degreeDays = toQuantity(climate.degreeDays, 'degreeDays');
   const energy = toQuantity(areaSqFt * (1 / beforeR - 1 / afterR) * degreeDays.value * HOURS_PER_DAY, 'btu');
-  const formula = richText`${toQuantity(areaSqFt, 'sqFt')} × (1 ÷ ${toQuantity(beforeR, 'r')} − 1 ÷ ${toQuantity(afterR, 'r')}) × ${degreeDays} × ${HOURS_PER_DAY} h`;
+  const formula = richText`${toQuantity(areaSqFt, 'sqFt')} × (1 ÷ ${toQuantity(beforeR, 'r')} − 1 ÷ ${toQuantity(afterR, 'r')}) × ${degreeDays} × ${HOURS_PER_DAY} h${toQuantity(1, 'kilowattHourDivisor')}`;
   return {
     energy,
     steps: [
