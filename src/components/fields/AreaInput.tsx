@@ -1,9 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Ruler from 'lucide-react-native/icons/ruler';
 import X from 'lucide-react-native/icons/x';
-import { memo, useCallback, useRef, useState, type ComponentType, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../context/theme/tokens';
+import { Fragment, useCallback, useState, type ComponentType, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { SPACING, TEXT_STYLES } from '../../context/theme/tokens';
 import { useFormatText } from '../../context/theme/UnitSystemContext';
 import { createAreaValue } from '../../utils/forms/area';
 import type { FieldView } from '../../utils/forms/describeFields';
@@ -14,11 +14,12 @@ import { richText, toQuantity } from '../../utils/units/quantity';
 import { Button, IconButton } from '../controls/Button';
 import { Divider } from '../controls/Card';
 import { Chips } from '../controls/Chips';
+import { useStableCallback } from '../controls/useStableCallback';
 import { FigureText } from '../results/FigureText';
 import { memoizeByContent } from '../results/memoizeByContent';
 import type { ChangeFieldHandler, FieldListProps } from './FieldList';
 import { FieldError, FieldTitle } from './FieldText';
-import { useFormEnvironment } from './FormEnvironment';
+import { useFormEnvironment, type SavedArea } from './FormEnvironment';
 
 interface AreaInputProps {
   field: AreaField;
@@ -28,11 +29,11 @@ interface AreaInputProps {
   onChange: ChangeFieldHandler;
   /** `FieldList`, passed in because it renders this component. */
   Fields: ComponentType<FieldListProps>;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** An area as one or more sections, added or subtracted. */
-export function AreaInput({ field, view, hint, error, onChange, Fields }: AreaInputProps): ReactNode {
-  const formatText = useFormatText();
+export function AreaInput({ field, view, hint, error, onChange, Fields, style }: AreaInputProps): ReactNode {
   const { savedAreas = [] } = useFormEnvironment();
   const [autoFocusPath, setAutoFocusPath] = useState<string>();
   const { path, rows: sectionViews = [] } = view;
@@ -47,12 +48,10 @@ export function AreaInput({ field, view, hint, error, onChange, Fields }: AreaIn
     [onChange],
   );
 
-  const latestSections = useRef(sections);
-  latestSections.current = sections;
-  const addSection = useCallback(() => {
-    setAutoFocusPath(`${path}.${latestSections.current.length}.lengthFt`);
-    onChange(path, [...latestSections.current, {}]);
-  }, [path, onChange]);
+  const addSection = useStableCallback(() => {
+    setAutoFocusPath(`${path}.${sections.length}.lengthFt`);
+    onChange(path, [...sections, {}]);
+  });
 
   function removeSection(index: number): void {
     const remainingSections = sections.filter((_, otherIndex) => otherIndex !== index);
@@ -63,24 +62,26 @@ export function AreaInput({ field, view, hint, error, onChange, Fields }: AreaIn
     );
   }
 
-  function applySavedArea(areaSqFt: number): void {
+  const applySavedArea = useStableCallback((areaSqFt: number) => {
     setAutoFocusPath('');
     onChange(path, createAreaValue(areaSqFt));
-  }
+  });
 
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, style]}>
       <FieldTitle
         label={field.label}
         hint={hint}
         accessory={
-          <View style={styles.total}>
-            {view.areaSqFt !== undefined && <FigureText value={toQuantity(view.areaSqFt, 'sqFt')} />}
-          </View>
+          view.areaSqFt === undefined ? (
+            <View style={styles.totalPlaceholder} />
+          ) : (
+            <FigureText value={toQuantity(view.areaSqFt, 'sqFt')} />
+          )
         }
       />
       {sectionViews.map(([operationView, shapeView, ...dimensionViews], index) => (
-        <View key={index} style={styles.field}>
+        <Fragment key={index}>
           {index > 0 && <Divider />}
           {hasSeveralSections && operationView && (
             <View style={styles.sectionHeader}>
@@ -97,24 +98,15 @@ export function AreaInput({ field, view, hint, error, onChange, Fields }: AreaIn
           )}
           {shapeView && <SectionChips view={shapeView} hasTriangle={hasSeveralSections} onChoose={chooseShape} />}
           <Fields views={dimensionViews} onChange={onChange} autoFocusPath={autoFocusPath} />
-        </View>
+        </Fragment>
       ))}
       <FieldError message={error} />
-      <View style={styles.links}>
-        {!hasSeveralSections &&
-          savedAreas
-            .filter(({ areaSqFt }) => areaSqFt !== view.areaSqFt)
-            .map(({ label, areaSqFt }) => (
-              <Button
-                key={`${label}/${areaSqFt}`}
-                variant="link"
-                icon={Ruler}
-                label={formatText(richText`Use ${toQuantity(areaSqFt, 'sqFt')} from ${label}`)}
-                onPress={() => applySavedArea(areaSqFt)}
-              />
-            ))}
-        <AddSectionButton isDisabled={sections.length >= MAX_LIST_ROWS} onPress={addSection} />
-      </View>
+      <AreaLinks
+        savedAreas={hasSeveralSections ? [] : savedAreas.filter(({ areaSqFt }) => areaSqFt !== view.areaSqFt)}
+        isFull={sections.length >= MAX_LIST_ROWS}
+        onApplyArea={applySavedArea}
+        onAddSection={addSection}
+      />
     </View>
   );
 }
@@ -143,13 +135,39 @@ const SectionChips = memoizeByContent(function SectionChips({
   );
 });
 
-const AddSectionButton = memo(function AddSectionButton(props: { isDisabled: boolean; onPress(): void }): ReactNode {
-  return <Button variant="link" icon={Plus} label="Add or subtract a section" {...props} />;
+interface AreaLinksProps {
+  savedAreas: SavedArea[];
+  isFull: boolean;
+  onApplyArea(areaSqFt: number): void;
+  onAddSection(): void;
+}
+
+const AreaLinks = memoizeByContent(function AreaLinks({
+  savedAreas,
+  isFull,
+  onApplyArea,
+  onAddSection,
+}: AreaLinksProps): ReactNode {
+  const formatText = useFormatText();
+  return (
+    <View style={styles.links}>
+      {savedAreas.map(({ label, areaSqFt }) => (
+        <Button
+          key={`${label}/${areaSqFt}`}
+          variant="link"
+          icon={Ruler}
+          label={formatText(richText`Use ${toQuantity(areaSqFt, 'sqFt')} from ${label}`)}
+          onPress={() => onApplyArea(areaSqFt)}
+        />
+      ))}
+      <Button variant="link" icon={Plus} label="Add or subtract a section" isDisabled={isFull} onPress={onAddSection} />
+    </View>
+  );
 });
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
-  total: { minHeight: 25 },
+  totalPlaceholder: { height: TEXT_STYLES.figure.lineHeight },
   sectionHeader: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   operation: { flex: 1 },
   links: { marginTop: -SPACING.xs, marginBottom: -SPACING.md },

@@ -36,7 +36,7 @@ export function FieldList({ views, onChange, autoFocusPath }: FieldListProps): R
   return (
     <View style={styles.list}>
       {views.map(view => (
-        <FieldControl
+        <MemoizedFieldControl
           key={view.path}
           view={view}
           onChange={onChange}
@@ -53,27 +53,24 @@ interface FieldControlProps {
   autoFocus: boolean;
 }
 
-const FieldControl = memo(
-  function FieldControl(props: FieldControlProps): ReactNode {
-    const minWidth = MIN_HALF_WIDTH * useFontScale();
-    return (
-      <View style={props.view.field.isHalfWidth ? [styles.halfWidth, { minWidth }] : styles.fullWidth}>
-        <FieldInput {...props} />
-      </View>
-    );
-  },
+const MemoizedFieldControl = memo(
+  FieldControl,
   (previous, next) => previous.onChange === next.onChange && areViewsEqual(previous.view, next.view),
 );
 
-function FieldInput({ view, onChange, autoFocus }: FieldControlProps): ReactNode {
+function FieldControl({ view, onChange, autoFocus }: FieldControlProps): ReactNode {
   const formatText = useFormatText();
   const { onLookUpZone } = useFormEnvironment();
+  const minWidth = MIN_HALF_WIDTH * useFontScale();
   const { field, path, value } = view;
   const { label } = field;
   const hint = view.hint && formatText(view.hint);
   const error = view.error && formatText(view.error);
   const changeValue = (nextValue: FieldValue): void => onChange(path, nextValue);
+  const style = field.isHalfWidth ? [styles.halfWidth, { minWidth }] : styles.fullWidth;
+  const renderCell = (control: ReactNode): ReactNode => <View style={style}>{control}</View>;
 
+  // A number or an area takes `style` itself, which leaves a keystroke one view fewer to render and lay out.
   switch (field.kind) {
     case 'number': {
       const inputProps = { field, value, onChange: changeValue, hint, error, prefill: view.prefill };
@@ -87,13 +84,13 @@ function FieldInput({ view, onChange, autoFocus }: FieldControlProps): ReactNode
         />
       );
       return field.presets ? (
-        <PresetNumberInput {...inputProps} presets={field.presets} accessory={lookupLink} />
+        renderCell(<PresetNumberInput {...inputProps} presets={field.presets} accessory={lookupLink} />)
       ) : (
-        <NumberInput {...inputProps} autoFocus={autoFocus} />
+        <NumberInput {...inputProps} autoFocus={autoFocus} style={style} />
       );
     }
     case 'choice':
-      return (
+      return renderCell(
         <ChoiceInput
           label={label}
           options={view.options ?? []}
@@ -102,17 +99,17 @@ function FieldInput({ view, onChange, autoFocus }: FieldControlProps): ReactNode
           onChange={changeValue}
           hint={hint}
           error={error}
-        />
+        />,
       );
     case 'toggle':
-      return (
+      return renderCell(
         <>
           <ToggleRow label={label} hint={hint} isOn={value === true} onChange={changeValue} />
           <FieldError message={error} />
-        </>
+        </>,
       );
     case 'text':
-      return (
+      return renderCell(
         <TextInputField
           label={label}
           hint={hint}
@@ -120,22 +117,34 @@ function FieldInput({ view, onChange, autoFocus }: FieldControlProps): ReactNode
           placeholder={field.placeholder}
           value={typeof value === 'string' ? value : ''}
           onChangeText={changeValue}
-        />
+        />,
       );
     case 'date':
-      return (
+      return renderCell(
         <DateInput
           label={label}
           hint={hint}
           error={error}
           text={formatDateInput(String(value ?? ''))}
           onChange={changeValue}
-        />
+        />,
       );
     case 'area':
-      return <AreaInput field={field} view={view} hint={hint} error={error} onChange={onChange} Fields={FieldList} />;
+      return (
+        <AreaInput
+          style={style}
+          field={field}
+          view={view}
+          hint={hint}
+          error={error}
+          onChange={onChange}
+          Fields={FieldList}
+        />
+      );
     case 'list':
-      return <ListInput field={field} view={view} hint={hint} error={error} onChange={onChange} Fields={FieldList} />;
+      return renderCell(
+        <ListInput field={field} view={view} hint={hint} error={error} onChange={onChange} Fields={FieldList} />,
+      );
   }
 }
 

@@ -1,5 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { memo, useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 import { SPACING } from '../../context/theme/tokens';
 import { Text } from '../controls/Text';
 
@@ -15,24 +15,30 @@ export function FieldTitle({
 }): ReactNode {
   return (
     <View style={styles.row}>
-      <View style={styles.text}>
-        <Text variant="strong">{label}</Text>
-        {hint ? <Text variant="caption">{hint}</Text> : null}
-      </View>
+      <TitleText label={label} hint={hint} />
       {accessory}
     </View>
   );
 }
 
+const TitleText = memo(function TitleText({ label, hint }: { label: string; hint?: string }): ReactNode {
+  return (
+    <View style={styles.text}>
+      <Text variant="strong">{label}</Text>
+      {hint ? <Text variant="caption">{hint}</Text> : null}
+    </View>
+  );
+});
+
 /** Announces its message, which `role="alert"` alone does not on a phone. */
-export function FieldError({ message }: { message?: string }): ReactNode {
+export function FieldError({ message, style }: { message?: string; style?: StyleProp<TextStyle> }): ReactNode {
   useEffect(() => {
     if (message) {
       AccessibilityInfo.announceForAccessibility(message);
     }
   }, [message]);
   return message ? (
-    <Text role="alert" variant="caption" color="danger">
+    <Text role="alert" variant="caption" color="danger" style={style}>
       {message}
     </Text>
   ) : null;

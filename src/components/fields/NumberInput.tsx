@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, useState, type ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createUseStyles, useColors, useFontScale } from '../../context/theme/ThemeContext';
 import { RADIUS, SPACING } from '../../context/theme/tokens';
 import { useFormatText, useUnitSystem } from '../../context/theme/UnitSystemContext';
@@ -31,6 +31,7 @@ export interface NumberInputProps {
   prefill?: number;
   autoFocus?: boolean;
   onBlur?(): void;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A labeled number or length input. It keeps the typed text as it is, and shows the parsed value below. */
@@ -43,6 +44,7 @@ export function NumberInput({
   prefill,
   autoFocus,
   onBlur,
+  style,
 }: NumberInputProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
@@ -103,7 +105,7 @@ export function NumberInput({
 
   if (layout === undefined) {
     return (
-      <View style={styles.field}>
+      <View style={[styles.field, style]}>
         <Text variant="caption">{label}</Text>
         {box}
         {visibleError === undefined && note ? (
@@ -117,36 +119,40 @@ export function NumberInput({
   const count = parsedValue ?? 0;
   const rowBoxWidth = ((notation.suffix?.length ?? 0) < 10 ? 152 : 184) * fontScale;
   return (
-    <View style={styles.field}>
-      <View style={styles.row}>
-        <View style={[styles.rowText, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
-          <Text variant="label">{label}</Text>
-          {note ? <Text variant="caption">{note}</Text> : null}
+    <View style={[styles.row, style]}>
+      <RowLabel label={label} note={note} />
+      {layout === 'stepper' ? (
+        <View style={styles.stepper}>
+          <IconButton
+            icon={Minus}
+            label={`Decrease ${label}`}
+            isDisabled={count <= (field.min ?? 1)}
+            onPress={() => onChange(count - 1)}
+          />
+          <View style={{ width: STEPPER_BOX_WIDTH * fontScale }}>{box}</View>
+          <IconButton
+            icon={Plus}
+            label={`Increase ${label}`}
+            isDisabled={count >= (field.max ?? Infinity)}
+            onPress={() => onChange(count + 1)}
+          />
         </View>
-        {layout === 'stepper' ? (
-          <View style={styles.stepper}>
-            <IconButton
-              icon={Minus}
-              label={`Decrease ${label}`}
-              isDisabled={count <= (field.min ?? 1)}
-              onPress={() => onChange(count - 1)}
-            />
-            <View style={{ width: STEPPER_BOX_WIDTH * fontScale }}>{box}</View>
-            <IconButton
-              icon={Plus}
-              label={`Increase ${label}`}
-              isDisabled={count >= (field.max ?? Infinity)}
-              onPress={() => onChange(count + 1)}
-            />
-          </View>
-        ) : (
-          <View style={[styles.rowBox, { width: rowBoxWidth }]}>{box}</View>
-        )}
-      </View>
-      <FieldError message={visibleError} />
+      ) : (
+        <View style={[styles.rowBox, { width: rowBoxWidth }]}>{box}</View>
+      )}
+      <FieldError message={visibleError} style={styles.rowError} />
     </View>
   );
 }
+
+const RowLabel = memo(function RowLabel({ label, note }: { label: string; note?: string }): ReactNode {
+  return (
+    <View style={[useStyles().rowText, { flexBasis: MIN_LABEL_WIDTH * useFontScale() }]}>
+      <Text variant="label">{label}</Text>
+      {note ? <Text variant="caption">{note}</Text> : null}
+    </View>
+  );
+});
 
 function formatInputNumber(usValue: number, unit: Unit, unitSystem: UnitSystem): string {
   const { maxDecimals, minDecimals } = getUnitNotation(unit, unitSystem);
@@ -172,6 +178,7 @@ const useStyles = createUseStyles(colors => ({
   },
   // The label takes the spare width of a shared line; a box that wraps fills its own line.
   rowText: { flexGrow: 1000, flexShrink: 1 },
+  rowError: { width: '100%' },
   rowBox: { flexGrow: 1, maxWidth: '100%' },
   stepper: {
     flexDirection: 'row',

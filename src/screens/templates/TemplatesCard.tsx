@@ -2,18 +2,20 @@ import { nanoid } from '@reduxjs/toolkit';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Lock from 'lucide-react-native/icons/lock';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { ProBadge } from '../../components/controls/Badge';
 import { Button } from '../../components/controls/Button';
 import { ButtonRow } from '../../components/controls/ButtonRow';
 import { Card } from '../../components/controls/Card';
 import { useShowToast } from '../../components/controls/Toast';
 import { useSheet } from '../../components/controls/useSheet';
+import { useStableCallback } from '../../components/controls/useStableCallback';
 import { FieldTitle } from '../../components/fields/FieldText';
 import { useAppDispatch, useAppSelector } from '../../context/store/hooks';
 import { deleteTemplate, saveTemplate, selectTemplatesByName } from '../../context/store/templatesSlice';
 import { useCalculationContext } from '../../context/store/useCalculationContext';
 import { describeLayers } from '../../utils/calculators/performance/rValueStack/describeLayers';
+import type { FormValues } from '../../utils/forms/fields';
 import type { Template } from '../../utils/records/template';
 import { formatCount } from '../../utils/units/format';
 import type { FormAccessoryProps } from '../calculator/formAccessories';
@@ -23,6 +25,16 @@ import { TemplateNameSheet } from './TemplateNameSheet';
 
 /** Saves the R-value stack's layers as a template, and loads, renames and deletes templates. Needs Pro. */
 export function TemplatesCard({ values, onApplyPatch }: FormAccessoryProps): ReactNode {
+  const getLayers = useStableCallback(() => (Array.isArray(values.layers) ? values.layers : [{}]));
+  return <TemplateControls getLayers={getLayers} onApplyPatch={onApplyPatch} />;
+}
+
+interface TemplateControlsProps extends Pick<FormAccessoryProps, 'onApplyPatch'> {
+  /** Read on a press, so that a keystroke in a layer does not render the controls. */
+  getLayers(): FormValues[];
+}
+
+const TemplateControls = memo(function TemplateControls({ getLayers, onApplyPatch }: TemplateControlsProps): ReactNode {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const requirePro = useRequirePro();
@@ -34,12 +46,11 @@ export function TemplatesCard({ values, onApplyPatch }: FormAccessoryProps): Rea
   const renameSheet = useSheet();
   const [newName, setNewName] = useState('');
   const [renamedTemplate, setRenamedTemplate] = useState<Template>();
-  const layers = Array.isArray(values.layers) ? values.layers : [{}];
   const listOtherNames = (id?: string): string[] =>
     templates.filter(template => template.id !== id).map(({ name }) => name);
 
   function openSaveSheet(): void {
-    if (describeLayers(layers, context) === undefined) {
+    if (describeLayers(getLayers(), context) === undefined) {
       showToast({ message: 'Finish every layer, then save' });
     } else {
       saveSheet.open();
@@ -47,12 +58,13 @@ export function TemplatesCard({ values, onApplyPatch }: FormAccessoryProps): Rea
   }
 
   function saveLayers(name: string): void {
-    dispatch(saveTemplate({ id: nanoid(), name, layers }));
+    dispatch(saveTemplate({ id: nanoid(), name, layers: getLayers() }));
     setNewName('');
     showToast({ message: `Saved “${name}”` });
   }
 
   function loadTemplate(template: Template): void {
+    const layers = getLayers();
     onApplyPatch({ layers: template.layers });
     showToast({
       message: `Loaded “${template.name}”`,
@@ -131,4 +143,4 @@ export function TemplatesCard({ values, onApplyPatch }: FormAccessoryProps): Rea
       />
     </Card>
   );
-}
+});
