@@ -9,6 +9,9 @@ import { Text } from '../controls/Text';
 import { FigureText } from './FigureText';
 import { memoizeByContent } from './memoizeByContent';
 
+/** The largest amount of money fits on one line at 320 dp up to this scale. */
+const MAX_VALUE_FONT_SCALE = 1.5;
+
 /** The numbered steps from the inputs to the answer, each with its arithmetic. */
 export function Chain({ steps }: { steps: Step[] }): ReactNode {
   return (
@@ -40,7 +43,7 @@ const StepRow = memoizeByContent(function StepRow({
           <Text variant="label" style={styles.label}>
             {formatText(step.label)}
           </Text>
-          <FigureText value={step.value} style={styles.value} />
+          <FigureText value={step.value} maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE} style={styles.value} />
         </View>
         <Text variant="caption">{formatText(step.formula)}</Text>
       </View>

@@ -1,5 +1,6 @@
 import { createSampleProject } from '../../../dev/samples/sampleRecords';
-import { compareCosts } from './costComparison';
+import { formatUs } from '../../../test/support/calculate';
+import { compareCosts, listComparisonSteps } from './costComparison';
 
 /** A job estimated at `costDollars` and quoted with a 25% markup. */
 function createJob(costDollars, actualCostCents) {
@@ -17,6 +18,13 @@ test('$900 spent on an $800 estimate sold at $1,000 is $100 over, at a 10% margi
     quotedMarginPct: 20,
     achievedMarginPct: 10,
   });
+});
+
+test('the chain shows the quoted margin: ($1,000 − $800) ÷ $1,000 = 20%', () => {
+  const step = listComparisonSteps(compareCosts([createJob(800, 90_000)])).find(
+    ({ label }) => label === 'Margin quoted',
+  );
+  expect([formatUs(step.formula), formatUs(step.value)]).toEqual(['($1,000.00 price − $800.00) ÷ $1,000.00', '20%']);
 });
 
 test('across jobs, margins weigh by price: ($4,000 − $3,000) ÷ $4,000', () => {

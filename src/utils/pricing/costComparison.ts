@@ -49,14 +49,21 @@ export function listComparisonSteps(comparison: CostComparison): Step[] {
     value: toDollars(comparison.varianceCents),
     formula: richText`${actualCost} actual − ${cost} estimated`,
   };
-  return comparison.achievedMarginPct === null
-    ? [varianceStep]
-    : [
-        varianceStep,
-        {
-          label: 'Margin achieved',
-          value: toQuantity(comparison.achievedMarginPct, 'percent'),
-          formula: richText`(${price} price − ${actualCost}) ÷ ${price}`,
-        },
-      ];
+  const { quotedMarginPct, achievedMarginPct } = comparison;
+  if (quotedMarginPct === null || achievedMarginPct === null) {
+    return [varianceStep];
+  }
+  return [
+    varianceStep,
+    {
+      label: 'Margin quoted',
+      value: toQuantity(quotedMarginPct, 'percent'),
+      formula: richText`(${price} price − ${cost}) ÷ ${price}`,
+    },
+    {
+      label: 'Margin achieved',
+      value: toQuantity(achievedMarginPct, 'percent'),
+      formula: richText`(${price} price − ${actualCost}) ÷ ${price}`,
+    },
+  ];
 }

@@ -36,6 +36,18 @@ test('2 in XPS: $48 ÷ (32 × R-10) = $0.150 per sq ft per R', () => {
   expect(getStepValues(estimateWithPrices(XPS))['XPS board, R-10, 2 in, 4×8']).toBe('$0.150 per sq ft per R');
 });
 
+test('foam typed at R-5 per inch: 100 sq ft × 4 in for R-20 ÷ (600 × 80%) is 1 kit, 4 in deep', () => {
+  const values = {
+    area: createAreaValue(100),
+    targetR: 20,
+    closedCellRPerInch: 5,
+    priceRows: [{ materialId: 'closed-cell', priceDollars: 900 }],
+  };
+  expect(estimateWithPrices({}, values).steps.map(({ formula }) => formatUs(formula))).toContainEqual(
+    expect.stringContaining('100 sq ft × 4 in ÷ (600 board ft'),
+  );
+});
+
 test('a price per sq ft converts to the package: $1.50 × 32 sq ft × 138 sheets = $6,624', () => {
   const prices = createPriceIndex([
     createPrice('xps', { unit: 'sq ft', priceDollars: 1.5, links: [createLink('board/xps/2', null)] }),
@@ -47,10 +59,10 @@ test('closed-cell foam: 1,000 × 6 in ÷ (600 × 0.8) is 13 kits × $900 = $11,7
   expect(getAnswer(estimateWithPrices({ 'spray-foam/closed-cell/600': 900 }))).toBe('$11,700.00');
 });
 
-test('the metric foam step converts liters to board feet: 92.9 × 152 ÷ 2.36 ÷ 480 = 12.5, so 13 kits', () => {
+test('the metric foam step converts liters to board feet: 92.9 × 152.4 ÷ 2.36 ÷ 480 = 12.5, so 13 kits', () => {
   const { steps } = estimateWithPrices({ 'spray-foam/closed-cell/600': 900 });
   expect(formatText(steps[2].formula, 'metric')).toBe(
-    '92.9 m² × 152 mm ÷ 2.36 L per board ft ÷ (600 board ft × (1 − 20% yield loss)), rounded up: 13 kits × $900.00',
+    '92.9 m² × 152.4 mm ÷ 2.36 L per board ft ÷ (600 board ft × (1 − 20% yield loss)), rounded up: 13 kits × $900.00',
   );
 });
 

@@ -32,7 +32,7 @@ export interface LayerProduct extends BaseProduct {
 export interface FoamProduct extends BaseProduct {
   kind: 'foam';
   supply: FoamSupply;
-  rPerInch: number;
+  foamType: FoamType;
   boardFt: number;
 }
 
@@ -98,12 +98,12 @@ function listBoards(boardType: BoardType): CatalogMaterial {
 }
 
 function listFoam(foamType: FoamType): CatalogMaterial {
-  const { name, rPerInch, smallKitBoardFt, largeKitBoardFt, drumSetBoardFt } = SPRAY_FOAMS[foamType];
+  const { name, smallKitBoardFt, largeKitBoardFt, drumSetBoardFt } = SPRAY_FOAMS[foamType];
   const createProduct = (supply: FoamSupply, boardFt: number): FoamProduct => {
     const job = { foamType, supply, areaSqFt: boardFt, thicknessIn: 1, yieldLossPct: 0 };
     const lineItem = takeOffSprayFoam(job).lineItems[0] as LineItem;
     const size = richText`${toQuantity(boardFt, 'boardFt')} ${supply === 'kits' ? 'kit' : 'drum set'}`;
-    return { ...lineItem, kind: 'foam', size, supply, rPerInch, boardFt };
+    return { ...lineItem, kind: 'foam', size, supply, foamType, boardFt };
   };
   return {
     id: foamType,

@@ -1,11 +1,12 @@
 import { BUNDLED_MATERIALS } from '../../../data/looseFillMaterials';
-import { DEFAULT_YIELD_LOSS_PCT } from '../../../data/sprayFoams';
+import { DEFAULT_YIELD_LOSS_PCT, SPRAY_FOAMS, type FoamType } from '../../../data/sprayFoams';
 import type { Field, FieldGroup, NumberField, RowSummary } from '../../../forms/fields';
 import { MAX_PRICE_DOLLARS } from '../../../limits';
 import { getPackagePrice } from '../../../pricing/priceLineItems';
 import { richText, toQuantity } from '../../../units/quantity';
 import type { CalculationContext } from '../../context';
 import { createTargetField } from '../../shared/commonFields';
+import { createRowField } from '../../shared/fieldBuilders';
 import { DEFAULT_SHEET_WASTE_PCT } from '../../shared/rigidBoard';
 import { getCatalog, type Product } from './catalog';
 import type { CostPerRInputs, PriceRow } from './inputs';
@@ -90,6 +91,16 @@ function createLossField(key: string, label: string, defaultValue: number): Numb
   return { kind: 'number', key, label, unit: 'percent', layout: 'row', defaultValue, min: 0, max: 60 };
 }
 
+function createFoamRField(key: keyof CostPerRInputs, foamType: FoamType): NumberField<CostPerRInputs> {
+  const { name, rPerInch } = SPRAY_FOAMS[foamType];
+  return createRowField(key, `${name} R per inch`, 'rPerIn', {
+    metricLabel: `${name} RSI per mm`,
+    defaultValue: rPerInch,
+    min: 2,
+    max: 8,
+  });
+}
+
 export const COST_PER_R_GROUPS: FieldGroup<CostPerRInputs>[] = [
   { fields: [{ kind: 'area', key: 'area', label: 'Area to insulate' }] },
   {
@@ -133,6 +144,8 @@ export const COST_PER_R_GROUPS: FieldGroup<CostPerRInputs>[] = [
       createLossField('boardWastePct', 'Board waste', DEFAULT_SHEET_WASTE_PCT),
       createLossField('kitYieldLossPct', 'Foam kit yield loss', DEFAULT_YIELD_LOSS_PCT.kits),
       createLossField('drumYieldLossPct', 'Foam drum yield loss', DEFAULT_YIELD_LOSS_PCT.drums),
+      createFoamRField('openCellRPerInch', 'open-cell'),
+      createFoamRField('closedCellRPerInch', 'closed-cell'),
     ],
   },
 ];

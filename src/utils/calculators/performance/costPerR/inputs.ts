@@ -17,4 +17,6 @@ export interface CostPerRInputs {
   boardWastePct: number;
   kitYieldLossPct: number;
   drumYieldLossPct: number;
+  openCellRPerInch: number;
+  closedCellRPerInch: number;
 }

@@ -58,9 +58,10 @@ function planLayers(product: LayerProduct, { area, targetR, boardWastePct }: Cos
   };
 }
 
-function planFoam({ supply, rPerInch, boardFt }: FoamProduct, inputs: CostPerRInputs): ProductPlan {
+function planFoam({ supply, foamType, boardFt }: FoamProduct, inputs: CostPerRInputs): ProductPlan {
   const { area, targetR } = inputs;
   const yieldLossPct = supply === 'kits' ? inputs.kitYieldLossPct : inputs.drumYieldLossPct;
+  const rPerInch = foamType === 'open-cell' ? inputs.openCellRPerInch : inputs.closedCellRPerInch;
   const usableBoardFt = boardFt * (1 - yieldLossPct / 100);
   const depthIn = roundUp(targetR / rPerInch, DEPTH_INCREMENT_IN);
   return {
