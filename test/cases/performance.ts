@@ -28,7 +28,7 @@ const PRICE_ROWS: FormValues[] = [
 
 export const PERFORMANCE_CASES: CalculatorCases = {
   'r-value-stack': {
-    createValues: () => ({ layers: WALL_LAYERS, hasFraming: true }),
+    createValues: scale => ({ layers: [{ rValue: scale }, ...WALL_LAYERS], hasFraming: true }),
     extremes: {
       typed: { layers: [{ rValue: 13 }, { rValue: 5 }] },
       attic: {
