@@ -70,7 +70,7 @@ function FieldControl({ view, onChange, autoFocus }: FieldControlProps): ReactNo
   const style = field.isHalfWidth ? [styles.halfWidth, { minWidth }] : styles.fullWidth;
   const renderCell = (control: ReactNode): ReactNode => <View style={style}>{control}</View>;
 
-  // A number or an area takes `style` itself, which leaves a keystroke one view fewer to render and lay out.
+  // A number, an area or a list takes `style` itself, which leaves a keystroke one view fewer to render and lay out.
   switch (field.kind) {
     case 'number': {
       const inputProps = { field, value, onChange: changeValue, hint, error, prefill: view.prefill };
@@ -142,8 +142,16 @@ function FieldControl({ view, onChange, autoFocus }: FieldControlProps): ReactNo
         />
       );
     case 'list':
-      return renderCell(
-        <ListInput field={field} view={view} hint={hint} error={error} onChange={onChange} Fields={FieldList} />,
+      return (
+        <ListInput
+          style={style}
+          field={field}
+          view={view}
+          hint={hint}
+          error={error}
+          onChange={onChange}
+          Fields={FieldList}
+        />
       );
   }
 }

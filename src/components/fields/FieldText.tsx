@@ -4,7 +4,7 @@ import { SPACING } from '../../context/theme/tokens';
 import { Text } from '../controls/Text';
 
 /** The title of a choice, list or area, with an optional link or figure beside it. */
-export function FieldTitle({
+export const FieldTitle = memo(function FieldTitle({
   label,
   hint,
   accessory,
@@ -19,7 +19,7 @@ export function FieldTitle({
       {accessory}
     </View>
   );
-}
+});
 
 const TitleText = memo(function TitleText({ label, hint }: { label: string; hint?: string }): ReactNode {
   return (

@@ -1,20 +1,18 @@
-import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ComponentType, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SPACING } from '../../context/theme/tokens';
 import type { FieldView } from '../../utils/forms/describeFields';
 import type { FormValues, ListField } from '../../utils/forms/fields';
 import { hasRowError, readRowInputs } from '../../utils/forms/listRows';
 import { getRows } from '../../utils/forms/parseForm';
 import { MAX_LIST_ROWS } from '../../utils/limits';
-import { Button, IconButton } from '../controls/Button';
-import { ButtonRow } from '../controls/ButtonRow';
 import { Divider } from '../controls/Card';
 import { Text } from '../controls/Text';
+import { useStableCallback } from '../controls/useStableCallback';
 import { CollapsibleRows } from './CollapsibleRows';
 import type { ChangeFieldHandler, FieldListProps } from './FieldList';
 import { FieldError, FieldTitle } from './FieldText';
+import { AddButton, PresetButtons, RemoveButton, RowHeader } from './ListControls';
 
 interface ListInputProps {
   field: ListField;
@@ -24,10 +22,11 @@ interface ListInputProps {
   onChange: ChangeFieldHandler;
   /** `FieldList`, passed in because it renders this component. */
   Fields: ComponentType<FieldListProps>;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** Rows of the same fields, added and removed one at a time. With `summarizeRow` they collapse. */
-export function ListInput({ field, view, hint, error, onChange, Fields }: ListInputProps): ReactNode {
+export function ListInput({ field, view, hint, error, onChange, Fields, style }: ListInputProps): ReactNode {
   const [autoFocusPath, setAutoFocusPath] = useState<string>();
   const { path, rows: rowViews = [] } = view;
   const { rowLabel } = field;
@@ -53,7 +52,7 @@ export function ListInput({ field, view, hint, error, onChange, Fields }: ListIn
     setChosenIndex(index);
   }
 
-  function addRow(values: FormValues): void {
+  const addRow = useStableCallback((values: FormValues) => {
     const firstEmptyField = field.fields.find(
       rowField => rowField.kind === 'number' && rowField.defaultValue === undefined && !(rowField.key in values),
     );
@@ -64,65 +63,38 @@ export function ListInput({ field, view, hint, error, onChange, Fields }: ListIn
     setAutoFocusPath(hasAreaFirst ? '' : `${path}.${keptRows.length}.${firstEmptyField?.key}`);
     setChosenIndex(keptRows.length);
     onChange(path, [...keptRows, values]);
-  }
+  });
+
+  const removeRow = useStableCallback((index: number) =>
+    onChange(
+      path,
+      rows.filter((_, otherIndex) => otherIndex !== index),
+    ),
+  );
 
   const renderFields = (views: FieldView[]): ReactNode => (
     <Fields views={views} onChange={onChange} autoFocusPath={autoFocusPath} />
   );
 
-  function renderRemoveButton(index: number): ReactNode {
-    const removeRow = (): void =>
-      onChange(
-        path,
-        rows.filter((_, otherIndex) => otherIndex !== index),
-      );
-    return (
-      canRemove && (
-        <IconButton
-          icon={X}
-          label={`Remove ${rowLabel} ${index + 1}`}
-          color="secondaryText"
-          onPress={removeRow}
-          style={styles.removeButton}
-        />
-      )
-    );
-  }
-
   function renderOpenRow(views: FieldView[], index: number): ReactNode {
+    const rowProps = { rowLabel, index, onRemove: canRemove ? removeRow : undefined };
     return isSingleField ? (
       <View key={index} style={styles.singleFieldRow}>
         <View style={styles.growing}>{renderFields(views)}</View>
-        {renderRemoveButton(index)}
+        <RemoveButton {...rowProps} />
       </View>
     ) : (
       <View key={index}>
         <Divider />
-        <View style={styles.rowHeader}>
-          <Text
-            variant="captionStrong"
-            color="secondaryText"
-            style={styles.growing}
-          >{`${rowLabel.charAt(0).toUpperCase()}${rowLabel.slice(1)} ${index + 1}`}</Text>
-          {renderRemoveButton(index)}
-        </View>
+        <RowHeader {...rowProps} />
         {renderFields(views)}
       </View>
     );
   }
 
-  const addButton = (
-    <Button
-      variant="link"
-      icon={Plus}
-      label={`Add ${rowLabel}`}
-      isDisabled={isFull}
-      onPress={() => addRow({})}
-      style={styles.addButton}
-    />
-  );
+  const addButton = <AddButton rowLabel={rowLabel} isDisabled={isFull} onAdd={addRow} />;
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, style]}>
       <FieldTitle label={field.label} hint={hint} accessory={rows.length === 0 && addButton} />
       {field.summarizeRow ? (
         <CollapsibleRows
@@ -139,13 +111,7 @@ export function ListInput({ field, view, hint, error, onChange, Fields }: ListIn
         rowViews.map(renderOpenRow)
       )}
       <FieldError message={error} />
-      {field.rowPresets && (
-        <ButtonRow>
-          {field.rowPresets.map(({ label, values }) => (
-            <Button key={label} icon={Plus} label={label} isDisabled={isFull} onPress={() => addRow(values)} />
-          ))}
-        </ButtonRow>
-      )}
+      {field.rowPresets && <PresetButtons presets={field.rowPresets} isDisabled={isFull} onAdd={addRow} />}
       {rows.length > 0 && addButton}
       {isFull && <Text variant="caption">{`A list holds up to ${MAX_LIST_ROWS} rows.`}</Text>}
     </View>
@@ -156,7 +122,4 @@ const styles = StyleSheet.create({
   field: { gap: SPACING.md },
   growing: { flex: 1 },
   singleFieldRow: { flexDirection: 'row', alignItems: 'center' },
-  rowHeader: { minHeight: 40, flexDirection: 'row', alignItems: 'center' },
-  removeButton: { marginRight: -SPACING.md },
-  addButton: { marginVertical: -SPACING.md },
 });
