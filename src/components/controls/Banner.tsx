@@ -53,6 +53,12 @@ export const Banner = memo(function Banner({
 });
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.lg, borderRadius: RADIUS.card },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    borderRadius: RADIUS.card,
+  },
   text: { flex: 1, gap: 2 },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createUseStyles, useColors } from '../../context/theme/ThemeContext';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../context/theme/tokens';
@@ -47,9 +47,9 @@ export function Chips<Value extends string>({ label, options, value, onChange }:
   );
 }
 
-export function Swatch({ color }: { color: ColorName }): ReactNode {
+export const Swatch = memo(function Swatch({ color }: { color: ColorName }): ReactNode {
   return <View style={[useStyles().swatch, { backgroundColor: useColors()[color] }]} />;
-}
+});
 
 const useStyles = createUseStyles(colors => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },

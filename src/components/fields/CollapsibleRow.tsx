@@ -116,21 +116,35 @@ const SummaryButton = memoizeByContent(function SummaryButton({
     >
       {option?.color && <Swatch color={option.color} />}
       <View style={styles.figures}>
-        <View style={styles.text}>
-          <Text variant="label" numberOfLines={2}>
-            {title}
-          </Text>
-          {detail ? <Text variant="caption">{detail}</Text> : null}
-          {!summary && !isExpanded && (
-            <Text variant="caption" color="warning">
-              {problem}
-            </Text>
-          )}
-        </View>
+        <RowText title={title} detail={detail} problem={summary || isExpanded ? undefined : problem} />
         {summary && <FigureText value={summary.value} />}
       </View>
       <Icon glyph={isExpanded ? ChevronUp : ChevronDown} color="secondaryText" size={18} />
     </Touchable>
+  );
+});
+
+const RowText = memo(function RowText({
+  title,
+  detail,
+  problem,
+}: {
+  title: string;
+  detail?: string;
+  problem?: string;
+}): ReactNode {
+  return (
+    <View style={styles.text}>
+      <Text variant="label" numberOfLines={2}>
+        {title}
+      </Text>
+      {detail ? <Text variant="caption">{detail}</Text> : null}
+      {problem ? (
+        <Text variant="caption" color="warning">
+          {problem}
+        </Text>
+      ) : null}
+    </View>
   );
 });
 

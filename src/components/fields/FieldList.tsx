@@ -185,7 +185,8 @@ function DateInput({ label, text, hint, error, onChange }: DateInputProps): Reac
 }
 
 const styles = StyleSheet.create({
-  list: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.lg },
+  // Stretching the cells would lay each one out twice, at every level of nested fields.
+  list: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: SPACING.sm, rowGap: SPACING.lg },
   fullWidth: { width: '100%' },
   halfWidth: { flexGrow: 1, flexBasis: '40%' },
   link: { marginVertical: -14 },

@@ -113,6 +113,6 @@ const SubtotalRow = memoizeByContent(function SubtotalRow({
 });
 
 const styles = StyleSheet.create({
-  row: { minHeight: 56, paddingVertical: SPACING.md, flexDirection: 'row' },
+  row: { minHeight: 56, paddingVertical: SPACING.md, flexDirection: 'row', alignItems: 'center' },
   amount: { alignItems: 'flex-end' },
 });

@@ -80,7 +80,7 @@ const useStyles = createUseStyles(colors => ({
   },
   lastMarker: { backgroundColor: colors.accent },
   connector: { flex: 1, width: 2, backgroundColor: colors.border },
-  content: { flex: 1 },
+  content: { flex: 1, alignSelf: 'flex-start' },
   spaced: { paddingBottom: SPACING.md },
   heading: {
     flexDirection: 'row',

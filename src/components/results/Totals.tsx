@@ -33,6 +33,6 @@ const TotalCell = memoizeByContent(function TotalCell({ label, value }: Figure):
 });
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACING.md },
   cell: { flexGrow: 1, flexBasis: '40%' },
 });

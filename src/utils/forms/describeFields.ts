@@ -80,10 +80,16 @@ function describeField(field: Field, form: FormState, path: string): FieldView {
   }
   if (field.kind === 'list' || field.kind === 'area') {
     const rowFields = field.kind === 'list' ? field.fields : getSectionFields(field);
+    // A valid list is already parsed; an area, or a list with an issue, is parsed row by row.
+    const parsedRows = field.kind === 'list' ? (inputs[field.key] as ParsedInputs[] | undefined) : undefined;
     const rows = getRows(field, view.value).map((rowValues, rowIndex) =>
       describeFields(
         rowFields,
-        { ...form, values: rowValues, inputs: parseForm(rowFields, rowValues, context).inputs },
+        {
+          ...form,
+          values: rowValues,
+          inputs: parsedRows?.[rowIndex] ?? parseForm(rowFields, rowValues, context).inputs,
+        },
         `${path}.${rowIndex}.`,
       ),
     );
