@@ -1,5 +1,5 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFontScale } from '../../context/theme/ThemeContext';
 import { SPACING } from '../../context/theme/tokens';
@@ -66,14 +66,16 @@ function FieldControl({ view, onChange, autoFocus }: FieldControlProps): ReactNo
   const { label } = field;
   const hint = view.hint && formatText(view.hint);
   const error = view.error && formatText(view.error);
-  const changeValue = (nextValue: FieldValue): void => onChange(path, nextValue);
+  const changeValue = useCallback((nextValue: FieldValue) => onChange(path, nextValue), [onChange, path]);
+  // A prefill is calculated from other fields, so it renders with the result and not with their keystrokes.
+  const prefill = useDeferredValue(view.prefill);
   const style = field.isHalfWidth ? [styles.halfWidth, { minWidth }] : styles.fullWidth;
   const renderCell = (control: ReactNode): ReactNode => <View style={style}>{control}</View>;
 
   // A number, an area or a list takes `style` itself, which leaves a keystroke one view fewer to render and lay out.
   switch (field.kind) {
     case 'number': {
-      const inputProps = { field, value, onChange: changeValue, hint, error, prefill: view.prefill };
+      const inputProps = { field, value, onChange: changeValue, hint, error, prefill };
       const lookupLink = field.codeLookup && onLookUpZone && (
         <Button
           variant="link"

@@ -35,7 +35,7 @@ export interface NumberInputProps {
 }
 
 /** A labeled number or length input. It keeps the typed text as it is, and shows the parsed value below. */
-export function NumberInput({
+export const NumberInput = memo(function NumberInput({
   field,
   value,
   onChange,
@@ -143,7 +143,7 @@ export function NumberInput({
       <FieldError message={visibleError} style={styles.rowError} />
     </View>
   );
-}
+});
 
 const RowLabel = memo(function RowLabel({ label, note }: { label: string; note?: string }): ReactNode {
   return (
