@@ -75,9 +75,9 @@ describe('safety guide', () => {
 describe('converters', () => {
   beforeEach(() => renderApp({ path: 'converters' }));
 
-  test(`12' 6-1/2" is 150.5 in and 150.5 × 25.4 = 3,823 mm`, () => {
+  test(`12' 6-1/2" is 150.5 in and 150.5 × 25.4 = 3,822.7 mm`, () => {
     typeText('Feet', `12' 6-1/2"`);
-    expect([getText('Inches'), getText('Millimeters')]).toEqual(['150.5', '3,823']);
+    expect([getText('Inches'), getText('Millimeters')]).toEqual(['150.5', '3,822.7']);
   });
 
   test('the toolbar types a foot mark', async () => {

@@ -36,7 +36,7 @@ test('the volume step says that 1,000 × 7 ÷ 12 = 583.33 is rounded up', () => 
 
 test.each([
   ['us', '1,000 sq ft × 6 in deep ÷ 12 in per ft, rounded up'],
-  ['metric', '92.9 m² × 152 mm deep ÷ 1,000 mm per m, rounded up'],
+  ['metric', '92.9 m² × 152.4 mm deep ÷ 1,000 mm per m, rounded up'],
 ] as const)('the %s volume step converts the depth', (unitSystem, expected) => {
   expect(formatText(calculateEstimate(removal, createValues(1000, 6)).steps[1].formula, unitSystem)).toBe(expected);
 });
