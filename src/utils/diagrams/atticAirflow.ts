@@ -62,7 +62,7 @@ export function drawAtticAirflow(geometry: AtticAirflowGeometry, unitSystem: Uni
       y: plan.y + plan.height * 0.3,
       text: 'From above',
       detail: geometry.isMeasured
-        ? `${format(geometry.lengthFt, 'ft')} × ${format(geometry.spanFt, 'ft')}`
+        ? `${format(geometry.lengthFt, 'overviewFt')} × ${format(geometry.spanFt, 'overviewFt')}`
         : 'Shape assumed',
     },
   ];

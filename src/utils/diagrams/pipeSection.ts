@@ -45,7 +45,7 @@ export function drawPipeSection(geometry: PipeSectionGeometry, unitSystem: UnitS
       { kind: 'circle', x, y: centerY, radius, fill: 'wood' },
       { kind: 'circle', x, y: centerY, radius: radius * 0.8, fill: 'info' },
       { ...label, y: diameter + 20, text: formatTradeSize(nominalIn), color: 'text', isBold: true },
-      { ...label, y: diameter + 35, text: format(Math.ceil(lengthFt), 'ft'), color: 'secondaryText' },
+      { ...label, y: diameter + 35, text: format(Math.ceil(lengthFt), 'overviewFt'), color: 'secondaryText' },
     ];
   });
 

@@ -58,7 +58,7 @@ export function drawRadiantRoof(geometry: RadiantRoofGeometry, unitSystem: UnitS
       x: pitchX,
       y: pitchY,
       text: `${format(pitch, 'pitch')} pitch`,
-      detail: `${format(roundToDecimals((spanFt * pitch) / 24, 2), 'ft')} rise`,
+      detail: `${format(roundToDecimals((spanFt * pitch) / 24, 2), 'overviewFt')} rise`,
     },
     {
       x: foilX,
@@ -84,7 +84,7 @@ export function drawRadiantRoof(geometry: RadiantRoofGeometry, unitSystem: UnitS
         startX: roof.left,
         endX: roof.right,
         y: wallBottomY + 8,
-        text: `${format(spanFt, 'ft')} span${gableText}`,
+        text: `${format(spanFt, 'overviewFt')} span${gableText}`,
         textPosition: 'below',
       }),
       ...drawCallouts(callouts, LABEL_X, height),

@@ -37,7 +37,7 @@ export function drawSheetLayout(geometry: SheetLayoutGeometry, unitSystem: UnitS
 
   const wholeCount = roundDown(lengthFt / sheet.widthFt) * roundDown(heightFt / sheet.lengthFt);
   const cutCount = roundUp(lengthFt / sheet.widthFt) * roundUp(heightFt / sheet.lengthFt) - wholeCount;
-  const size = `${format(roundToDecimals(lengthFt, 1), 'ft')} × ${format(roundToDecimals(heightFt, 1), 'ft')}`;
+  const size = `${format(roundToDecimals(lengthFt, 1), 'overviewFt')} × ${format(roundToDecimals(heightFt, 1), 'overviewFt')}`;
   const isCropped = drawnLengthFt < lengthFt || drawnHeightFt < heightFt;
   const layoutText = isCropped
     ? `One corner of ${size}`

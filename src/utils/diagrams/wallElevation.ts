@@ -33,7 +33,7 @@ const DRAWN_LENGTH_INCREMENTS: Record<UnitSystem, number> = { us: 0.5, metric: 0
 /** Elevation of a framed wall, as much of its length as fits: studs, insulation, openings and drill holes. */
 export function drawWallElevation(geometry: WallElevationGeometry, unitSystem: UnitSystem): Diagram {
   const { lengthFt, heightFt, spacingIn, color, drilling } = geometry;
-  const heightText = formatText(toQuantity(heightFt, 'ft'), unitSystem);
+  const heightText = formatText(toQuantity(heightFt, 'overviewFt'), unitSystem);
   const maxWallWidth = DIAGRAM_WIDTH - 16 - estimateTextWidth(heightText);
   const scale = Math.min(MAX_WALL_HEIGHT / heightFt, (maxWallWidth * 12) / (2 * spacingIn));
   const maxDrawnFt = Math.min(maxWallWidth / scale, (MAX_DRAWN_BAYS * spacingIn) / 12);
@@ -49,9 +49,9 @@ export function drawWallElevation(geometry: WallElevationGeometry, unitSystem: U
   const bays = listBays(wall, spacing, memberWidth);
   const openings = placeOpenings(geometry, wall, drawnFt, scale);
 
-  const length = toQuantity(lengthFt, 'ft');
+  const length = toQuantity(lengthFt, 'overviewFt');
   const lengthText = formatText(
-    drawnFt < lengthFt ? richText`${toQuantity(drawnFt, 'ft')} of ${length} shown` : length,
+    drawnFt < lengthFt ? richText`${toQuantity(drawnFt, 'overviewFt')} of ${length} shown` : length,
     unitSystem,
   );
   const bayText = formatText(geometry.bayLabel, unitSystem);

@@ -113,6 +113,8 @@ export const UNITS = {
   /** In metric, whole feet and inches show exactly, so that a count of bays or pieces can be checked by hand. */
   ft: defineUnit('ft', 2, 'm', 4, METERS_PER_FT),
   in: defineUnit('in', 3, 'mm', 1, MM_PER_IN),
+  /** A length in a summary or a diagram, which no arithmetic depends on. */
+  overviewFt: defineUnit('ft', 2, 'm', 2, METERS_PER_FT),
   /** Inches written as a ruler reading: "14.0 in". */
   depthIn: { us: { suffix: 'in', minDecimals: 1, maxDecimals: 3 }, metric: MILLIMETERS },
   /** Inches written as a lumber size where the value is in eighths: "8¼ in". */

@@ -68,7 +68,7 @@ export function calculateAirSealing(inputs: AirSealingInputs): Estimate<HouseLea
   const lineItems = [...sealants.map(({ lineItem }) => lineItem), ...parts, ...tools];
   const mainPackages = getPackages(lineItems[0] as LineItem);
   const mainName = sealants[0] ? SEALANT_NAMES[sealants[0].role].toLowerCase() : 'gaskets';
-  const gapLength = toQuantity(sumBy(leaks, getGapFt), 'ft');
+  const gapLength = toQuantity(sumBy(leaks, getGapFt), 'overviewFt');
   const outlets = toQuantity(outletCount, 'number');
   const scope = leaks.length > 0 ? richText`${gapLength} of gaps` : richText`${outlets} outlets and switches`;
   const gasketStep: Step = {

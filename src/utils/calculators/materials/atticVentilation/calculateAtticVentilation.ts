@@ -116,7 +116,9 @@ function describeAddition(side: VentSide): RichText {
   if (side.unitCount === 0) {
     return 'Already there';
   }
-  return side.vent.pieceLengthFt ? richText`Add ${getUnits(side)}` : `Add ${formatCount(side.unitCount, 'vent')}`;
+  return side.vent.pieceLengthFt
+    ? richText`Add ${toQuantity(side.unitCount, 'overviewFt')}`
+    : `Add ${formatCount(side.unitCount, 'vent')}`;
 }
 
 function describeProvided(side: VentSide): RichText {

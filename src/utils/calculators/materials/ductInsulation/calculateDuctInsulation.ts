@@ -47,7 +47,7 @@ export function calculateDuctInsulation(
     summary: {
       value: rolls,
       caption: 'of duct wrap',
-      detail: richText`${installedR} on ${toQuantity(ductFt, 'ft')} of duct`,
+      detail: richText`${installedR} on ${toQuantity(ductFt, 'overviewFt')} of duct`,
       badge: { tone: meetsCode ? 'success' : 'warning', text: `${meetsCode ? 'Meets' : 'Below'} ${codeEdition} IECC` },
     },
     synopsis: richText`${installedR} · ${toQuantity(ductFt, 'ft')} of duct · ${rolls}`,

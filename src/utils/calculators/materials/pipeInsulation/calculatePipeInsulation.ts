@@ -49,7 +49,7 @@ export function calculatePipeInsulation(
     summary: {
       value: sleeves,
       caption: `of ${material.name.toLowerCase()} sleeve`,
-      detail: richText`${rValue} on ${toQuantity(pipeFt, 'ft')} of pipe`,
+      detail: richText`${rValue} on ${toQuantity(pipeFt, 'overviewFt')} of pipe`,
       badge: minimum && {
         tone: meetsCode ? 'success' : 'warning',
         text: `${meetsCode ? 'Meets' : 'Below'} ${codeEdition} IECC`,
