@@ -71,6 +71,7 @@ function FieldControl({ view, onChange, autoFocus }: FieldControlProps): ReactNo
   const prefill = useDeferredValue(view.prefill);
   const style = field.isHalfWidth ? [styles.halfWidth, { minWidth }] : styles.fullWidth;
   const renderCell = (control: ReactNode): ReactNode => <View style={style}>{control}</View>;
+  const rowInputProps = { view, hint, error, onChange, style, Fields: FieldList };
 
   // A number, an area or a list takes `style` itself, which leaves a keystroke one view fewer to render and lay out.
   switch (field.kind) {
@@ -132,29 +133,9 @@ function FieldControl({ view, onChange, autoFocus }: FieldControlProps): ReactNo
         />,
       );
     case 'area':
-      return (
-        <AreaInput
-          style={style}
-          field={field}
-          view={view}
-          hint={hint}
-          error={error}
-          onChange={onChange}
-          Fields={FieldList}
-        />
-      );
+      return <AreaInput field={field} {...rowInputProps} />;
     case 'list':
-      return (
-        <ListInput
-          style={style}
-          field={field}
-          view={view}
-          hint={hint}
-          error={error}
-          onChange={onChange}
-          Fields={FieldList}
-        />
-      );
+      return <ListInput field={field} {...rowInputProps} />;
   }
 }
 
