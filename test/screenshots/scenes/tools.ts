@@ -19,6 +19,15 @@ const RECORDS = {
   }),
 };
 
+function createUnpricedProject() {
+  const project = createSampleProject({ actualCostCents: 200_000 });
+  const calculations = project.calculations.map(calculation => ({
+    ...calculation,
+    lineItems: calculation.lineItems.map(lineItem => ({ ...lineItem, unitPriceDollars: null })),
+  }));
+  return { ...project, calculations };
+}
+
 const MATERIAL_ROWS = [
   { itemId: 'cellulose', quantity: 46 },
   { itemId: 'baffle', quantity: 40 },
@@ -31,6 +40,12 @@ export const scenes: Scene[] = [
     { name: `tool-${key}-empty`, path: `calculator/${key}` },
     { name: `tool-${key}`, path: `calculator/${key}`, records: RECORDS, isFullLength: true },
   ]),
+  {
+    name: 'tool-quoted-vs-actual-unpriced',
+    path: 'calculator/quoted-vs-actual',
+    records: { 'projects/maple': createUnpricedProject() },
+    isFullLength: true,
+  },
   {
     name: 'tool-material-cost-priced',
     path: 'calculator/material-cost',
